@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function StoreProvider({ children }: { children: ReactNode }): ReactNode {
+  return children; // SKELETON
+}

@@ -1,0 +1,3 @@
+export function EnterNameScreen(): null {
+  return null; // SKELETON
+}

@@ -1,0 +1,3 @@
+export function ConstraintsScreen(): null {
+  return null; // SKELETON
+}

@@ -1,0 +1,3 @@
+export function EventEditScreen(): null {
+  return null; // SKELETON
+}

@@ -1,0 +1,3 @@
+export function EventGuestsScreen(): null {
+  return null; // SKELETON
+}

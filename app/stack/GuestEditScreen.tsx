@@ -1,0 +1,3 @@
+export function GuestEditScreen(): null {
+  return null; // SKELETON
+}

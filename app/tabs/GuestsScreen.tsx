@@ -1,0 +1,3 @@
+export function GuestsScreen(): null {
+  return null; // SKELETON
+}

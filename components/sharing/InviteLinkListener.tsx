@@ -1,0 +1,3 @@
+export function InviteLinkListener(): null {
+  return null; // SKELETON
+}

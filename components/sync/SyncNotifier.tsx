@@ -1,0 +1,3 @@
+export function SyncNotifier(): null {
+  return null; // SKELETON
+}

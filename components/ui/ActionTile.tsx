@@ -1,0 +1,63 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RADIUS, type Tone } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+
+import { AppText } from './AppText';
+import type { IconName } from './Icon';
+import { IconCircle } from './IconCircle';
+import { Touchable } from './Touchable';
+
+interface ActionTileProps {
+  icon: IconName;
+  title: string;
+  subtitle: string;
+  tone?: Tone;
+  onPress: () => void;
+}
+
+/** A tinted choice. Inside an ActionTileGrid it takes half a row. */
+export function ActionTile({
+  icon,
+  title,
+  subtitle,
+  tone = 'primary',
+  onPress,
+}: ActionTileProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Touchable
+      aria-label={`${title}, ${subtitle}`}
+      onPress={() => onPress()}
+      style={[
+        styles.tile,
+        { backgroundColor: colors[`${tone}Container`], borderColor: `${colors[tone]}33` },
+      ]}
+    >
+      <IconCircle icon={icon} tone={tone} size={42} style={{ backgroundColor: colors.surface }} />
+      <View>
+        <AppText weight="bold">{title}</AppText>
+        <AppText variant="caption" color="textSecondary">
+          {subtitle}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
+export function ActionTileGrid({ children }: { children: ReactNode }): ReactElement {
+  return <View style={styles.grid}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  grid: { alignSelf: 'stretch', flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
+  tile: {
+    flexBasis: '40%',
+    flexGrow: 1,
+    gap: 12,
+    padding: 14,
+    borderWidth: 1,
+    borderRadius: RADIUS.eventCard,
+  },
+});

@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+interface ColorDotProps {
+  color: string;
+  size?: number;
+}
+
+export function ColorDot({ color, size = 8 }: ColorDotProps): ReactElement {
+  return <View style={{ width: size, height: size, borderRadius: size, backgroundColor: color }} />;
+}

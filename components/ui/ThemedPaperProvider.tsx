@@ -1,0 +1,35 @@
+import { mapValues } from 'es-toolkit';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { MD3DarkTheme, MD3LightTheme, type MD3Theme, PaperProvider } from 'react-native-paper';
+
+import { FONT_FAMILY, type Theme } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+
+function buildPaperTheme({ isDark, colors }: Theme): MD3Theme {
+  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
+  return {
+    ...baseTheme,
+    fonts: mapValues(baseTheme.fonts, (font) => ({
+      ...font,
+      fontFamily: FONT_FAMILY.regular,
+    })) as MD3Theme['fonts'],
+    colors: {
+      ...baseTheme.colors,
+      primary: colors.primary,
+      onPrimary: colors.onPrimary,
+      primaryContainer: colors.primaryContainer,
+      surface: colors.surface,
+      onSurface: colors.text,
+      outline: colors.outline,
+      outlineVariant: colors.divider,
+      error: colors.error,
+    },
+  };
+}
+
+/** Gives Paper the app's theme and hosts the portal that sheets render into. */
+export function ThemedPaperProvider({ children }: { children: ReactNode }): ReactElement {
+  const theme = useTheme();
+  const paperTheme = useMemo(() => buildPaperTheme(theme), [theme]);
+  return <PaperProvider theme={paperTheme}>{children}</PaperProvider>;
+}

@@ -1,0 +1,97 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { DARK_THEME, GUTTER, LIGHT_THEME, MIN_TOUCH_TARGET, RADIUS } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+import type { ToastOptions } from '@/hooks/useToast';
+import type { ToastPosition } from '@/hooks/useToastPosition';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+interface ToastProps extends ToastOptions {
+  message: string;
+  position: ToastPosition;
+  onDismiss: () => void;
+}
+
+/** Drawn in the opposite colour scheme. Touches pass through everything but its action. */
+export function Toast({ message, tone, action, position, onDismiss }: ToastProps): ReactElement {
+  const { isDark, floatingShadow } = useTheme();
+  const { colors } = isDark ? LIGHT_THEME : DARK_THEME;
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const offset =
+    position === 'top'
+      ? { top: insets.top + 4 }
+      : { bottom: keyboardHeight + Math.max(position, insets.bottom + GUTTER) };
+  return (
+    <View style={[styles.container, offset]}>
+      <View
+        role="status"
+        style={[styles.toast, { backgroundColor: colors.surface, boxShadow: floatingShadow }]}
+      >
+        <View style={styles.content}>
+          {tone === 'error' && <Icon name="alert-circle" style={{ color: colors.error }} />}
+          <AppText
+            weight="medium"
+            maxFontSizeMultiplier={1.5}
+            style={[styles.message, { color: colors.text }]}
+          >
+            {message}
+          </AppText>
+        </View>
+        {action && (
+          <Touchable
+            aria-label={action.label}
+            style={styles.action}
+            onPress={() => {
+              onDismiss();
+              action.onPress();
+            }}
+          >
+            <AppText weight="bold" maxFontSizeMultiplier={1.5} style={{ color: colors.primary }}>
+              {action.label}
+            </AppText>
+          </Touchable>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    position: 'absolute',
+    left: GUTTER,
+    right: GUTTER,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    maxWidth: '100%',
+    borderRadius: RADIUS.card,
+    pointerEvents: 'box-none',
+  },
+  content: {
+    flexDirection: 'row',
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 10,
+    pointerEvents: 'none',
+  },
+  message: { flexShrink: 1, fontSize: 14, lineHeight: 19 },
+  action: {
+    justifyContent: 'center',
+    minHeight: MIN_TOUCH_TARGET,
+    paddingLeft: 4,
+    paddingRight: GUTTER,
+  },
+});

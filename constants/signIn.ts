@@ -1,0 +1,3 @@
+export const SIGN_IN_CODE_LENGTH = 6;
+export const SIGN_IN_CODE_LIFETIME_MINUTES = 10;
+export const SIGN_IN_RESEND_DELAY_SECONDS = 30;

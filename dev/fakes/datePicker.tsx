@@ -1,0 +1,5 @@
+import type { DatePickerService } from '@/services/interfaces/datePicker';
+
+export function createFakeDatePicker(): DatePickerService {
+  return {} as DatePickerService; // SKELETON
+}

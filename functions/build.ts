@@ -1,0 +1,5 @@
+import { buildSync } from 'esbuild';
+
+import { BUILD_OPTIONS } from './buildOptions';
+
+buildSync(BUILD_OPTIONS);

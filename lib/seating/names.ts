@@ -1,0 +1,34 @@
+import type { Guest, Table } from '@/types/seatingPlan';
+
+export type GuestName = Pick<Guest, 'firstName' | 'lastName'>;
+
+/** Returns the first letter or digit of `text` with its combining marks, else its first symbol. */
+export function getInitial(text: string): string {
+  const initial = /[\p{L}\p{N}]\p{M}*/u.exec(text)?.[0] ?? Array.from(text)[0] ?? '';
+  return initial.toUpperCase();
+}
+
+/** Returns "Ann Lind". */
+export function formatGuestName({ firstName, lastName }: GuestName): string {
+  return lastName ? `${firstName} ${lastName}` : firstName;
+}
+
+/** Returns "Ann L.". */
+export function formatShortGuestName({ firstName, lastName }: GuestName): string {
+  return lastName ? `${firstName} ${getInitial(lastName)}.` : firstName;
+}
+
+/** Returns "AL". */
+export function formatInitials({ firstName, lastName }: GuestName): string {
+  return getInitial(firstName) + getInitial(lastName ?? '');
+}
+
+/** Returns "Table 6" for a numeric label, and any other label unchanged. */
+export function formatTableName({ label }: Pick<Table, 'label'>): string {
+  return /^\d+$/.test(label) ? `Table ${label}` : label;
+}
+
+/** Returns "Seat 1" for `seatIndex` 0. */
+export function formatSeatName(seatIndex: number): string {
+  return `Seat ${seatIndex + 1}`;
+}

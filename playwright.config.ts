@@ -1,0 +1,26 @@
+import { defineConfig } from '@playwright/test';
+
+import { getPorts, LOOPBACK_HOST } from './dev/backend/ports';
+import { getChromiumLaunchOptions } from './tests/support/chromium';
+
+export default defineConfig({
+  testDir: 'tests/e2e',
+  outputDir: '.local/e2e-results',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: 2,
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: {
+    baseURL: process.env.SITWELL_PREVIEW_URL ?? `http://${LOOPBACK_HOST}:${getPorts().preview}`,
+    launchOptions: getChromiumLaunchOptions(),
+    viewport: { width: 390, height: 844 },
+    isMobile: true,
+    hasTouch: true,
+    locale: 'en-US',
+    timezoneId: 'America/Los_Angeles',
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+  },
+});

@@ -1,0 +1,5 @@
+import type { DocumentService } from '@/services/interfaces/documents';
+
+export function createDocumentService(): DocumentService {
+  return {} as DocumentService; // SKELETON
+}

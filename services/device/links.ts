@@ -1,0 +1,5 @@
+import type { LinkService } from '@/services/interfaces/links';
+
+export function createLinkService(): LinkService {
+  return {} as LinkService; // SKELETON
+}

@@ -1,0 +1,5 @@
+import type { PhoneContactsService } from '@/services/interfaces/phoneContacts';
+
+export function createPhoneContactsService(): PhoneContactsService {
+  return {} as PhoneContactsService; // SKELETON
+}

@@ -1,0 +1,5 @@
+import type { SocialSignInService } from '@/services/interfaces/socialSignIn';
+
+export function createSocialSignInService(): SocialSignInService {
+  return {} as SocialSignInService; // SKELETON
+}

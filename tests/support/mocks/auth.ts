@@ -1,0 +1,5 @@
+import type { AuthService } from '@/services/interfaces/auth';
+
+export function createMockAuth(): AuthService {
+  return {} as AuthService; // SKELETON
+}

@@ -1,0 +1,5 @@
+import type { Entitlements } from '@/services/interfaces/entitlements';
+
+export function createMockEntitlements(): Entitlements {
+  return {} as Entitlements; // SKELETON
+}

@@ -1,0 +1,5 @@
+import type { FilePickerService } from '@/services/interfaces/filePicker';
+
+export function createMockFilePicker(): FilePickerService {
+  return {} as FilePickerService; // SKELETON
+}

@@ -1,0 +1,5 @@
+import type { LinkService } from '@/services/interfaces/links';
+
+export function createMockLinks(): LinkService {
+  return {} as LinkService; // SKELETON
+}

@@ -1,0 +1,5 @@
+import type { PhoneContactsService } from '@/services/interfaces/phoneContacts';
+
+export function createMockPhoneContacts(): PhoneContactsService {
+  return {} as PhoneContactsService; // SKELETON
+}
