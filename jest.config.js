@@ -18,7 +18,7 @@ const ES_MODULE_PACKAGES = [
 
 const sharedConfig = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
-  modulePathIgnorePatterns: ['<rootDir>/.local/', '<rootDir>/functions/dist/'],
+  modulePathIgnorePatterns: ['<rootDir>/(functions/)?\\.local/'],
 };
 
 function createNodeProject(displayName, overrides) {

@@ -4,7 +4,10 @@ import { getPorts, LOOPBACK_HOST } from './dev/backend/ports';
 import { getChromiumLaunchOptions } from './tests/support/chromium';
 
 export default defineConfig({
-  testDir: 'tests/e2e',
+  projects: [
+    { name: 'e2e', testDir: 'tests/e2e' },
+    { name: 'screenshots', testDir: 'tests/screenshots', timeout: 600_000 },
+  ],
   outputDir: '.local/e2e-results',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),

@@ -23,8 +23,7 @@ const isBrowser = Platform.OS === 'web';
 
 // The backend runs on the host that served this bundle, on the ports after the bundler's.
 const bundlerUrl = new URL(
-  process.env.EXPO_PUBLIC_BUNDLER_URL ??
-    (isBrowser ? window.location.origin : `http://${Constants.expoConfig?.hostUri}`),
+  isBrowser ? window.location.origin : `http://${Constants.expoConfig?.hostUri}`,
 );
 const ports = getPorts(Number(bundlerUrl.port));
 

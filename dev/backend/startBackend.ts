@@ -13,7 +13,7 @@ import { type BackendAddress, writeEmulatorConfig, writeFunctionsDirectory } fro
 import { LOOPBACK_HOST, PROJECT_ID } from './ports';
 
 interface BackendOptions extends BackendAddress {
-  /** Names the directory under .local/ for logs, built functions and data. */
+  /** Names the directory under .local/ for logs and data. */
   name: string;
   shouldPersistData: boolean;
 }
@@ -46,7 +46,8 @@ async function watchFunctions(functionsDirectory: string): Promise<void> {
 export async function startBackend(options: BackendOptions): Promise<void> {
   const { name, shouldPersistData, bindHost, ports } = options;
   const directory = path.join(ROOT_DIRECTORY, '.local', name);
-  const functionsDirectory = path.join(directory, 'functions');
+  // Inside functions/, so that the workspace's dependencies resolve.
+  const functionsDirectory = path.join(ROOT_DIRECTORY, 'functions/.local', name);
   const dataDirectory = path.join(directory, 'data');
   const logPath = path.join(directory, 'emulators.log');
   // The Firebase CLI requires firestore.rules to be inside the configuration's directory.

@@ -16,7 +16,12 @@ const PORT_OFFSET = 20;
 const SUITE_BY_NAME: Record<string, Suite> = {
   rules: { command: 'jest', args: ['--selectProjects=rules', '--maxWorkers=2'] },
   integration: { command: 'jest', args: ['--selectProjects=integration', '--maxWorkers=2'] },
-  e2e: { command: 'playwright', args: ['test'], needsPreview: true },
+  e2e: { command: 'playwright', args: ['test', '--project=e2e'], needsPreview: true },
+  screenshots: {
+    command: 'playwright',
+    args: ['test', '--project=screenshots'],
+    needsPreview: true,
+  },
 };
 
 function getSuite(name: string): Suite {

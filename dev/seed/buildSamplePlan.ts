@@ -16,7 +16,6 @@ import type {
   Table,
 } from '@/types/seatingPlan';
 
-
 interface SampleParty {
   name: string | null;
   /** The label of the party's table; absent for an unseated party. */
