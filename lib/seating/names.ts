@@ -1,3 +1,4 @@
+import { formatCount } from '@/lib/text/formatText';
 import type { Guest, Table } from '@/types/seatingPlan';
 
 export type GuestName = Pick<Guest, 'firstName' | 'lastName'>;
@@ -11,6 +12,14 @@ export function getInitial(text: string): string {
 /** Returns "Ann Lind". */
 export function formatGuestName({ firstName, lastName }: GuestName): string {
   return lastName ? `${firstName} ${lastName}` : firstName;
+}
+
+/** Returns "Ann Lind" for one guest, and otherwise "3 guests". */
+export function formatGuestSelection(guests: readonly GuestName[]): string {
+  const [firstGuest] = guests;
+  return firstGuest && guests.length === 1
+    ? formatGuestName(firstGuest)
+    : formatCount(guests.length, 'guest');
 }
 
 /** Returns "Ann L.". */

@@ -2,7 +2,9 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import { buildSortKey, sortByKey } from '@/lib/text/compareText';
-import type { Guest, SeatingPlan, Table, Tag } from '@/types/seatingPlan';
+import type { Guest, Seat, SeatingPlan, Table, Tag } from '@/types/seatingPlan';
+
+export type SeatedGuest = Guest & Seat;
 
 export interface SeatingCounts {
   /** Includes declined guests. */
@@ -36,9 +38,9 @@ const sortTags = weakMapMemoize((tags: SeatingPlan['tags']): readonly Tag[] =>
 );
 
 const indexOccupants = weakMapMemoize((guests: SeatingPlan['guests']) => {
-  const occupantsByTableId = new Map<string, (Guest | undefined)[]>();
+  const occupantsByTableId = new Map<string, (SeatedGuest | undefined)[]>();
   for (const guest of Object.values(guests)) {
-    if (guest.tableId === null || guest.seatIndex === null) continue;
+    if (!isSeated(guest)) continue;
     const occupants = occupantsByTableId.get(guest.tableId) ?? [];
     occupants[guest.seatIndex] = guest;
     occupantsByTableId.set(guest.tableId, occupants);
@@ -68,6 +70,23 @@ export function getSortedGuests({ guests }: SeatingPlan): readonly Guest[] {
   return sortGuests(guests);
 }
 
+/** Returns the guests of `guestIds` in that order, without repeated and unknown ids. */
+export function getGuestsByIds({ guests }: SeatingPlan, guestIds: Iterable<string>): Guest[] {
+  return Array.from(new Set(guestIds), (id) => guests[id]).filter((guest) => guest !== undefined);
+}
+
+export function isSeated(guest: Guest): guest is SeatedGuest {
+  return guest.tableId !== null && guest.seatIndex !== null;
+}
+
+export function getGuestSeat(guest: Guest): Seat | null {
+  return isSeated(guest) ? { tableId: guest.tableId, seatIndex: guest.seatIndex } : null;
+}
+
+export function getGuestTable({ tables }: SeatingPlan, guest: Guest): Table | null {
+  return guest.tableId === null ? null : (tables[guest.tableId] ?? null);
+}
+
 /** Returns all tables in natural label order. */
 export function getSortedTables({ tables }: SeatingPlan): readonly Table[] {
   return sortTables(tables);
@@ -88,13 +107,13 @@ export function getGuestTagId(guestId: string, tagId: string): string {
 }
 
 /** Returns one entry per seat index of `table`: its guest, or null for a free seat. */
-export function getSeatOccupants({ guests }: SeatingPlan, table: Table): (Guest | null)[] {
+export function getSeatOccupants({ guests }: SeatingPlan, table: Table): (SeatedGuest | null)[] {
   const occupants = indexOccupants(guests).get(table.id);
   return Array.from({ length: table.seatCount }, (_, seatIndex) => occupants?.[seatIndex] ?? null);
 }
 
 /** Returns the guests at `table` in seat order. */
-export function getSeatedGuests(seatingPlan: SeatingPlan, table: Table): Guest[] {
+export function getSeatedGuests(seatingPlan: SeatingPlan, table: Table): SeatedGuest[] {
   return getSeatOccupants(seatingPlan, table).filter((guest) => guest !== null);
 }
 

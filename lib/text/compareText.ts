@@ -1,3 +1,5 @@
+import { collapseWhitespace } from './formatText';
+
 const COMBINING_DIACRITICS = /[\u0300-\u036f]/g;
 
 /** Latin letters that have no Unicode decomposition, and their ASCII spellings. */
@@ -24,6 +26,11 @@ export function foldText(text: string): string {
     .normalize('NFD')
     .replace(COMBINING_DIACRITICS, '')
     .replace(UNDECOMPOSED_LETTERS, (letter) => ASCII_BY_LETTER[letter] ?? letter);
+}
+
+/** Returns a key that ignores case, extra spaces and Unicode normalization form, but not accents. */
+export function buildEqualityKey(text: string): string {
+  return collapseWhitespace(text).toUpperCase().toLowerCase().normalize('NFC');
 }
 
 /**

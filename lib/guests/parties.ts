@@ -1,0 +1,55 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
+import { buildEqualityKey, buildSortKey, foldText, sortByKey } from '@/lib/text/compareText';
+import type { Guest, SeatingPlan } from '@/types/seatingPlan';
+
+export interface PartyGroup {
+  /** Null for the guests without a party. */
+  party: string | null;
+  guests: Guest[];
+}
+
+const MAX_SUGGESTION_COUNT = 8;
+
+const indexParties = weakMapMemoize((guests: SeatingPlan['guests']) => {
+  const names = [...new Set(Object.values(guests).map((guest) => guest.party))];
+  return sortByKey(
+    names.filter((name) => name !== null),
+    buildSortKey,
+  ).map((name) => ({ name, foldedName: foldText(name) }));
+});
+
+/**
+ * Groups `guests` by party, in natural order of party name, followed by the guests without a party.
+ * Each group keeps the order of `guests`.
+ */
+export function groupGuestsByParty(guests: readonly Guest[]): PartyGroup[] {
+  const groupsByParty = new Map<string | null, PartyGroup>();
+  for (const guest of guests) {
+    const group = groupsByParty.get(guest.party);
+    if (group) group.guests.push(guest);
+    else groupsByParty.set(guest.party, { party: guest.party, guests: [guest] });
+  }
+  return sortByKey([...groupsByParty.values()], ({ party }) =>
+    party === null ? '1' : `0${buildSortKey(party)}`,
+  );
+}
+
+/** Returns the existing party that differs from `party` only in case or spacing, else `party`. */
+export function resolvePartyName({ guests }: SeatingPlan, party: string): string {
+  const partyKey = buildEqualityKey(party);
+  return (
+    indexParties(guests).find(({ name }) => buildEqualityKey(name) === partyKey)?.name ?? party
+  );
+}
+
+/** Returns existing parties that contain `query`; those that contain `lastName` come first. */
+export function suggestParties({ guests }: SeatingPlan, query: string, lastName = ''): string[] {
+  const foldedQuery = foldText(query.trim());
+  const foldedLastName = foldText(lastName.trim());
+  const matches = indexParties(guests).filter(({ foldedName }) => foldedName.includes(foldedQuery));
+  const familyMatches = matches.filter(({ foldedName }) => foldedName.includes(foldedLastName));
+  return [...new Set([...familyMatches, ...matches])]
+    .slice(0, MAX_SUGGESTION_COUNT)
+    .map(({ name }) => name);
+}
