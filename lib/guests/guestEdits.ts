@@ -175,6 +175,7 @@ export function addPlusOne(seatingPlan: SeatingPlan, hostId: string, plusOneId: 
   const party = host.party ?? truncateText(formatGuestName(host), MAX_LENGTH.party);
   const fields = buildGuestFields({
     firstName: formatPlusOneName(host.firstName),
+    lastName: host.lastName,
     party,
     rsvpStatus: host.rsvpStatus,
     ...findNearestFreeSeat(seatingPlan, host),

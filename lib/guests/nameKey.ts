@@ -14,8 +14,8 @@ export function formatPlusOneName(hostFirstName: string): string {
 }
 
 /** An unnamed plus-one is never a duplicate. */
-export function isUnnamedPlusOne({ firstName, lastName }: GuestName): boolean {
-  return !lastName && firstName.startsWith(PLUS_ONE_PREFIX);
+export function isUnnamedPlusOne({ firstName }: GuestName): boolean {
+  return firstName.startsWith(PLUS_ONE_PREFIX);
 }
 
 /**

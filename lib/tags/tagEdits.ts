@@ -18,7 +18,7 @@ export type TagFields = RecordFields<'tags'>;
 /** Returns the first of the `TAG_COLORS` that `tags` use least. */
 export function getNextTagColour(tags: readonly Pick<Tag, 'colour'>[]): string {
   const countByColour = countBy(tags, (tag) => tag.colour);
-  return minBy(TAG_COLORS, ({ value }) => countByColour[value] ?? 0).value;
+  return (minBy(TAG_COLORS, ({ value }) => countByColour[value] ?? 0) ?? TAG_COLORS[0]).value;
 }
 
 /** Returns the tag named `name`, ignoring case and extra spaces, or null. */
