@@ -1,5 +1,6 @@
 import type { DatePickerService } from '@/services/interfaces/datePicker';
 
-export function createMockDatePicker(): DatePickerService {
-  return {} as DatePickerService; // SKELETON
+/** Returns a dialog that resolves to `pickedDate`; null stands for a dismissal. */
+export function createMockDatePicker(pickedDate: string | null = null): DatePickerService {
+  return { presentation: 'dialog', pickDate: jest.fn(async () => pickedDate) };
 }

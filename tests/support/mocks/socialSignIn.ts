@@ -1,5 +1,9 @@
 import type { SocialSignInService } from '@/services/interfaces/socialSignIn';
 
 export function createMockSocialSignIn(): SocialSignInService {
-  return {} as SocialSignInService; // SKELETON
+  return {
+    providers: ['google'],
+    requestCredential: jest.fn(async (provider) => ({ provider, idToken: 'id-token' })),
+    clearSession: jest.fn(async () => {}),
+  };
 }
