@@ -16,6 +16,7 @@ const SERVER_NAMES = [
   'logging',
   'eventarc',
   'tasks',
+  'apple',
 ] as const;
 
 export type Ports = Record<(typeof SERVER_NAMES)[number], number>;

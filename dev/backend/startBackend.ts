@@ -7,6 +7,7 @@ import { context as createBuildContext } from 'esbuild';
 
 import { BUILD_OPTIONS } from '@/functions/buildOptions';
 
+import { startAppleServer } from './appleServer';
 import { startBillingServer } from './billingServer';
 import { ROOT_DIRECTORY, startServerProcess } from './childProcesses';
 import { type BackendAddress, writeEmulatorConfig, writeFunctionsDirectory } from './emulatorFiles';
@@ -42,7 +43,7 @@ async function watchFunctions(functionsDirectory: string): Promise<void> {
   await buildContext.watch();
 }
 
-/** Starts the emulators, the inbox and the billing server, and resolves when they are ready. */
+/** Starts the emulators, the inbox and the fake servers, and resolves when they are ready. */
 export async function startBackend(options: BackendOptions): Promise<void> {
   const { name, shouldPersistData, bindHost, ports } = options;
   const directory = path.join(ROOT_DIRECTORY, '.local', name);
@@ -59,6 +60,7 @@ export async function startBackend(options: BackendOptions): Promise<void> {
   await watchFunctions(functionsDirectory);
 
   startBillingServer(bindHost, ports.billing);
+  startAppleServer(ports.apple);
   startServerProcess(
     'maildev',
     [

@@ -12,10 +12,18 @@ configure({ asyncUtilTimeout: 15_000 });
 jest.mock('react-native-worklets', () =>
   jest.requireActual('react-native-worklets/lib/module/mock'),
 );
-jest.mock('react-native-reanimated', () => ({
-  ...jest.requireActual('react-native-reanimated/mock'),
-  useReducedMotion: () => false,
-}));
+jest.mock('react-native-reanimated', () => {
+  const { useState } = jest.requireActual('react');
+  const libraryMock = jest.requireActual('react-native-reanimated/mock');
+  const createSharedValue = libraryMock.useSharedValue;
+  return {
+    ...libraryMock,
+    useFrameCallback: () => ({ setActive: jest.fn() }),
+    useReducedMotion: () => false,
+    // The library's mock returns a new shared value on every render.
+    useSharedValue: (value: unknown) => useState(() => createSharedValue(value))[0],
+  };
+});
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
