@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+
+import { Icon } from '@/components/ui/Icon';
+import type { ThemeColors } from '@/constants/theme';
+import { type CaptionFontSizes, fitCaption } from '@/lib/geometry/caption';
+import type { Outline } from '@/lib/geometry/primitives';
+import { parseTableNumber } from '@/lib/tables/tableNumbers';
+import type { Table } from '@/types/seatingPlan';
+
+import { DrawingCaption, ICON_PLACEHOLDER } from './DrawingCaption';
+import type { DetailLevel } from './DrawingFrame';
+import { DrawingText } from './DrawingText';
+
+interface TableCaptionProps {
+  table: Pick<Table, 'label' | 'seatCount' | 'isReserved'>;
+  outline: Outline;
+  seatedCount: number;
+  detailLevel: DetailLevel;
+  renderScale: number;
+  colors: ThemeColors;
+}
+
+const NUMBER_FONT_SIZES: Record<DetailLevel, CaptionFontSizes> = {
+  overview: { maxTitleSize: 36, minTitleSize: 22, maxSubtitleSize: 26 },
+  detail: { maxTitleSize: 24, minTitleSize: 11, maxSubtitleSize: 14 },
+};
+const NAME_FONT_SIZES: Record<DetailLevel, CaptionFontSizes> = {
+  overview: { ...NUMBER_FONT_SIZES.overview, maxTitleSize: 31 },
+  detail: { ...NUMBER_FONT_SIZES.detail, maxTitleSize: 18 },
+};
+
+export const RESERVED_ICON = 'bookmark';
+
+/** A table's label and filled/total count, upright inside its outline. */
+export function TableCaption({
+  table: { label, seatCount, isReserved },
+  outline,
+  seatedCount,
+  detailLevel,
+  renderScale,
+  colors,
+}: TableCaptionProps): ReactElement {
+  const countText = `${seatedCount}/${seatCount}`;
+  const layout = fitCaption(
+    outline,
+    { title: label, subtitle: isReserved ? ICON_PLACEHOLDER + countText : countText },
+    (parseTableNumber(label) === null ? NAME_FONT_SIZES : NUMBER_FONT_SIZES)[detailLevel],
+  );
+  const subtitleSize = layout.subtitleSize * renderScale;
+  return (
+    <DrawingCaption
+      layout={layout}
+      renderScale={renderScale}
+      title={label}
+      weight="bold"
+      color={colors.text}
+    >
+      {isReserved && <Icon name={RESERVED_ICON} size={subtitleSize} color="primary" />}
+      <DrawingText fontSize={subtitleSize} weight="medium" color={colors.textSecondary}>
+        {countText}
+      </DrawingText>
+    </DrawingCaption>
+  );
+}
