@@ -1,6 +1,7 @@
 const MESSAGE_BY_ERROR_CODE = {
   unreachable: 'We couldn’t reach Sitwell. Check your connection and try again.',
   'rate-limited': 'That’s a lot of tries in a short time. Wait a few minutes and try again.',
+  'daily-limit': 'That’s as many emails as we can send today. Try again tomorrow.',
   'invalid-input': 'Something in what you entered isn’t right. Check it and try again.',
   unauthenticated: 'You’ve been signed out. Sign in again to continue.',
   forbidden: 'You don’t have permission to do that.',
@@ -10,6 +11,9 @@ const MESSAGE_BY_ERROR_CODE = {
   'code-expired': 'That code has expired. Send a new one to continue.',
   'code-locked': 'Too many wrong tries. Send a new code to continue.',
   'event-limit': 'The free plan includes one event. Upgrade to Pro for more.',
+  'already-member': 'This person is already on the event.',
+  'apple-revocation-failed':
+    'We couldn’t disconnect your Apple Account, so nothing was deleted. Please try again.',
   unknown: 'Something went wrong. Please try again.',
 };
 

@@ -1,5 +1,8 @@
 import { z } from 'zod';
 
+import { INVITE_TOKEN_LENGTH } from '@/constants/invites';
+import type { InviteLookup, ReceivedInvite, SentInvite } from '@/types/invite';
+
 export const emailSchema = z
   .string()
   .trim()
@@ -8,7 +11,13 @@ export const emailSchema = z
 
 export const documentIdSchema = z.string().regex(/^[\w-]{1,128}$/);
 
+export const inviteRoleSchema = z.enum(['collaborator', 'viewer']);
+
+export const inviteTokenSchema = z.hex().length(INVITE_TOKEN_LENGTH);
+
 const eventInputSchema = z.object({ eventId: documentIdSchema });
+const memberInputSchema = eventInputSchema.extend({ userId: documentIdSchema });
+const tokenInputSchema = z.object({ token: inviteTokenSchema });
 
 /** The input of each callable Cloud Function, by function name. */
 export const callableInputSchemas = {
@@ -19,6 +28,14 @@ export const callableInputSchemas = {
   deleteEvent: eventInputSchema,
   restoreEvent: eventInputSchema,
   deleteAccount: z.object({ appleAuthorizationCode: z.string().max(2000).nullable() }),
+  sendInvite: eventInputSchema.extend({ email: emailSchema, role: inviteRoleSchema }),
+  revokeInvite: eventInputSchema.extend({ inviteId: documentIdSchema }),
+  previewInvite: tokenInputSchema,
+  acceptInvite: tokenInputSchema,
+  declineInvite: tokenInputSchema,
+  listReceivedInvites: z.object({}),
+  changeMemberRole: memberInputSchema.extend({ role: inviteRoleSchema }),
+  removeMember: memberInputSchema,
 };
 
 export type CallableName = keyof typeof callableInputSchemas;
@@ -33,4 +50,12 @@ export interface CallableResults {
   deleteEvent: null;
   restoreEvent: null;
   deleteAccount: null;
+  sendInvite: SentInvite;
+  revokeInvite: null;
+  previewInvite: InviteLookup;
+  acceptInvite: InviteLookup;
+  declineInvite: null;
+  listReceivedInvites: ReceivedInvite[];
+  changeMemberRole: null;
+  removeMember: null;
 }

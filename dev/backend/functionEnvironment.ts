@@ -15,7 +15,7 @@ export function getFunctionParameters({
     PLAY_STORE_URL: 'https://sitwell.example/google-play',
     // Every local client and test has the same IP address.
     SIGN_IN_CALLER_HOURLY_LIMIT: '100000',
-    APPLE_AUTH_URL: `http://${LOOPBACK_HOST}:${ports.tasks + 1}/auth`,
+    APPLE_AUTH_URL: `http://${LOOPBACK_HOST}:${ports.apple}/auth`,
     APPLE_CLIENT_ID: 'app.sitwell',
     APPLE_TEAM_ID: 'DEVTEAM000',
     APPLE_KEY_ID: 'DEVKEY0000',
