@@ -1,5 +1,21 @@
+import { delay } from 'es-toolkit';
+
 import type { OnlineContactsService } from '@/services/interfaces/onlineContacts';
 
+import { buildSampleContacts } from './sampleContacts';
+
+const LATENCY_MS = 600;
+const CONTACT_COUNT = 48;
+
 export function createFakeOnlineContacts(): OnlineContactsService {
-  return {} as OnlineContactsService; // SKELETON
+  return {
+    async fetchAddressBook() {
+      await delay(LATENCY_MS);
+      return {
+        accountEmail: 'maya@example.com',
+        contacts: buildSampleContacts(CONTACT_COUNT, ['Family', 'Friends', 'Work']),
+      };
+    },
+    disconnectAccount: () => Promise.resolve(),
+  };
 }

@@ -1,5 +1,39 @@
-import type { PhoneContactsService } from '@/services/interfaces/phoneContacts';
+import type { ContactsAccess, PhoneContactsService } from '@/services/interfaces/phoneContacts';
 
+import { buildSampleContacts } from './sampleContacts';
+
+/** The localStorage key of the fake's ContactsAccess value. */
+export const CONTACTS_ACCESS_KEY = 'fake.contactsAccess';
+
+const CONTACT_COUNT = 200;
+const LIMITED_ACCESS_INCREMENT = 4;
+
+/** Browser dialogs stand in for the system prompt and the Settings app. */
 export function createFakePhoneContacts(): PhoneContactsService {
-  return {} as PhoneContactsService; // SKELETON
+  let sharedCount = LIMITED_ACCESS_INCREMENT;
+
+  async function getAccess(): Promise<ContactsAccess> {
+    return (localStorage.getItem(CONTACTS_ACCESS_KEY) as ContactsAccess | null) ?? 'requestable';
+  }
+
+  async function requestAccess(): Promise<void> {
+    const isAllowed = window.confirm('Allow Sitwell to access your contacts?');
+    localStorage.setItem(CONTACTS_ACCESS_KEY, isAllowed ? 'granted' : 'denied');
+  }
+
+  return {
+    getAccess,
+    requestAccess,
+    async listContacts() {
+      return buildSampleContacts((await getAccess()) === 'limited' ? sharedCount : CONTACT_COUNT);
+    },
+    async extendLimitedAccess() {
+      sharedCount += LIMITED_ACCESS_INCREMENT;
+    },
+    async openSettings() {
+      await requestAccess();
+      // AppState reports this event as a return to the foreground.
+      document.dispatchEvent(new Event('visibilitychange'));
+    },
+  };
 }

@@ -1,0 +1,52 @@
+import { removeRemark } from './cellValues';
+import type { ColumnField } from './columnFields';
+import { HEADER_TERMS } from './vocabulary/headers';
+import { buildTermKey, consistsOfTerms } from './vocabulary/terms';
+
+/** 'name' ("Nom") and 'guest' ("Invitee") are resolved against the other columns. */
+export type NameKind = 'firstName' | 'lastName' | 'fullName' | 'reversedName' | 'name' | 'guest';
+
+const { filler, guest, name, firstName, lastName, fullName } = HEADER_TERMS;
+
+const KEYWORD_FIELDS = ['tags', 'notes', 'table', 'seat', 'rsvp', 'party'] as const;
+const UNAMBIGUOUS_KINDS = ['tags', 'notes', 'table', 'rsvp', 'partySize', 'ignored'] as const;
+
+/** Like `buildTermKey`, and splits "firstName" and "Child1" into words. */
+export function buildHeaderKey(header: string): string {
+  return buildTermKey(header.replace(/([a-z])(?=[A-Z][a-z]|ID|\d)/g, '$1 '));
+}
+
+/** Returns the name that `headerKey` denotes, or null if it has other words ("Company name"). */
+export function getNameKind(headerKey: string): NameKind | null {
+  const qualifiedKey = filler.removeFrom(headerKey);
+  const key = guest.removeFrom(qualifiedKey);
+  if (key === '') return qualifiedKey === '' ? null : 'guest';
+  if (!consistsOfTerms(key, [firstName, lastName, fullName, name])) return null;
+
+  if (HEADER_TERMS.lastThenFirst.occursIn(key)) return 'reversedName';
+  if (HEADER_TERMS.firstThenLast.occursIn(key) || fullName.occursIn(key)) return 'fullName';
+  if (firstName.occursIn(key)) return 'firstName';
+  return lastName.occursIn(key) ? 'lastName' : 'name';
+}
+
+/** Like `getNameKind`, and ignores a remark in parentheses: "Name (as on your badge)". */
+export function getHeaderNameKind(header: string): NameKind | null {
+  return getNameKind(buildHeaderKey(header)) ?? getNameKind(buildHeaderKey(removeRemark(header)));
+}
+
+/** Returns the fields whose terms occur in `headerKey`, most specific first. */
+export function getKeywordFields(headerKey: string): ColumnField[] {
+  return KEYWORD_FIELDS.filter((field) => HEADER_TERMS[field].occursIn(headerKey));
+}
+
+/** Returns how many of `cells` are headers that a guest's row is unlikely to contain. */
+export function countKnownHeaders(cells: readonly string[]): number {
+  return cells.filter((cell) => {
+    if (cell === '' || /@|\d\d/.test(cell)) return false;
+    const key = HEADER_TERMS.count.removeFrom(buildHeaderKey(cell));
+    return (
+      UNAMBIGUOUS_KINDS.some((kind) => HEADER_TERMS[kind].equals(key)) ||
+      getHeaderNameKind(cell) !== null
+    );
+  }).length;
+}

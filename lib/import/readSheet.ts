@@ -1,0 +1,134 @@
+import { maxBy, range, takeWhile } from 'es-toolkit';
+
+import { isTitle, parseRsvp, parseTableHeading } from './cellValues';
+import { countKnownHeaders, getHeaderNameKind } from './classifyHeader';
+import { ImportError, MAX_ROW_COUNT, REFUSALS } from './importError';
+import { getFilledCells, HEADER_SEARCH_ROW_COUNT, parseRows, type SheetRow } from './parseRows';
+
+export interface SheetColumn {
+  /** Empty when the sheet or the column has no header. */
+  header: string;
+  /** The first distinct non-empty cells; none for an empty column. */
+  samples: string[];
+}
+
+export interface GuestSheet {
+  /** The rows above the header, or above the first guest. */
+  titleRows: SheetRow[];
+  headerRow: SheetRow | null;
+  rows: SheetRow[];
+  columns: SheetColumn[];
+}
+
+const MAX_SAMPLE_COUNT = 30;
+const LIST_MARKER = /^ *(?:[-*•◦▪☐–]|\d+[.)])[ \t]+(?:\[[ x]\] )?/gm;
+
+function collectSamples(rows: readonly SheetRow[], columnIndex: number, header: string): string[] {
+  const samples = new Set<string>();
+  for (const { cells } of rows) {
+    const cell = cells[columnIndex];
+    if (cell && samples.add(cell).size === MAX_SAMPLE_COUNT) break;
+  }
+  if (samples.size > 1) samples.delete(header);
+  return [...samples];
+}
+
+function buildSheet(allRows: SheetRow[], titleRowCount: number, hasHeader: boolean): GuestSheet {
+  const headerRow = hasHeader ? (allRows[titleRowCount] ?? null) : null;
+  const rows = allRows.slice(titleRowCount + Number(hasHeader));
+  const columnCount = Math.max(0, ...allRows.map(({ cells }) => cells.length));
+  const columns = range(columnCount).map((index) => {
+    const header = headerRow?.cells[index] ?? '';
+    return { header, samples: collectSamples(rows, index, header) };
+  });
+  return { titleRows: allRows.slice(0, titleRowCount), headerRow, rows, columns };
+}
+
+function isTitleRow(row: SheetRow): boolean {
+  const [cell = '', ...otherCells] = getFilledCells(row);
+  return otherCells.length === 0 && isTitle(cell) && parseTableHeading(cell) === null;
+}
+
+/** Returns the evidence that `row` is the header; 0 means that it is not. */
+function scoreHeaderRow(row: SheetRow, previousRows: readonly SheetRow[]): number {
+  const cells = getFilledCells(row);
+  const knownCount = countKnownHeaders(cells);
+  if (knownCount === 0) return 0;
+
+  const nameKinds = cells.map(getHeaderNameKind);
+  if (nameKinds.some((kind) => kind !== null && kind !== 'guest')) return knownCount + 1;
+
+  // "Guest" and "Attending" also occur as a guest's values, so they need more evidence.
+  const isFirstFullRow = previousRows.every(
+    (previousRow) =>
+      isTitleRow(previousRow) || getFilledCells(previousRow).length * 2 <= cells.length,
+  );
+  const unambiguousCount = countKnownHeaders(
+    cells.filter((cell, index) => nameKinds[index] === null && parseRsvp(cell) === null),
+  );
+  const hasEvidence =
+    nameKinds[0] === 'guest' || (unambiguousCount > 0 && knownCount * 3 >= cells.length);
+  return isFirstFullRow && hasEvidence && !isTitleRow(row) ? knownCount : 0;
+}
+
+function findHeaderIndex(rows: readonly SheetRow[]): number | undefined {
+  const candidates = rows
+    .slice(0, HEADER_SEARCH_ROW_COUNT)
+    .map((row, index) => ({ index, score: scoreHeaderRow(row, rows.slice(0, index)) }))
+    .filter(({ score }) => score > 0);
+  return maxBy(candidates, ({ score }) => score)?.index;
+}
+
+/** Rewrites a sheet with one column per table as one row per guest; null for any other sheet. */
+function unpivotTableColumns([firstRow, ...rows]: readonly SheetRow[]): SheetRow[] | null {
+  if (!firstRow) return null;
+  const tableCount = firstRow.cells.filter((cell) => parseTableHeading(cell) !== null).length;
+  if (tableCount < 2) return null;
+  const guestRows = rows.flatMap(({ rowNumber, cells }) =>
+    cells.flatMap((cell, index) =>
+      /\D/.test(cell) ? [{ rowNumber, cells: [cell, firstRow.cells[index] ?? ''] }] : [],
+    ),
+  );
+  return [{ rowNumber: firstRow.rowNumber, cells: ['Name', 'Table'] }, ...guestRows];
+}
+
+function locateData(rows: SheetRow[]): GuestSheet {
+  const titleRows = takeWhile(rows, isTitleRow);
+  const unpivotedRows = unpivotTableColumns(rows.slice(titleRows.length));
+  if (unpivotedRows) return buildSheet([...titleRows, ...unpivotedRows], titleRows.length, true);
+  const headerIndex = findHeaderIndex(rows);
+  return buildSheet(rows, headerIndex ?? titleRows.length, headerIndex !== undefined);
+}
+
+/** Splits delimited `text` into titles, a header and data rows. Throws an ImportError. */
+export function readSheet(text: string): GuestSheet {
+  const sheet = locateData(parseRows(text));
+  const [firstRow, lastRow] = [sheet.rows[0], sheet.rows.at(-1)];
+  if (!firstRow || !lastRow) throw new ImportError(REFUSALS.empty);
+  if (lastRow.rowNumber - firstRow.rowNumber >= MAX_ROW_COUNT) {
+    throw new ImportError(REFUSALS.tooManyRows);
+  }
+  return sheet;
+}
+
+/** Like `readSheet`, and accepts bullets, numbering and a single line of comma-separated names. */
+export function readPastedSheet(text: string): GuestSheet {
+  const items = text.trim().split(/[,;] */);
+  const isInlineList =
+    !/[\r\n\t]/.test(text.trim()) &&
+    (items.length > 2 || items.every((item) => item.includes(' ')));
+  return readSheet(isInlineList ? items.join('\n') : text.replace(LIST_MARKER, ''));
+}
+
+/** Returns `sheet` with the row below its titles read as the header or as a guest. */
+export function setHasHeader(
+  { titleRows, headerRow, rows }: GuestSheet,
+  hasHeader: boolean,
+): GuestSheet {
+  const allRows = [...titleRows, ...(headerRow ? [headerRow] : []), ...rows];
+  return buildSheet(allRows, titleRows.length, hasHeader);
+}
+
+export function formatColumnName({ header }: SheetColumn, columnIndex: number): string {
+  return header || `Column ${columnIndex + 1}`;
+}

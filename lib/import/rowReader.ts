@@ -1,0 +1,91 @@
+import { mapValues, memoize } from 'es-toolkit';
+
+import { MAX_SEAT_COUNT } from '@/constants/limits';
+import { collapseWhitespace } from '@/lib/text/formatText';
+
+import type { GuestCandidate } from './candidates';
+import { isPlaceholder, parseCount, parseRsvp, parseTableLabel, parseTags } from './cellValues';
+import { buildHeaderKey } from './classifyHeader';
+import { COLUMN_FIELDS, type ColumnField, type ColumnMapping } from './columnFields';
+import type { SheetRow } from './parseRows';
+import type { GuestSheet } from './readSheet';
+import { parseTagList } from './sitwellCsv';
+import { isSitwellExport } from './suggestMapping';
+import { HEADER_TERMS } from './vocabulary/headers';
+
+/** The values that everyone on a row shares. */
+export type RowDetails = Pick<
+  GuestCandidate,
+  'party' | 'notes' | 'rsvpStatus' | 'tags' | 'tableLabel' | 'seatIndex' | 'warnings'
+>;
+
+export interface RowReader {
+  /** Whether cells are taken as written, because Sitwell exported them. */
+  isLiteral: boolean;
+  /** Returns one cell per column that is mapped to `field`. */
+  getCells: (row: SheetRow, field: ColumnField) => string[];
+  /** Returns the cell of the first column that is mapped to `field`, or ''. */
+  getCell: (row: SheetRow, field: ColumnField) => string;
+  getHeaders: (field: ColumnField) => string[];
+  readDetails: (row: SheetRow) => RowDetails;
+}
+
+/** Reads rows by field. Cell parsers are memoized, since a column repeats few distinct values. */
+export function createRowReader(sheet: GuestSheet, mapping: ColumnMapping): RowReader {
+  const isLiteral = isSitwellExport(sheet);
+  const indexesByField = mapValues(COLUMN_FIELDS, (_description, field) =>
+    mapping.flatMap((mappedField, index) => (mappedField === field ? [index] : [])),
+  );
+
+  const getCells: RowReader['getCells'] = ({ cells }, field) =>
+    indexesByField[field].map((index) => cells[index] ?? '');
+  const getCell: RowReader['getCell'] = (row, field) => getCells(row, field)[0] ?? '';
+  const getHeaders: RowReader['getHeaders'] = (field) =>
+    indexesByField[field].map((index) => sheet.columns[index]?.header ?? '');
+
+  const readRsvp = memoize(parseRsvp);
+  const readTable = memoize((cell: string) => (isLiteral ? cell || null : parseTableLabel(cell)));
+  const readParty = memoize((cell: string) => {
+    if (isLiteral) return cell || null;
+    return isPlaceholder(cell) && !/^\w$/.test(cell) ? null : collapseWhitespace(cell);
+  });
+  const tagReaders = getHeaders('tags').map((header) =>
+    memoize((cell: string) =>
+      isLiteral && header === 'Tags'
+        ? parseTagList(cell)
+            .map((tag) => tag.trim())
+            .filter(Boolean)
+        : parseTags(cell, header),
+    ),
+  );
+  // A value from a column such as "Partner meal" means nothing without its header.
+  const notePrefixes = getHeaders('notes').map((header) =>
+    header === '' || HEADER_TERMS.notes.occursIn(buildHeaderKey(header)) ? '' : `${header}: `,
+  );
+
+  function readDetails(row: SheetRow): RowDetails {
+    const warnings: string[] = [];
+    const rsvpCell = getCell(row, 'rsvp');
+    const rsvpStatus = readRsvp(rsvpCell);
+    if (rsvpStatus === null) warnings.push(`The reply “${rsvpCell}” isn’t clear, so it’s pending.`);
+
+    const seatCell = getCell(row, 'seat');
+    const seatNumber = seatCell === '' ? 0 : (parseCount(seatCell.replace(/^\D+ /, '')) ?? 0);
+    const isValidSeat = seatNumber >= 1 && seatNumber <= MAX_SEAT_COUNT;
+    if (!isValidSeat && !isPlaceholder(seatCell)) warnings.push(`There is no seat “${seatCell}”.`);
+
+    return {
+      party: readParty(getCell(row, 'party')),
+      notes: getCells(row, 'notes')
+        .flatMap((cell, index) => (cell === '' ? [] : [`${notePrefixes[index]}${cell}`]))
+        .join('\n'),
+      rsvpStatus: rsvpStatus ?? 'pending',
+      tags: getCells(row, 'tags').flatMap((cell, index) => tagReaders[index]?.(cell) ?? []),
+      tableLabel: readTable(getCell(row, 'table')),
+      seatIndex: isValidSeat ? seatNumber - 1 : null,
+      warnings,
+    };
+  }
+
+  return { isLiteral, getCells, getCell, getHeaders, readDetails };
+}
