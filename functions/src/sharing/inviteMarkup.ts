@@ -5,7 +5,7 @@ import type { InviteRole, ReceivedInvite } from '@/types/invite';
 import { renderHeading, renderParagraph } from '../markup';
 
 /** `Date.parse` reads `yyyy-MM-dd` as midnight UTC, so formatting in UTC keeps the calendar day. */
-const calendarDayFormat = new Intl.DateTimeFormat('en-GB', { dateStyle: 'full', timeZone: 'UTC' });
+const calendarDayFormat = new Intl.DateTimeFormat('en-US', { dateStyle: 'full', timeZone: 'UTC' });
 
 export function describeInviteRole(role: InviteRole): string {
   return `As a ${role}, you can ${PERMISSIONS_BY_ROLE[role]}.`;
