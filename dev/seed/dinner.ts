@@ -5,7 +5,7 @@ export const DINNER: SampleEvent = {
   tagNames: ['Vegan', 'Nut allergy', 'Child'],
   tables: [
     { label: '1', shape: 'oval', seatCount: 10, x: 0, y: 0 },
-    { label: '2', shape: 'square', seatCount: 4, x: 0, y: 380 },
+    { label: '2', shape: 'square', seatCount: 4, x: 0, y: 290 },
   ],
   floorObjects: [],
   parties: [

@@ -42,7 +42,7 @@ function getAxisDirection(component: number, threshold: number): number {
  * The label starts beyond the seat's outer tangent. Tables are convex, so that half-plane contains
  * no part of the table or of any seat. It then moves along the normal until it clears `obstacles`.
  */
-function positionLabel(seat: SeatPosition, size: Size, obstacles: Box[]): NameLabel {
+export function positionLabel(seat: SeatPosition, size: Size, obstacles: Box[]): NameLabel {
   const { normal } = seat;
   const directionX = getAxisDirection(normal.x, CENTERING_THRESHOLD.x);
   const directionY = getAxisDirection(normal.y, CENTERING_THRESHOLD.y);
