@@ -57,7 +57,7 @@ function createLayerConfig(layer, index) {
 }
 
 module.exports = defineConfig([
-  globalIgnores(['**/dist/', '**/.expo/', '**/.local/', '{,dev/}{android,ios}/']),
+  globalIgnores(['**/dist/', '**/.expo/', '**/*.local/', '{,dev/}{android,ios}/']),
   expoConfig,
   {
     rules: {

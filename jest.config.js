@@ -18,7 +18,7 @@ const ES_MODULE_PACKAGES = [
 
 const sharedConfig = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
-  modulePathIgnorePatterns: ['<rootDir>/(functions/)?\\.local/'],
+  modulePathIgnorePatterns: ['<rootDir>/.*\\.local/'],
 };
 
 function createNodeProject(displayName, overrides) {

@@ -47,8 +47,8 @@ async function watchFunctions(functionsDirectory: string): Promise<void> {
 export async function startBackend(options: BackendOptions): Promise<void> {
   const { name, shouldPersistData, bindHost, ports } = options;
   const directory = path.join(ROOT_DIRECTORY, '.local', name);
-  // Inside functions/, so that the workspace's dependencies resolve.
-  const functionsDirectory = path.join(ROOT_DIRECTORY, 'functions/.local', name);
+  // Inside functions/, so that its dependencies resolve. The emulator does not watch dot directories.
+  const functionsDirectory = path.join(ROOT_DIRECTORY, 'functions/emulator.local', name);
   const dataDirectory = path.join(directory, 'data');
   const logPath = path.join(directory, 'emulators.log');
   // The Firebase CLI requires firestore.rules to be inside the configuration's directory.
