@@ -1,4 +1,7 @@
+import { selectProfile, selectUserId } from '@/store/selectors/account';
 import type { UserProfile } from '@/types/account';
+
+import { useAppSelector } from './useStore';
 
 export interface Session {
   /** Null while signed out. Read from storage, so it is set on an offline start. */
@@ -8,5 +11,5 @@ export interface Session {
 }
 
 export function useSession(): Session {
-  return { userId: null, profile: null }; // SKELETON
+  return { userId: useAppSelector(selectUserId), profile: useAppSelector(selectProfile) };
 }

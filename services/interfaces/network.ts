@@ -1,1 +1,4 @@
-export interface NetworkService {}
+export interface NetworkService {
+  /** Calls `listener` with the current state, then on every change. */
+  subscribeToConnection(listener: (isOnline: boolean) => void): () => void;
+}

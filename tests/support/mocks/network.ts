@@ -1,5 +1,21 @@
 import type { NetworkService } from '@/services/interfaces/network';
 
-export function createMockNetwork(): NetworkService {
-  return {} as NetworkService; // SKELETON
+export interface MockNetwork extends NetworkService {
+  setIsOnline: (isOnline: boolean) => void;
+}
+
+export function createMockNetwork(isInitiallyOnline = true): MockNetwork {
+  const listeners = new Set<(isOnline: boolean) => void>();
+  let isOnline = isInitiallyOnline;
+  return {
+    subscribeToConnection(listener) {
+      listeners.add(listener);
+      listener(isOnline);
+      return () => listeners.delete(listener);
+    },
+    setIsOnline(value) {
+      isOnline = value;
+      listeners.forEach((listener) => listener(value));
+    },
+  };
 }

@@ -1,0 +1,33 @@
+import { createContext, useMemo } from 'react';
+
+import { selectUserId } from '@/store/selectors/account';
+import type { SessionManager } from '@/store/SessionManager';
+import { queueChanges } from '@/store/thunks/queueChanges';
+
+import { useRequiredContext } from './useRequiredContext';
+import { useAppDispatch, useAppSelector } from './useStore';
+
+export interface AccountActions {
+  /** Queued like an edit, so it works offline. */
+  saveDisplayName: (displayName: string) => void;
+  /** Signs out and removes the user's data from this device, including unsent changes. */
+  signOutAndWipe: () => Promise<void>;
+}
+
+export const SessionManagerContext = createContext<SessionManager | null>(null);
+
+export function useAccountActions(): AccountActions {
+  const sessionManager = useRequiredContext(SessionManagerContext, 'SessionManagerContext');
+  const dispatch = useAppDispatch();
+  const userId = useAppSelector(selectUserId);
+  return useMemo(
+    () => ({
+      saveDisplayName: (displayName) =>
+        dispatch(
+          queueChanges('Change your name', [{ type: 'renameUser', eventId: null, displayName }]),
+        ),
+      signOutAndWipe: () => sessionManager.signOutAndWipe(userId),
+    }),
+    [dispatch, sessionManager, userId],
+  );
+}

@@ -1,0 +1,65 @@
+import { useMemo } from 'react';
+
+import { selectCanAddEvent, selectEvent } from '@/store/selectors/events';
+import { eventLeaveStarted } from '@/store/slices/session';
+import { createEvent, deleteEvent, restoreEvent, updateEvent } from '@/store/thunks/eventEdits';
+import type { Change } from '@/types/change';
+import type { EventDetails, SeatingEvent } from '@/types/event';
+
+import { useRefusalPrompt } from './useRefusalPrompt';
+import { useServices } from './useServices';
+import { useAppStore } from './useStore';
+import { useToast } from './useToast';
+
+export interface EventActions {
+  /** Returns the new event's id or, after explaining the limit that prevents it, null. */
+  createEvent: (details: EventDetails, initialChange?: Change) => string | null;
+  updateEvent: (eventId: string, details: EventDetails) => void;
+  /** Deletes the event for all members, and offers Undo in a toast. */
+  deleteEvent: (eventId: string) => void;
+  /** Returns whether the account has room for another event, and offers Pro when it has not. */
+  checkEventAllowance: () => boolean;
+  /** Call before leaving an event, so that its removal is not reported to the user. */
+  suppressRemovalNotice: (eventId: string) => void;
+}
+
+const UNDO_DURATION_MS = 10_000;
+
+export function useEventActions(): EventActions {
+  const { dispatch, getState } = useAppStore();
+  const { createId } = useServices();
+  const showRefusal = useRefusalPrompt();
+  const showToast = useToast();
+
+  return useMemo(() => {
+    function undoDeletion(event: SeatingEvent): void {
+      const reason = dispatch(restoreEvent(event));
+      if (reason) void showRefusal(reason, null);
+    }
+
+    return {
+      createEvent(details, initialChange) {
+        const eventId = createId();
+        const reason = dispatch(createEvent(eventId, details, initialChange));
+        if (reason) void showRefusal(reason, null);
+        return reason ? null : eventId;
+      },
+      updateEvent: (eventId, details) => dispatch(updateEvent(eventId, details)),
+      deleteEvent(eventId) {
+        const event = selectEvent(getState(), eventId);
+        if (!event) return;
+        dispatch(deleteEvent(event));
+        showToast(`${event.name} deleted`, {
+          action: { label: 'Undo', onPress: () => undoDeletion(event) },
+          durationMs: UNDO_DURATION_MS,
+        });
+      },
+      checkEventAllowance() {
+        const canAddEvent = selectCanAddEvent(getState());
+        if (!canAddEvent) void showRefusal('eventLimit', null);
+        return canAddEvent;
+      },
+      suppressRemovalNotice: (eventId) => dispatch(eventLeaveStarted(eventId)),
+    };
+  }, [createId, dispatch, getState, showRefusal, showToast]);
+}

@@ -1,0 +1,23 @@
+import { useCallback } from 'react';
+
+import { exportOptionsUpdated } from '@/store/slices/preferences';
+import type { ExportOptions } from '@/types/export';
+
+import { useAppDispatch, useAppSelector } from './useStore';
+
+export interface StoredExportOptions {
+  /** Holds only the choices that the user has made. */
+  exportOptions: Partial<ExportOptions>;
+  updateExportOptions: (options: Partial<ExportOptions>) => void;
+}
+
+export function useExportOptions(): StoredExportOptions {
+  const dispatch = useAppDispatch();
+  return {
+    exportOptions: useAppSelector((state) => state.preferences.exportOptions),
+    updateExportOptions: useCallback(
+      (options: Partial<ExportOptions>) => void dispatch(exportOptionsUpdated(options)),
+      [dispatch],
+    ),
+  };
+}

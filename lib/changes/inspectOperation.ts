@@ -1,0 +1,72 @@
+import { isEqual } from 'es-toolkit';
+
+import type { RecordOperation } from '@/types/change';
+import type { CollectionName, Guest, Seat } from '@/types/seatingPlan';
+
+export interface RecordReference {
+  collection: CollectionName;
+  id: string;
+}
+
+export const COLLECTION_NAMES = [
+  'tables',
+  'guests',
+  'tags',
+  'guestTags',
+  'constraints',
+  'floorObjects',
+] as const satisfies CollectionName[];
+
+export const NO_SEAT = { tableId: null, seatIndex: null };
+
+export function getRecordKey({ collection, id }: RecordReference): string {
+  return `${collection}/${id}`;
+}
+
+export function getSeatKey({ tableId, seatIndex }: Seat): string {
+  return `seats/${tableId}/${seatIndex}`;
+}
+
+/** Returns the seat that `fields` name, or null. */
+export function getSeat({ tableId, seatIndex }: Partial<Guest> = {}): Seat | null {
+  return typeof tableId === 'string' && typeof seatIndex === 'number'
+    ? { tableId, seatIndex }
+    : null;
+}
+
+export function getClaimedSeat(operation: RecordOperation): Seat | null {
+  return operation.collection === 'guests' && operation.type !== 'delete'
+    ? getSeat(operation.after)
+    : null;
+}
+
+export function getVacatedSeat(operation: RecordOperation): Seat | null {
+  return operation.collection === 'guests' && operation.type !== 'create'
+    ? getSeat(operation.before)
+    : null;
+}
+
+/** Returns the seat count that `operation` leaves an existing table with: 0 for a deletion. */
+export function getResizedSeatCount(operation: RecordOperation): number | null {
+  if (operation.collection !== 'tables' || operation.type === 'create') return null;
+  return operation.type === 'delete' ? 0 : (operation.after.seatCount ?? null);
+}
+
+/** Returns the other records that must exist for `operation` to take full effect. */
+export function getRequiredRecords(operation: RecordOperation): RecordReference[] {
+  if (operation.collection === 'guestTags' && operation.type === 'create') {
+    return [
+      { collection: 'guests', id: operation.after.guestId },
+      { collection: 'tags', id: operation.after.tagId },
+    ];
+  }
+  const seat = getClaimedSeat(operation);
+  return seat ? [{ collection: 'tables', id: seat.tableId }] : [];
+}
+
+/** Returns whether a field of `before` has a third value in `record`: neither before nor after. */
+export function hasFieldConflict(record: object, before: object, after: object = before): boolean {
+  return (Object.keys(before) as (keyof object)[]).some(
+    (name) => !isEqual(record[name], before[name]) && !isEqual(record[name], after[name]),
+  );
+}

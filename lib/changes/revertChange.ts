@@ -1,0 +1,91 @@
+import type { Change, RecordOperation } from '@/types/change';
+import type { SeatingPlan } from '@/types/seatingPlan';
+
+import { applyChange } from './applyChange';
+import {
+  getClaimedSeat,
+  getRecordKey,
+  getSeat,
+  getSeatKey,
+  hasFieldConflict,
+  NO_SEAT,
+} from './inspectOperation';
+import { invertChange } from './invertChange';
+
+export interface Reversal {
+  change: Change;
+  /** Whether part of the original change stays, because of a later edit. */
+  isPartial: boolean;
+}
+
+function isApplicable(seatingPlan: SeatingPlan, operation: RecordOperation): boolean {
+  const record = seatingPlan[operation.collection][operation.id];
+  if (operation.type === 'create') return record === undefined;
+  return record !== undefined && !hasFieldConflict(record, operation.before);
+}
+
+/** Returns the keys of the records on either side of a broken seat or tag reference. */
+function findInconsistentRecordKeys({ tables, guests, tags, guestTags }: SeatingPlan): Set<string> {
+  const recordKeys = new Set<string>();
+  const guestIdBySeatKey = new Map<string, string>();
+  for (const guest of Object.values(guests)) {
+    const seat = getSeat(guest);
+    if (!seat) continue;
+    const occupantId = guestIdBySeatKey.get(getSeatKey(seat));
+    guestIdBySeatKey.set(getSeatKey(seat), guest.id);
+    if (occupantId) recordKeys.add(`guests/${guest.id}`).add(`guests/${occupantId}`);
+    if (guest.rsvpStatus === 'declined') recordKeys.add(`guests/${guest.id}`);
+    if (seat.seatIndex >= (tables[seat.tableId]?.seatCount ?? 0)) {
+      recordKeys.add(`guests/${guest.id}`).add(`tables/${seat.tableId}`);
+    }
+  }
+  for (const { id, guestId, tagId } of Object.values(guestTags)) {
+    if (!(guestId in guests)) recordKeys.add(`guestTags/${id}`).add(`guests/${guestId}`);
+    if (!(tagId in tags)) recordKeys.add(`guestTags/${id}`).add(`tags/${tagId}`);
+  }
+  return recordKeys;
+}
+
+/** Drops operations until the rest leave `seatingPlan` consistent. */
+function keepConsistentOperations(
+  seatingPlan: SeatingPlan,
+  operations: RecordOperation[],
+): RecordOperation[] {
+  const recordKeys = findInconsistentRecordKeys(
+    applyChange(seatingPlan, { description: '', operations }),
+  );
+  if (!operations.some((operation) => recordKeys.has(getRecordKey(operation)))) return operations;
+  const remainingOperations = operations.flatMap((operation) => {
+    if (!recordKeys.has(getRecordKey(operation))) return [operation];
+    // A restored guest whose seat is unavailable returns unseated.
+    return operation.type === 'create' && getClaimedSeat(operation)
+      ? [{ ...operation, after: { ...operation.after, ...NO_SEAT } } as RecordOperation]
+      : [];
+  });
+  return keepConsistentOperations(seatingPlan, remainingOperations);
+}
+
+/** Returns the inverse of `change`, without the operations that would revert a later edit. */
+export function revertChange(seatingPlan: SeatingPlan, change: Change): Reversal {
+  const inverseOperations = invertChange(change).operations;
+  const consistentOperations = new Set(
+    keepConsistentOperations(
+      seatingPlan,
+      inverseOperations.filter((operation) => isApplicable(seatingPlan, operation)),
+    ),
+  );
+  const skippedOperations = inverseOperations.filter(
+    (operation) => !consistentOperations.has(operation),
+  );
+  // A guest whose deletion is skipped keeps their tags.
+  const keptRecordIds = new Set(
+    skippedOperations.filter(({ type }) => type === 'delete').map(({ id }) => id),
+  );
+  const operations = [...consistentOperations].filter(
+    (operation) =>
+      operation.collection !== 'guestTags' ||
+      operation.type !== 'delete' ||
+      !keptRecordIds.has(operation.before.guestId),
+  );
+  return { change: { ...change, operations }, isPartial: skippedOperations.length > 0 };
+}

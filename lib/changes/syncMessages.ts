@@ -1,0 +1,76 @@
+/** The text that users see for refused changes and conflicts. */
+import { FREE_GUEST_LIMIT, MAX_GUEST_COUNT, MAX_TABLE_COUNT } from '@/constants/limits';
+import { formatGuestName } from '@/lib/seating/names';
+import { formatList, formatNumber } from '@/lib/text/formatText';
+import type { Conflict, ConflictReason, FailureReason } from '@/types/pendingChange';
+import type { SeatingPlan } from '@/types/seatingPlan';
+
+export interface FailureExplanation {
+  title: string;
+  message: string;
+  /** Whether upgrading the user's own account resolves the failure. */
+  isUpgradable: boolean;
+}
+
+const TEXT_BY_FAILURE_REASON: Record<FailureReason, { title: string; message: string }> = {
+  eventLimit: {
+    title: 'Upgrade for more events',
+    message: 'The free plan includes one event. With Pro you can plan as many as you like.',
+  },
+  guestLimit: {
+    title: 'Upgrade for more guests',
+    message: `The free plan includes ${FREE_GUEST_LIMIT} guests. With Pro there’s room for everyone.`,
+  },
+  guestCeiling: {
+    title: 'No room for more guests',
+    message: `An event can hold up to ${formatNumber(MAX_GUEST_COUNT)} guests.`,
+  },
+  tableCeiling: {
+    title: 'No room for more tables',
+    message: `An event can hold up to ${formatNumber(MAX_TABLE_COUNT)} tables.`,
+  },
+  readOnly: {
+    title: 'You can’t edit this event',
+    message: 'You’re a viewer of this event. Ask its owner to make you a collaborator.',
+  },
+  eventUnavailable: {
+    title: 'This event is no longer available',
+    message: 'The event was deleted, or it’s no longer shared with you.',
+  },
+  rejected: { title: 'That couldn’t be saved', message: 'Sitwell couldn’t accept this change.' },
+};
+
+const OWNER_NEEDS_PRO: FailureExplanation = {
+  title: 'The owner needs Pro',
+  message: `This event is on the free plan, which includes ${FREE_GUEST_LIMIT} guests. Ask its owner to upgrade.`,
+  isUpgradable: false,
+};
+
+export function explainFailure(reason: FailureReason, isOwner: boolean): FailureExplanation {
+  if (reason === 'guestLimit' && !isOwner) return OWNER_NEEDS_PRO;
+  const isUpgradable = reason === 'guestLimit' || reason === 'eventLimit';
+  return { ...TEXT_BY_FAILURE_REASON[reason], isUpgradable };
+}
+
+/** Returns one sentence for each kind of conflict that the change called `description` had. */
+export function describeConflicts(
+  description: string,
+  conflicts: Conflict[],
+  { guests }: SeatingPlan,
+): string[] {
+  function describeUnseated(reason: ConflictReason): string {
+    const names = conflicts
+      .filter((conflict) => conflict.reason === reason)
+      .map(({ id }) => guests[id])
+      .map((guest) => (guest ? formatGuestName(guest) : 'a guest'));
+    return `${formatList(names)} ${names.length === 1 ? 'is' : 'are'} now unseated.`;
+  }
+
+  const sentenceByReason: Record<ConflictReason, string> = {
+    seatTaken: `Seat taken: someone else got there first, so ${describeUnseated('seatTaken')}`,
+    seatRemoved: `Someone removed that seat, so ${describeUnseated('seatRemoved')}`,
+    superseded: `“${description}” clashed with a newer edit, so the newer one was kept.`,
+    deleted: `“${description}” involves something that has since been deleted.`,
+  };
+  return [...new Set(conflicts.map(({ reason }) => sentenceByReason[reason]))];
+}

@@ -1,0 +1,39 @@
+/** Converts Firestore documents to the app's types. The rules guarantee their shapes. */
+import {
+  doc,
+  type DocumentReference,
+  type DocumentSnapshot,
+  type Firestore,
+} from 'firebase/firestore';
+
+import type { SeatMap } from '@/lib/changes/PlanDraft';
+import type { SeatingEvent } from '@/types/event';
+import type { SyncCursor } from '@/types/pendingChange';
+
+export function getCursorReference(
+  firestore: Firestore,
+  userId: string,
+  clientId: string,
+): DocumentReference {
+  return doc(firestore, 'users', userId, 'syncCursors', clientId);
+}
+
+export function toCursor(snapshot: DocumentSnapshot): SyncCursor {
+  const { sequenceNumber = 0, outcome = '[]' } = snapshot.data() ?? {};
+  return { clientId: snapshot.id, sequenceNumber, conflicts: JSON.parse(outcome) };
+}
+
+/** Returns the document's fields and id, without a table's seat map. */
+export function toRecord<Result>(snapshot: DocumentSnapshot): Result {
+  const { guestIdBySeatIndex, ...fields } = snapshot.data() ?? {};
+  return { ...fields, id: snapshot.id } as Result;
+}
+
+export function toSeatMap(tableSnapshot: DocumentSnapshot): SeatMap {
+  return tableSnapshot.get('guestIdBySeatIndex') ?? {};
+}
+
+export function toEvent(snapshot: DocumentSnapshot): SeatingEvent {
+  const { deleted, deletedAt, ...fields } = snapshot.data() ?? {};
+  return { ownerPlan: 'free', ...fields, id: snapshot.id } as SeatingEvent;
+}

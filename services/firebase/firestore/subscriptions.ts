@@ -1,0 +1,95 @@
+import { collection, doc, type Firestore, limit, orderBy, query, where } from 'firebase/firestore';
+
+import { COLLECTION_NAMES } from '@/lib/changes/inspectOperation';
+import type {
+  AccountSnapshot,
+  PlanSnapshot,
+  RecordUpdates,
+  Subscription,
+} from '@/services/interfaces/database';
+import type { UserProfile } from '@/types/account';
+import type { ExportSnapshot, SeatingEvent } from '@/types/event';
+import type { SyncCursor } from '@/types/pendingChange';
+
+import { getCursorReference, toCursor, toEvent, toRecord } from './documents';
+import { ListenerGroup } from './ListenerGroup';
+
+/** Returns a group that listens to the cursors of `subscription` and reports its snapshots. */
+function createGroup<Snapshot>(
+  firestore: Firestore,
+  { userId, clientIds, onSnapshot, onError }: Subscription<Snapshot>,
+  takeSnapshot: (cursors: SyncCursor[]) => Snapshot,
+): ListenerGroup {
+  const cursorByClientId: Record<string, SyncCursor> = {};
+  const group = new ListenerGroup(
+    firestore,
+    () => onSnapshot(takeSnapshot(Object.values(cursorByClientId))),
+    onError,
+  );
+  for (const clientId of clientIds) {
+    group.addDocument(getCursorReference(firestore, userId, clientId), (snapshot) => {
+      cursorByClientId[clientId] = toCursor(snapshot);
+    });
+  }
+  return group;
+}
+
+export function subscribeToAccount(
+  firestore: Firestore,
+  subscription: Subscription<AccountSnapshot>,
+): () => void {
+  let profile: UserProfile | null = null;
+  let events: SeatingEvent[] = [];
+  const group = createGroup(firestore, subscription, (cursors) => ({ profile, events, cursors }));
+
+  group.addDocument(doc(firestore, 'users', subscription.userId), (snapshot) => {
+    profile = snapshot.exists() ? toRecord<UserProfile>(snapshot) : null;
+  });
+  group.addQuery(
+    query(
+      collection(firestore, 'events'),
+      where('memberIds', 'array-contains', subscription.userId),
+      where('deleted', '==', false),
+    ),
+    (snapshot) => {
+      events = snapshot.docs.map(toEvent);
+    },
+  );
+  return group.close;
+}
+
+export function subscribeToPlan(
+  firestore: Firestore,
+  eventId: string,
+  subscription: Subscription<PlanSnapshot>,
+): () => void {
+  let isComplete = true;
+  let recordUpdates: RecordUpdates = {};
+  let latestExport: ExportSnapshot | null = null;
+  const group = createGroup(firestore, subscription, (cursors) => {
+    const snapshot = { isComplete, recordUpdates, latestExport, cursors };
+    isComplete = false;
+    recordUpdates = {};
+    return snapshot;
+  });
+
+  for (const name of COLLECTION_NAMES) {
+    group.addQuery(collection(firestore, 'events', eventId, name), (snapshot) => {
+      const updates: Record<string, object | null> = (recordUpdates[name] ??= {});
+      for (const change of snapshot.docChanges()) {
+        updates[change.doc.id] = change.type === 'removed' ? null : toRecord<object>(change.doc);
+      }
+    });
+  }
+  group.addQuery(
+    query(
+      collection(firestore, 'events', eventId, 'exportSnapshots'),
+      orderBy('exportedAt', 'desc'),
+      limit(1),
+    ),
+    (snapshot) => {
+      latestExport = (snapshot.docs[0]?.data() as ExportSnapshot | undefined) ?? null;
+    },
+  );
+  return group.close;
+}

@@ -1,0 +1,52 @@
+import { difference, isEqual, omit, union } from 'es-toolkit';
+import { doc, type DocumentReference, type Transaction } from 'firebase/firestore';
+
+import { COLLECTION_NAMES } from '@/lib/changes/inspectOperation';
+import { mergeOperations } from '@/lib/changes/mergeOperations';
+import { PlanDraft } from '@/lib/changes/PlanDraft';
+import type { Conflict, PlanPayload } from '@/types/pendingChange';
+import type { WriteMetadata } from '@/types/seatingPlan';
+
+import type { PlanRecords } from './readPlanRecords';
+
+/** Merges `payload` into `records`, and writes the records, seat maps and quota that it changed. */
+export function writePlanChange(
+  transaction: Transaction,
+  eventReference: DocumentReference,
+  { seatingPlan: serverPlan, seatMapByTableId, quotaGuestIds }: PlanRecords,
+  payload: PlanPayload,
+  metadata: WriteMetadata,
+): Conflict[] {
+  const draft = new PlanDraft(serverPlan, seatMapByTableId);
+  const conflicts = mergeOperations(draft, payload, metadata);
+  const mergedPlan = draft.seatingPlan;
+
+  for (const name of COLLECTION_NAMES) {
+    for (const id of union(Object.keys(serverPlan[name]), Object.keys(mergedPlan[name]))) {
+      const record = mergedPlan[name][id];
+      if (record === serverPlan[name][id]) continue;
+      const reference = doc(eventReference, name, id);
+      if (!record) {
+        transaction.delete(reference);
+        continue;
+      }
+      const fields = {
+        ...omit(record, ['id']),
+        ...(name === 'tables' && { guestIdBySeatIndex: draft.getSeatMap(id) }),
+      };
+      if (id in serverPlan[name]) transaction.update(reference, fields);
+      else transaction.set(reference, fields);
+    }
+  }
+
+  const serverGuestIds = Object.keys(serverPlan.guests);
+  const mergedGuestIds = Object.keys(mergedPlan.guests);
+  const guestIds = union(
+    difference(quotaGuestIds, difference(serverGuestIds, mergedGuestIds)),
+    difference(mergedGuestIds, serverGuestIds),
+  );
+  if (!isEqual(guestIds, quotaGuestIds)) {
+    transaction.set(doc(eventReference, 'quotas/guests'), { guestIds });
+  }
+  return conflicts;
+}

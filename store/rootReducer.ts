@@ -1,0 +1,77 @@
+import { combineReducers, type UnknownAction } from '@reduxjs/toolkit';
+import { mapValues } from 'es-toolkit';
+
+import { buildLocalPlan, extendLocalPlan } from '@/lib/changes/localPlan';
+import { isPlanChange } from '@/lib/changes/pendingChanges';
+import type { PendingChange, PlanPayload } from '@/types/pendingChange';
+import type { SeatingPlan } from '@/types/seatingPlan';
+
+import { accountSlice } from './slices/account';
+import { confirmedPlansReducer } from './slices/confirmedPlans';
+import { eventsSlice } from './slices/events';
+import { exportSnapshotsSlice } from './slices/exportSnapshots';
+import { historySlice } from './slices/history';
+import { noticesSlice } from './slices/notices';
+import { pendingChangesReducer } from './slices/pendingChanges';
+import { preferencesSlice } from './slices/preferences';
+import { sessionSlice } from './slices/session';
+
+/** `seatingPlan` is `confirmedPlan` with `changes` applied. */
+interface LocalPlan {
+  seatingPlan: SeatingPlan;
+  confirmedPlan: SeatingPlan;
+  changes: PendingChange<PlanPayload>[];
+}
+
+const slicesReducer = combineReducers({
+  account: accountSlice.reducer,
+  confirmedPlans: confirmedPlansReducer,
+  events: eventsSlice.reducer,
+  exportSnapshots: exportSnapshotsSlice.reducer,
+  history: historySlice.reducer,
+  localPlans: (state: Record<string, LocalPlan> = {}) => state,
+  notices: noticesSlice.reducer,
+  pendingChanges: pendingChangesReducer,
+  preferences: preferencesSlice.reducer,
+  session: sessionSlice.reducer,
+});
+
+export type RootState = ReturnType<typeof slicesReducer>;
+
+/** Applies only the new changes when nothing else differs, so an edit never replays the queue. */
+function deriveLocalPlan(state: RootState, eventId: string, confirmedPlan: SeatingPlan): LocalPlan {
+  const previous = state.localPlans[eventId];
+  const userId = state.session.userId ?? '';
+  const changes = state.pendingChanges
+    .filter(isPlanChange)
+    .filter(({ payload, status }) => payload.eventId === eventId && status !== 'failed');
+  const isExtension =
+    previous?.confirmedPlan === confirmedPlan &&
+    previous.changes.every(({ id }, index) => id === changes[index]?.id);
+  if (isExtension && changes.length === previous.changes.length) return previous;
+  const seatingPlan = isExtension
+    ? extendLocalPlan(previous.seatingPlan, changes.slice(previous.changes.length), userId)
+    : buildLocalPlan(confirmedPlan, changes, userId, previous?.seatingPlan);
+  return { seatingPlan, confirmedPlan, changes };
+}
+
+/** Returns `state` with `localPlans` brought in line with its confirmed plans and its queue. */
+export function deriveLocalPlans(state: RootState): RootState {
+  return {
+    ...state,
+    localPlans: mapValues(state.confirmedPlans, (confirmedPlan, eventId) =>
+      deriveLocalPlan(state, eventId, confirmedPlan),
+    ),
+  };
+}
+
+export function rootReducer(
+  previousState: Partial<RootState> | undefined,
+  action: UnknownAction,
+): RootState {
+  const state = slicesReducer(previousState, action);
+  const hasSameInputs =
+    state.confirmedPlans === previousState?.confirmedPlans &&
+    state.pendingChanges === previousState.pendingChanges;
+  return hasSameInputs ? state : deriveLocalPlans(state);
+}

@@ -1,0 +1,42 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { compact, groupBy, uniq } from 'es-toolkit';
+
+import { countActions, getConfirmingEventId } from '@/lib/changes/pendingChanges';
+import type { PendingChange } from '@/types/pendingChange';
+
+import type { RootState } from '../rootReducer';
+
+/** The failed parts of one user action, in order. */
+export type FailedAction = [PendingChange, ...PendingChange[]];
+
+function selectPendingChanges(state: RootState): PendingChange[] {
+  return state.pendingChanges;
+}
+
+export const selectQueuedChanges = createSelector([selectPendingChanges], (changes) =>
+  changes.filter(({ status }) => status === 'queued'),
+);
+
+/** Selects the number of user actions that the server has not acknowledged. */
+export const selectUnsentCount = createSelector([selectQueuedChanges], countActions);
+
+export const selectFailedActions = createSelector([selectPendingChanges], (changes) => {
+  const failedChanges = changes.filter(({ status }) => status === 'failed');
+  return Object.values(groupBy(failedChanges, ({ actionId }) => actionId)) as FailedAction[];
+});
+
+/**
+ * Selects the events to subscribe to: the current one, and those with changes to confirm. An event
+ * is included only once the server lists it, since the rules deny the subscription until then.
+ */
+export const selectLiveEventIds = createSelector(
+  [
+    (state: RootState) => state.preferences.currentEventId,
+    (state: RootState) => state.events.confirmedById,
+    selectPendingChanges,
+  ],
+  (currentEventId, confirmedById, changes): string[] => {
+    const eventIds = changes.filter(({ status }) => status !== 'failed').map(getConfirmingEventId);
+    return compact(uniq([currentEventId, ...eventIds])).filter((id) => id in confirmedById);
+  },
+);

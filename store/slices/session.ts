@@ -1,0 +1,75 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import { changeCommitted, changesFailed, changesQueued, eventPurged } from '../actions';
+
+interface SessionState {
+  userId: string | null;
+  /** Random for each launch, so that storage restored from a backup reuses no sequence number. */
+  clientId: string;
+  lastSequenceNumber: number;
+  isOnline: boolean;
+  /** Whether the latest attempt to send a change got no answer. */
+  isServerUnreachable: boolean;
+  /** The only queued change that may have reached the server. */
+  lastAttemptedChangeId: string | null;
+  hasStorageWriteFailed: boolean;
+  /** The event that the user is leaving, whose removal needs no explanation. */
+  leavingEventId: string | null;
+}
+
+const initialState: SessionState = {
+  userId: null,
+  clientId: '',
+  lastSequenceNumber: 0,
+  isOnline: true,
+  isServerUnreachable: false,
+  lastAttemptedChangeId: null,
+  hasStorageWriteFailed: false,
+  leavingEventId: null,
+};
+
+/** State that lasts for one launch and one user. */
+export const sessionSlice = createSlice({
+  name: 'session',
+  initialState,
+  reducers: {
+    connectionChanged(state, { payload: isOnline }: PayloadAction<boolean>) {
+      state.isOnline = isOnline;
+      state.isServerUnreachable = false;
+    },
+    sendStarted(state, { payload: changeId }: PayloadAction<string>) {
+      state.lastAttemptedChangeId = changeId;
+    },
+    sendInterrupted(state) {
+      state.isServerUnreachable = true;
+    },
+    storageWriteSettled(state, { payload }: PayloadAction<{ hasFailed: boolean }>) {
+      state.hasStorageWriteFailed = payload.hasFailed;
+    },
+    eventLeaveStarted(state, { payload: eventId }: PayloadAction<string>) {
+      state.leavingEventId = eventId;
+    },
+  },
+  extraReducers: (builder) =>
+    builder
+      .addCase(changesQueued, (state, { payload: changes }) => {
+        state.lastSequenceNumber += changes.length;
+      })
+      .addCase(eventPurged, (state, { payload: eventId }) => {
+        if (state.leavingEventId === eventId) state.leavingEventId = null;
+      })
+      .addMatcher(
+        (action) => changeCommitted.match(action) || changesFailed.match(action),
+        (state) => {
+          state.isServerUnreachable = false;
+        },
+      ),
+});
+
+export const {
+  connectionChanged,
+  sendStarted,
+  sendInterrupted,
+  storageWriteSettled,
+  eventLeaveStarted,
+} = sessionSlice.actions;

@@ -1,0 +1,98 @@
+import { revertChange } from '@/lib/changes/revertChange';
+import { splitOperations } from '@/lib/changes/splitOperations';
+import { findExceededLimit } from '@/lib/limits';
+import { canEditSeatingPlan } from '@/lib/roles';
+import type { Change, RecordOperation } from '@/types/change';
+import type { FailureReason, PlanPayload } from '@/types/pendingChange';
+
+import { selectOwnerPlan, selectRole } from '../selectors/events';
+import { selectSeatingPlan } from '../selectors/plans';
+import { viewerExportRecorded } from '../slices/exportSnapshots';
+import { editRecorded, type HistoryDirection, historyStepped } from '../slices/history';
+import type { AppThunk } from '../types';
+import { estimateServerTime, queueChanges } from './queueChanges';
+
+export type HistoryStepResult =
+  | { status: 'complete' | 'partial' | 'superseded'; description: string }
+  | { status: 'refused'; reason: FailureReason };
+
+interface PlanEdit {
+  eventId: string;
+  description: string;
+  /** Lists of operations to commit in order. A list holds at most one operation per record. */
+  operationLists: RecordOperation[][];
+  isRevert?: boolean;
+  createdAt?: number;
+}
+
+/** Queues an edit in commit-sized parts, or returns the role or limit that prevents it. */
+export function queuePlanEdit({
+  eventId,
+  description,
+  operationLists,
+  isRevert = false,
+  createdAt,
+}: PlanEdit): AppThunk<FailureReason | null> {
+  return (dispatch, getState) => {
+    const role = selectRole(getState(), eventId);
+    if (!canEditSeatingPlan(role)) return role === null ? 'eventUnavailable' : 'readOnly';
+    const ownerPlan = selectOwnerPlan(getState(), eventId);
+    const seatingPlan = selectSeatingPlan(getState(), eventId);
+    const limit = findExceededLimit(seatingPlan, operationLists.flat(), ownerPlan);
+    if (limit) return limit;
+    const payloads = operationLists
+      .flatMap((operations) => splitOperations(operations, ownerPlan))
+      .map((operations): PlanPayload => ({ type: 'editPlan', eventId, operations, isRevert }));
+    dispatch(queueChanges(description, payloads, createdAt));
+    return null;
+  };
+}
+
+/** Applies `change` as one undo step, or returns the reason for refusing it. */
+export function submitChange(eventId: string, change: Change): AppThunk<FailureReason | null> {
+  return (dispatch) => {
+    const { description, operations } = change;
+    if (operations.length === 0) return null;
+    const reason = dispatch(queuePlanEdit({ eventId, description, operationLists: [operations] }));
+    if (reason === null) dispatch(editRecorded({ eventId, change }));
+    return reason;
+  };
+}
+
+/** Undoes or redoes one step, and returns null when there is none. A refused step is kept. */
+export function stepHistory(
+  eventId: string,
+  direction: HistoryDirection,
+): AppThunk<HistoryStepResult | null> {
+  return (dispatch, getState) => {
+    const entry = getState().history[eventId]?.[direction].at(-1);
+    if (!entry) return null;
+    const { change, isPartial } = revertChange(selectSeatingPlan(getState(), eventId), entry);
+    const { description, operations } = change;
+    const reason = dispatch(
+      queuePlanEdit({
+        eventId,
+        description: `${direction === 'undo' ? 'Undo' : 'Redo'}: ${description}`,
+        operationLists: [operations],
+        isRevert: true,
+      }),
+    );
+    if (reason) return { status: 'refused', reason };
+    dispatch(historyStepped({ eventId, direction, change }));
+    if (operations.length === 0) return { status: 'superseded', description };
+    return { status: isPartial ? 'partial' : 'complete', description };
+  };
+}
+
+/** Records that `content` was exported: for every member, or on this device for a viewer. */
+export function recordExport(eventId: string, content: string): AppThunk {
+  return (dispatch, getState) => {
+    const role = selectRole(getState(), eventId);
+    if (canEditSeatingPlan(role)) {
+      dispatch(queueChanges('Mark the plan as sent', [{ type: 'recordExport', eventId, content }]));
+    } else if (role === 'viewer') {
+      const snapshot = { exportedAt: dispatch(estimateServerTime()), content };
+      dispatch(viewerExportRecorded({ eventId, snapshot }));
+    }
+  };
+}

@@ -1,0 +1,89 @@
+/** Applies what the server reports: snapshots, and the results of sent changes. */
+import { findDependentChanges } from '@/lib/changes/pendingChanges';
+import type { AccountSnapshot, PlanSnapshot, SendResult } from '@/services/interfaces/database';
+import type { SyncCursor } from '@/types/pendingChange';
+
+import {
+  accountSnapshotReceived,
+  changeCommitted,
+  changesFailed,
+  eventPurged,
+  planSnapshotReceived,
+} from '../actions';
+import { selectEvent, selectEvents } from '../selectors/events';
+import { selectQueuedChanges } from '../selectors/queue';
+import { eventRemovalNoticed } from '../slices/notices';
+import type { AppThunk } from '../types';
+
+/** Records `result` for the change `changeId`, unless it is settled already. */
+export function settleChange(changeId: string, result: SendResult): AppThunk {
+  return (dispatch, getState) => {
+    const queuedChanges = selectQueuedChanges(getState());
+    const index = queuedChanges.findIndex(({ id }) => id === changeId);
+    const change = queuedChanges[index];
+    if (!change) return;
+    if (result.status === 'committed') {
+      dispatch(changeCommitted({ change, conflicts: result.conflicts }));
+      if (change.payload.eventId) dispatch(purgeUnlistedEvents([change.payload.eventId]));
+    } else {
+      const dependentChanges = findDependentChanges(change, queuedChanges.slice(index + 1));
+      dispatch(changesFailed({ changes: [change, ...dependentChanges], reason: result.reason }));
+    }
+  };
+}
+
+/** Settles the changes that `cursors` show as committed, whose acknowledgement is late or lost. */
+function settleCommittedChanges(cursors: SyncCursor[]): AppThunk {
+  return (dispatch, getState) => {
+    for (const change of selectQueuedChanges(getState())) {
+      const cursor = cursors.find(({ clientId }) => clientId === change.clientId);
+      if (!cursor || cursor.sequenceNumber < change.sequenceNumber) continue;
+      const conflicts = cursor.sequenceNumber === change.sequenceNumber ? cursor.conflicts : [];
+      dispatch(settleChange(change.id, { status: 'committed', conflicts }));
+    }
+  };
+}
+
+/** Purges those of `eventIds` that the server does not list and no pending change would add. */
+export function purgeUnlistedEvents(eventIds: string[]): AppThunk {
+  return (dispatch, getState) => {
+    const { events, pendingChanges } = getState();
+    for (const eventId of new Set(eventIds)) {
+      const isRetained =
+        eventId in events.confirmedById ||
+        pendingChanges.some(
+          ({ payload }) =>
+            payload.eventId === eventId &&
+            (payload.type === 'createEvent' || payload.type === 'restoreEvent'),
+        );
+      if (!isRetained) dispatch(eventPurged(eventId));
+    }
+  };
+}
+
+export function receiveAccountSnapshot(snapshot: AccountSnapshot): AppThunk {
+  return (dispatch, getState) => {
+    dispatch(settleCommittedChanges(snapshot.cursors));
+    const previousState = getState();
+    dispatch(accountSnapshotReceived(snapshot));
+    for (const { id, name } of selectEvents(previousState)) {
+      const isRemoved = !selectEvent(getState(), id);
+      if (isRemoved && id !== previousState.session.leavingEventId) {
+        dispatch(eventRemovalNoticed(name));
+      }
+    }
+    dispatch(
+      purgeUnlistedEvents([
+        ...Object.keys(previousState.events.confirmedById),
+        ...Object.keys(previousState.confirmedPlans),
+      ]),
+    );
+  };
+}
+
+export function receivePlanSnapshot(eventId: string, snapshot: PlanSnapshot): AppThunk {
+  return (dispatch) => {
+    dispatch(settleCommittedChanges(snapshot.cursors));
+    dispatch(planSnapshotReceived({ ...snapshot, eventId }));
+  };
+}
