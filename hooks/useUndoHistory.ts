@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 
 import type { HistoryDirection } from '@/store/slices/history';
 import { stepHistory } from '@/store/thunks/planEdits';
+import type { Change } from '@/types/change';
 
 import { useRefusalPrompt } from './useRefusalPrompt';
 import { useAppDispatch, useAppSelector } from './useStore';
@@ -10,8 +11,15 @@ import { useToast } from './useToast';
 export interface UndoHistory {
   canUndo: boolean;
   canRedo: boolean;
-  undoChange: () => void;
+  undoDescription: string | null;
+  redoDescription: string | null;
+  /** Undoes `change` if it is still in the history; without one, undoes the newest change. */
+  undoChange: (change?: Change) => void;
   redoChange: () => void;
+}
+
+function useNextDescription(eventId: string, direction: HistoryDirection): string | null {
+  return useAppSelector((state) => state.history[eventId]?.[direction].at(-1)?.description ?? null);
 }
 
 /** Returns the undo state of `eventId`, and stable functions that step it and toast the result. */
@@ -19,12 +27,12 @@ export function useUndoHistory(eventId: string): UndoHistory {
   const dispatch = useAppDispatch();
   const showRefusal = useRefusalPrompt();
   const showToast = useToast();
-  const canUndo = useAppSelector((state) => Boolean(state.history[eventId]?.undo.length));
-  const canRedo = useAppSelector((state) => Boolean(state.history[eventId]?.redo.length));
+  const undoDescription = useNextDescription(eventId, 'undo');
+  const redoDescription = useNextDescription(eventId, 'redo');
 
   const steps = useMemo(() => {
-    function takeStep(direction: HistoryDirection): void {
-      const result = dispatch(stepHistory(eventId, direction));
+    function takeStep(direction: HistoryDirection, change?: Change): void {
+      const result = dispatch(stepHistory(eventId, direction, change));
       if (!result) return;
       if (result.status === 'refused') return void showRefusal(result.reason, eventId);
       const label = direction === 'undo' ? 'Undone' : 'Redone';
@@ -36,8 +44,17 @@ export function useUndoHistory(eventId: string): UndoHistory {
       showToast(messageByStatus[result.status]);
     }
 
-    return { undoChange: () => takeStep('undo'), redoChange: () => takeStep('redo') };
+    return {
+      undoChange: (change?: Change) => takeStep('undo', change),
+      redoChange: () => takeStep('redo'),
+    };
   }, [dispatch, eventId, showRefusal, showToast]);
 
-  return { canUndo, canRedo, ...steps };
+  return {
+    canUndo: undoDescription !== null,
+    canRedo: redoDescription !== null,
+    undoDescription,
+    redoDescription,
+    ...steps,
+  };
 }

@@ -17,8 +17,6 @@ export const COLLECTION_NAMES = [
   'floorObjects',
 ] as const satisfies CollectionName[];
 
-export const NO_SEAT = { tableId: null, seatIndex: null };
-
 export function getRecordKey({ collection, id }: RecordReference): string {
   return `${collection}/${id}`;
 }

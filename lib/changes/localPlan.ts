@@ -1,10 +1,11 @@
 /** Derives the plan that the user sees from the server's copy and the pending changes. */
 import { isEqual, omit } from 'es-toolkit';
 
+import { NO_SEAT } from '@/lib/seating/seatMoves';
 import type { PendingChange, PlanPayload } from '@/types/pendingChange';
 import type { CollectionName, Guest, SeatingPlan } from '@/types/seatingPlan';
 
-import { COLLECTION_NAMES, NO_SEAT } from './inspectOperation';
+import { COLLECTION_NAMES } from './inspectOperation';
 import { mergeOperations } from './mergeOperations';
 import { PlanDraft } from './PlanDraft';
 

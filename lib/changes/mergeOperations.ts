@@ -1,4 +1,5 @@
 /** Conflict resolution. The replay transaction and the local plan share it, so they agree. */
+import { NO_SEAT } from '@/lib/seating/seatMoves';
 import type { RecordOperation } from '@/types/change';
 import type { Conflict, ConflictReason, PlanPayload } from '@/types/pendingChange';
 import type { WriteMetadata } from '@/types/seatingPlan';
@@ -9,7 +10,6 @@ import {
   getResizedSeatCount,
   getSeat,
   hasFieldConflict,
-  NO_SEAT,
 } from './inspectOperation';
 import type { PlanDraft } from './PlanDraft';
 

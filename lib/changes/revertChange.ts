@@ -1,3 +1,4 @@
+import { NO_SEAT } from '@/lib/seating/seatMoves';
 import type { Change, RecordOperation } from '@/types/change';
 import type { SeatingPlan } from '@/types/seatingPlan';
 
@@ -8,7 +9,6 @@ import {
   getSeat,
   getSeatKey,
   hasFieldConflict,
-  NO_SEAT,
 } from './inspectOperation';
 import { invertChange } from './invertChange';
 

@@ -1,9 +1,10 @@
 import { sortBy } from 'es-toolkit';
 
+import { NO_SEAT } from '@/lib/seating/seatMoves';
 import type { AccountPlan } from '@/types/account';
 import type { RecordOperation } from '@/types/change';
 
-import { getClaimedSeat, getSeatKey, getVacatedSeat, NO_SEAT } from './inspectOperation';
+import { getClaimedSeat, getSeatKey, getVacatedSeat } from './inspectOperation';
 
 export const MAX_COMMIT_OPERATION_COUNT = 150;
 

@@ -6,8 +6,16 @@ import { eventPurged } from '../actions';
 
 export type HistoryDirection = 'undo' | 'redo';
 
-/** Each stack holds applied changes, newest last; a step reverts the newest. */
+/** Each stack holds applied changes, newest last. */
 type EventHistory = Record<HistoryDirection, Change[]>;
+
+interface HistoryStep {
+  eventId: string;
+  direction: HistoryDirection;
+  entryIndex: number;
+  /** What the step applied; it has no operations when nothing could be reverted. */
+  change: Change;
+}
 
 const MAX_UNDO_COUNT = 200;
 
@@ -24,13 +32,9 @@ export const historySlice = createSlice({
       // Trimmed in batches, since removing the first entry drafts all the others.
       if (history.undo.length === 2 * MAX_UNDO_COUNT) history.undo.splice(0, MAX_UNDO_COUNT);
     },
-    /** `change` is what the step applied; it has no operations when nothing could be reverted. */
-    historyStepped(
-      state,
-      { payload }: PayloadAction<{ eventId: string; direction: HistoryDirection; change: Change }>,
-    ) {
-      const { eventId, direction, change } = payload;
-      state[eventId]?.[direction].pop();
+    historyStepped(state, { payload }: PayloadAction<HistoryStep>) {
+      const { eventId, direction, entryIndex, change } = payload;
+      state[eventId]?.[direction].splice(entryIndex, 1);
       if (change.operations.length === 0) return;
       state[eventId]?.[direction === 'undo' ? 'redo' : 'undo'].push(change);
     },

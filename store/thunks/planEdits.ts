@@ -59,13 +59,19 @@ export function submitChange(eventId: string, change: Change): AppThunk<FailureR
   };
 }
 
-/** Undoes or redoes one step, and returns null when there is none. A refused step is kept. */
+/**
+ * Reverts `targetChange`, or else the newest entry, of the `direction` stack. Returns null when
+ * there is no such entry. A refused entry stays on its stack.
+ */
 export function stepHistory(
   eventId: string,
   direction: HistoryDirection,
+  targetChange?: Change,
 ): AppThunk<HistoryStepResult | null> {
   return (dispatch, getState) => {
-    const entry = getState().history[eventId]?.[direction].at(-1);
+    const entries = getState().history[eventId]?.[direction] ?? [];
+    const entryIndex = targetChange ? entries.indexOf(targetChange) : entries.length - 1;
+    const entry = entries[entryIndex];
     if (!entry) return null;
     const { change, isPartial } = revertChange(selectSeatingPlan(getState(), eventId), entry);
     const { description, operations } = change;
@@ -78,7 +84,7 @@ export function stepHistory(
       }),
     );
     if (reason) return { status: 'refused', reason };
-    dispatch(historyStepped({ eventId, direction, change }));
+    dispatch(historyStepped({ eventId, direction, entryIndex, change }));
     if (operations.length === 0) return { status: 'superseded', description };
     return { status: isPartial ? 'partial' : 'complete', description };
   };
