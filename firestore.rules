@@ -26,13 +26,21 @@ service cloud.firestore {
       return request.resource.data.diff(resource.data).affectedKeys().hasOnly(fieldNames);
     }
 
-    // `size()` never exceeds the UTF-16 length, so text that the app accepts always passes.
+    // The app's zod schemas count code points, as the pattern does; `size()` counts UTF-16 units.
+    function hasMaxLength(text, maxLength) {
+      return text.size() <= maxLength || text.matches('(?s).{0,' + string(maxLength) + '}');
+    }
+
     function isText(value, maxLength) {
-      return value is string && value.size() > 0 && value.size() <= maxLength;
+      return value is string && value != '' && hasMaxLength(value, maxLength);
     }
 
     function isOptionalText(value, maxLength) {
-      return value == null || (value is string && value.size() <= maxLength);
+      return value == null || (value is string && hasMaxLength(value, maxLength));
+    }
+
+    function isSerializedData(value, maxSize) {
+      return value is string && value.size() <= maxSize;
     }
 
     function isIntegerInRange(value, minimum, maximum) {
@@ -66,7 +74,7 @@ service cloud.firestore {
           return cursor.keys().hasOnly(['sequenceNumber', 'updatedAt', 'outcome'])
             && cursor.sequenceNumber is int
             && cursor.updatedAt is int
-            && isOptionalText(cursor.outcome, 200000);
+            && isSerializedData(cursor.outcome, 200000);
         }
 
         allow read, delete: if isUser(userId);
@@ -329,7 +337,7 @@ service cloud.firestore {
           && isEditor()
           && request.resource.data.keys().hasOnly(['exportedAt', 'content'])
           && request.resource.data.exportedAt is int
-          && isText(request.resource.data.content, 900000);
+          && isSerializedData(request.resource.data.content, 900000);
       }
     }
   }

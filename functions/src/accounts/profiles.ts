@@ -8,10 +8,8 @@ import { eraseAccount, isDeletionStarted } from './accountDeletion';
 import { ignoreMissingUser } from './ignoreMissingUser';
 import { getMembersRef, getProfileRef, queryMemberEvents } from '../documents';
 
-const TRAILING_HIGH_SURROGATE = /[\ud800-\udbff]$/;
-
 function truncateDisplayName(displayName = ''): string {
-  return displayName.trim().slice(0, MAX_LENGTH.displayName).replace(TRAILING_HIGH_SURROGATE, '');
+  return [...displayName.trim()].slice(0, MAX_LENGTH.displayName).join('');
 }
 
 /**
