@@ -21,5 +21,10 @@ export const accountDeletionSchema = z.object({
     .string()
     .trim()
     .toUpperCase()
-    .pipe(z.literal(DELETION_CONFIRMATION_TEXT, `Type ${DELETION_CONFIRMATION_TEXT} to confirm.`)),
+    .pipe(
+      z.literal(
+        DELETION_CONFIRMATION_TEXT,
+        `Enter the word ${DELETION_CONFIRMATION_TEXT} to continue.`,
+      ),
+    ),
 });

@@ -11,9 +11,11 @@ import { Notice } from '@/components/ui/Notice';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useServices } from '@/hooks/useServices';
-import { getErrorCode, getErrorMessage } from '@/lib/errors';
+import { type ErrorCode, getErrorCode, getErrorMessage } from '@/lib/errors';
 import { signInSchema } from '@/schemas/account';
 import type { StackScreenProps } from '@/types/navigation';
+
+const RATE_LIMIT_CODES: ErrorCode[] = ['rate-limited', 'daily-limit'];
 
 export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>): ReactElement {
   const { auth } = useServices();
@@ -52,7 +54,7 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>): ReactE
           title="We couldn’t send a code"
           message={getErrorMessage(codeRequest.error)}
           action={
-            getErrorCode(codeRequest.error) === 'rate-limited'
+            RATE_LIMIT_CODES.includes(getErrorCode(codeRequest.error))
               ? { label: 'I already have a code', onPress: enterExistingCode }
               : { label: 'Try again', onPress: requestCode }
           }

@@ -14,7 +14,7 @@ import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useCountdown } from '@/hooks/useCountdown';
 import { useServices } from '@/hooks/useServices';
 import { useToast } from '@/hooks/useToast';
-import { extractSignInCode } from '@/lib/account/signInCode';
+import { extractSignInCode, findSignInCode } from '@/lib/account/signInCode';
 import { type ErrorCode, getErrorCode, getErrorMessage } from '@/lib/errors';
 import type { StackScreenProps } from '@/types/navigation';
 
@@ -35,10 +35,11 @@ export function VerifyCodeScreen({
   route,
 }: StackScreenProps<'VerifyCode'>): ReactElement {
   const { email } = route.params;
-  const { auth } = useServices();
+  const { auth, links } = useServices();
   const showToast = useToast();
   const [code, setCode] = useState('');
   const { remainingSeconds, restartCountdown } = useCountdown(SIGN_IN_RESEND_DELAY_SECONDS);
+  const showError = (error: Error): void => showToast(getErrorMessage(error), { tone: 'error' });
 
   const verification = useAsyncAction(
     (completeCode: string) => auth.signInWithCode(email, completeCode),
@@ -46,16 +47,13 @@ export function VerifyCodeScreen({
       if (getNextStep(error) !== 'retry') setCode('');
     },
   );
-  const resend = useAsyncAction(
-    async () => {
-      await auth.requestSignInCode(email);
-      verification.clearError();
-      setCode('');
-      restartCountdown();
-      showToast('A new code is on its way.');
-    },
-    (error) => showToast(getErrorMessage(error), { tone: 'error' }),
-  );
+  const resend = useAsyncAction(async () => {
+    await auth.requestSignInCode(email);
+    verification.clearError();
+    setCode('');
+    restartCountdown();
+    showToast('A new code is on its way.');
+  }, showError);
   const nextStep = getNextStep(verification.error);
 
   function changeCode(text: string): void {
@@ -65,6 +63,12 @@ export function VerifyCodeScreen({
     verification.clearError();
     if (nextCode.length === SIGN_IN_CODE_LENGTH) void verification.runAction(nextCode);
   }
+
+  const paste = useAsyncAction(async () => {
+    const pastedCode = findSignInCode(await links.readClipboardText());
+    if (pastedCode) changeCode(pastedCode);
+    else showToast('Copy the code from the email first.');
+  }, showError);
 
   return (
     <AuthStep
@@ -91,6 +95,9 @@ export function VerifyCodeScreen({
           isLoading={verification.isPending}
           onPress={() => verification.runAction(code)}
         />
+      )}
+      {!verification.isPending && nextStep === 'enterCode' && (
+        <Button label="Paste code" icon="clipboard" variant="secondary" onPress={paste.runAction} />
       )}
       <Button
         label={

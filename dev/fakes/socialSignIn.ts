@@ -20,7 +20,7 @@ export function createFakeSocialSignIn(): SocialSignInService {
         email_verified: true,
         name: startCase(email.replace(/@.*/, '')),
       };
-      return { provider, idToken: JSON.stringify(claims) };
+      return { provider, idToken: JSON.stringify(claims), authorizationCode: 'fake-code' };
     },
     async clearSession() {},
   };

@@ -40,8 +40,7 @@ export function createSocialSignInService(): SocialSignInService {
     requestCredential: (provider) =>
       provider === 'google' ? requestGoogleCredential() : requestAppleCredential(),
     async clearSession() {
-      // On Android, `signOut` rejects until `configure` has finished, and does not wait for it.
-      if (GoogleSignin.hasPreviousSignIn()) await GoogleSignin.signOut();
+      await GoogleSignin.signOut();
     },
   };
 }

@@ -1,0 +1,59 @@
+import { type ReactElement, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ScrollScreen } from '@/components/ui/ScrollScreen';
+import { useServices } from '@/hooks/useServices';
+import { useSignOut } from '@/hooks/useSignOut';
+import { getErrorMessage, ServiceError } from '@/lib/errors';
+
+import { BrandMark } from './BrandMark';
+
+const PROFILE_TIMEOUT_MS = 20_000;
+
+/** Shown between sign-in and the profile's arrival. It has the server create a missing profile. */
+export function ProfileLoader(): ReactElement {
+  const { auth } = useServices();
+  const signOut = useSignOut();
+  const [error, setError] = useState<Error | null>(null);
+
+  useEffect(() => {
+    if (error) return;
+    auth.ensureProfile().catch(setError);
+    const timer = setTimeout(() => {
+      setError(new ServiceError('unreachable', `No profile arrived in ${PROFILE_TIMEOUT_MS} ms`));
+    }, PROFILE_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [auth, error]);
+
+  return (
+    <ScrollScreen>
+      {error ? (
+        <EmptyState
+          icon="cloud-off"
+          tone="warning"
+          title="We couldn’t load your account"
+          message={getErrorMessage(error)}
+          action={{ label: 'Try again', onPress: () => setError(null) }}
+        >
+          <Button label="Sign out" variant="text" onPress={signOut} />
+        </EmptyState>
+      ) : (
+        <View style={styles.loading}>
+          <BrandMark size={72} />
+          <AppText role="status" variant="bodyLarge" color="textSecondary" align="center">
+            Getting your account ready…
+          </AppText>
+          <ActivityIndicator aria-label="Loading" />
+        </View>
+      )}
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  loading: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 20 },
+});

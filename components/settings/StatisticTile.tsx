@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { RADIUS, type Tone } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+import { formatNumber } from '@/lib/text/formatText';
+
+interface StatisticTileProps {
+  icon: IconName;
+  tone: Tone;
+  value: number;
+  label: string;
+}
+
+export function StatisticTile({ icon, tone, value, label }: StatisticTileProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View
+      accessible
+      aria-label={`${formatNumber(value)} ${label}`}
+      style={[
+        styles.tile,
+        { backgroundColor: colors[`${tone}Container`], borderColor: `${colors[tone]}33` },
+      ]}
+    >
+      <Icon name={icon} color={tone} style={styles.icon} />
+      <AppText variant="sheetTitle" maxFontSizeMultiplier={1.5}>
+        {formatNumber(value)}
+      </AppText>
+      <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.5}>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, minWidth: '30%', padding: 12, borderWidth: 1, borderRadius: RADIUS.card },
+  icon: { marginBottom: 8 },
+});

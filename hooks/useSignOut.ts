@@ -1,0 +1,44 @@
+import { getErrorMessage } from '@/lib/errors';
+import { formatCount } from '@/lib/text/formatText';
+
+import { useAccountActions } from './useAccountActions';
+import { useAsyncAction } from './useAsyncAction';
+import { useConfirmation } from './useConfirmation';
+import { useSyncStatus } from './useSyncStatus';
+import { useToast } from './useToast';
+
+/** Returns a function that signs out, asking first when that would discard the user's work. */
+export function useSignOut(): () => Promise<boolean> {
+  const { signOutAndWipe } = useAccountActions();
+  const { isOnline, unsentCount, failedCount } = useSyncStatus();
+  const requestConfirmation = useConfirmation();
+  const showToast = useToast();
+  const unsavedCount = unsentCount + failedCount;
+
+  async function confirmSignOut(): Promise<boolean> {
+    if (unsavedCount === 0 && isOnline) return true;
+    return requestConfirmation({
+      ...(unsavedCount > 0
+        ? {
+            title: `Sign out and lose ${formatCount(unsavedCount, 'change')}?`,
+            message:
+              'Some of your work hasn’t synced and is only on this device. Signing out erases it.',
+          }
+        : {
+            title: 'Sign out while offline?',
+            message:
+              'Your plans are safe, but you’ll need a connection to sign in and see them again.',
+          }),
+      confirmLabel: 'Sign out',
+      cancelLabel: 'Stay signed in',
+      isDestructive: true,
+    });
+  }
+
+  return useAsyncAction(
+    async () => {
+      if (await confirmSignOut()) await signOutAndWipe();
+    },
+    (error) => showToast(getErrorMessage(error), { tone: 'error' }),
+  ).runAction;
+}

@@ -1,0 +1,88 @@
+import { getEmulatorAdmin } from '@/dev/backend/emulatorAdmin';
+import { takeSignInCode } from '@/dev/backend/inbox';
+import { getSignInCodeRef } from '@/functions/src/documents';
+import { createAccount, createUniqueEmail } from '@/tests/support/accounts';
+import type { Page } from '@playwright/test';
+
+import { openTab, setFakeSetting, submitDisplayName } from './support/account';
+import { expect, test } from './support/fixtures';
+import { getButton, submitSignInCode } from './support/session';
+
+async function requestCode(page: Page, email: string): Promise<void> {
+  await page.getByRole('textbox', { name: 'Email' }).fill(email);
+  await getButton(page, 'Email me a code').tap();
+}
+
+async function enterCode(page: Page, code: string): Promise<void> {
+  await page.getByRole('textbox', { name: 'Sign-in code' }).pressSequentially(code);
+}
+
+test('a new user is asked their name only once', async ({ page }) => {
+  const email = createUniqueEmail();
+  const profileQuery = getEmulatorAdmin().firestore.collection('users').where('email', '==', email);
+  await page.goto('/');
+  await submitSignInCode(page, email);
+  await submitDisplayName(page, 'Noor Haver');
+  await expect
+    .poll(async () => (await profileQuery.get()).docs[0]?.get('displayName'))
+    .toBe('Noor Haver');
+
+  await openTab(page, 'Settings');
+  await getButton(page, 'Sign out').tap();
+  await submitSignInCode(page, email);
+
+  await expect(page.getByRole('heading', { name: 'Noor' })).toBeVisible();
+});
+
+test('a wrong code is refused and the right one still works', async ({ page }) => {
+  const { email } = await createAccount();
+  await page.goto('/');
+  await requestCode(page, email);
+  const code = await takeSignInCode(email);
+
+  await enterCode(page, code === '000000' ? '000001' : '000000');
+  await expect(page.getByRole('alert')).toContainText('That code isn’t right');
+  await enterCode(page, code);
+
+  await expect(page.getByText('Create your first event')).toBeVisible();
+});
+
+test('an expired code is refused and a resent one works', async ({ page }) => {
+  const { email } = await createAccount();
+  await page.clock.install();
+  await page.goto('/');
+  await requestCode(page, email);
+  const expiredCode = await takeSignInCode(email);
+  await getSignInCodeRef(email).update({ expiresAt: 0 });
+
+  await enterCode(page, expiredCode);
+  await expect(page.getByRole('alert')).toContainText('That code has expired');
+  await page.clock.fastForward('00:30');
+  await getButton(page, 'Send a new code').tap();
+  await expect(page.getByText('A new code is on its way.')).toBeVisible();
+  await enterCode(page, await takeSignInCode(email));
+
+  await expect(page.getByText('Create your first event')).toBeVisible();
+});
+
+test('an unreachable service offers a retry', async ({ page, context }) => {
+  await page.goto('/');
+  await expect(getButton(page, 'Email me a code')).toBeVisible();
+  await context.setOffline(true);
+
+  await requestCode(page, createUniqueEmail());
+  await expect(page.getByRole('alert')).toContainText('We couldn’t reach Sitwell');
+  await context.setOffline(false);
+  await getButton(page, 'Try again').tap();
+
+  await expect(page.getByText('Check your email')).toBeVisible();
+});
+
+test('a new Google user gets their name from the provider', async ({ page }) => {
+  await page.goto('/');
+  await setFakeSetting(page, 'providerEmail', `noor.${createUniqueEmail()}`);
+
+  await getButton(page, 'Continue with Google').tap();
+
+  await expect(page.getByRole('heading', { name: 'Noor' })).toBeVisible();
+});

@@ -1,0 +1,42 @@
+import { expect, type Page } from '@playwright/test';
+
+import type { FakeSettings } from '@/dev/fakes/fakeSettings';
+
+import { getButton } from './session';
+
+/** Chooses the result of the sign-in or billing fake on a loaded page. */
+export async function setFakeSetting<Name extends keyof FakeSettings>(
+  page: Page,
+  name: Name,
+  value: FakeSettings[Name],
+): Promise<void> {
+  const item: { key: string; value: string } = { key: `fake.${name}`, value };
+  await page.evaluate(({ key, value }) => localStorage.setItem(key, value), item);
+}
+
+export async function openTab(page: Page, name: 'Events' | 'Guests' | 'Settings'): Promise<void> {
+  await page.getByRole('tab', { name }).tap();
+}
+
+/** Completes the step that follows a new user's first sign-in. */
+export async function submitDisplayName(page: Page, displayName: string): Promise<void> {
+  await page.getByRole('textbox', { name: 'Your name' }).fill(displayName);
+  await getButton(page, 'Continue').tap();
+}
+
+/** Creates an event from the Events tab and waits for its Plan. */
+export async function createEvent(page: Page, name: string): Promise<void> {
+  await getButton(page, 'New event').tap();
+  await page.getByRole('textbox', { name: 'Event name' }).fill(name);
+  await getButton(page, 'Create event').tap();
+  await expect(page.getByTestId('plan-canvas')).toBeVisible();
+}
+
+export async function chooseEventOption(
+  page: Page,
+  eventName: string,
+  option: string,
+): Promise<void> {
+  await getButton(page, `Options for ${eventName}`).tap();
+  await getButton(page, option).tap();
+}
