@@ -6,9 +6,10 @@ export const MAX_GUEST_COUNT = 5000;
 export const MAX_TABLE_COUNT = 1000;
 
 export const MAX_SEAT_COUNT = 30;
+export const MIN_CONSTRAINT_GUEST_COUNT = 2;
 export const MAX_CONSTRAINT_GUEST_COUNT = 30;
 
-/** Maximum string lengths in UTF-16 code units. `firestore.rules` enforces the same values. */
+/** Maximum string lengths in code points. `firestore.rules` enforces the same values. */
 export const MAX_LENGTH = {
   displayName: 60,
   eventName: 80,

@@ -16,6 +16,8 @@ interface StepperProps {
   max: number;
   step?: number;
   unit?: string;
+  /** Makes the buttons wrap around between `max` and `min`. */
+  isCyclic?: boolean;
   isLabelHidden?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -29,6 +31,7 @@ export function Stepper({
   max,
   step = 1,
   unit = '',
+  isCyclic = false,
   isLabelHidden,
   style,
 }: StepperProps): ReactElement {
@@ -43,7 +46,10 @@ export function Stepper({
 
   function addDelta(delta: number): void {
     setDraft(null);
-    onChange(clamp(value + delta, min, max));
+    const period = max - min + 1;
+    onChange(
+      isCyclic ? min + ((value - min + delta + period) % period) : clamp(value + delta, min, max),
+    );
   }
 
   return (
@@ -65,7 +71,7 @@ export function Stepper({
           icon="minus"
           label={`Decrease ${label.toLowerCase()}`}
           color="primary"
-          isDisabled={value <= min}
+          isDisabled={!isCyclic && value <= min}
           onPress={() => addDelta(-step)}
         />
       }
@@ -74,7 +80,7 @@ export function Stepper({
           icon="plus"
           label={`Increase ${label.toLowerCase()}`}
           color="primary"
-          isDisabled={value >= max}
+          isDisabled={!isCyclic && value >= max}
           onPress={() => addDelta(step)}
         />
       }
