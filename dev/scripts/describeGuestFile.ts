@@ -1,7 +1,7 @@
 import { buildPreview } from '@/lib/import/buildPreview';
 import type { GuestCandidate } from '@/lib/import/candidates';
 import { decodeFile } from '@/lib/import/decodeFile';
-import { ImportError, type ImportErrorCode } from '@/lib/import/importError';
+import { catchImportError, ImportError, type ImportErrorCode } from '@/lib/import/importError';
 import { readBatch } from '@/lib/import/readBatch';
 import { readSheet } from '@/lib/import/readSheet';
 import { suggestMapping } from '@/lib/import/suggestMapping';
@@ -17,17 +17,14 @@ export type GuestFileReport =
 
 /** Returns the result of importing `bytes` into an empty event with the suggested mapping. */
 export function describeGuestFile(bytes: Uint8Array, encoding?: string): GuestFileReport {
-  try {
-    const sheet = readSheet(decodeFile(bytes, encoding));
-    const preview = buildPreview(readBatch(sheet, suggestMapping(sheet)), EMPTY_SEATING_PLAN);
-    const guests = preview.addedEntries.map(({ candidate, seat }) => {
-      const { firstName, lastName, party, tags, rsvpStatus, notes } = candidate;
-      const tableLabel = seat?.table.label ?? null;
-      return { firstName, lastName, party, tags, rsvpStatus, tableLabel, notes };
-    });
-    return { guests, skippedCount: preview.skippedCount };
-  } catch (error) {
-    if (error instanceof ImportError) return { errorCode: error.refusal.code };
-    throw error;
-  }
+  const sheet = catchImportError(() => readSheet(decodeFile(bytes, encoding)));
+  if (sheet instanceof ImportError) return { errorCode: sheet.refusal.code };
+
+  const preview = buildPreview(readBatch(sheet, suggestMapping(sheet)), EMPTY_SEATING_PLAN);
+  const guests = preview.addedEntries.map(({ candidate, seat }) => {
+    const { firstName, lastName, party, tags, rsvpStatus, notes } = candidate;
+    const tableLabel = seat?.table.label ?? null;
+    return { firstName, lastName, party, tags, rsvpStatus, tableLabel, notes };
+  });
+  return { guests, skippedCount: preview.skippedCount };
 }

@@ -1,19 +1,16 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { readdirSync } from 'node:fs';
 
 import { omit } from 'es-toolkit';
 
 import { describeGuestFile } from '@/dev/scripts/describeGuestFile';
+import { IMPORT_FIXTURE_DIRECTORY, readImportFixture } from '@/tests/support/importFiles';
 
-const FIXTURE_DIRECTORY = join(__dirname, '../../tests/fixtures/import');
-
-const fileNames = readdirSync(FIXTURE_DIRECTORY).filter((name) => name.endsWith('.csv'));
+const fileNames = readdirSync(IMPORT_FIXTURE_DIRECTORY).filter((name) => name.endsWith('.csv'));
 
 it.each(fileNames)('imports %s with the suggested mapping', (fileName) => {
-  const path = join(FIXTURE_DIRECTORY, fileName);
-  const expected = JSON.parse(readFileSync(path.replace(/csv$/, 'expected.json'), 'utf8'));
+  const expected = JSON.parse(String(readImportFixture(fileName.replace(/csv$/, 'expected.json'))));
 
-  const report = describeGuestFile(new Uint8Array(readFileSync(path)), expected.encoding);
+  const report = describeGuestFile(Uint8Array.from(readImportFixture(fileName)), expected.encoding);
 
   expect(report).toMatchObject(omit(expected, ['description', 'encoding']));
 });

@@ -65,3 +65,13 @@ export class ImportError extends Error {
     this.refusal = refusal;
   }
 }
+
+/** Returns the result of `read`, or the ImportError that it throws. */
+export function catchImportError<Result>(read: () => Result): Result | ImportError {
+  try {
+    return read();
+  } catch (error) {
+    if (error instanceof ImportError) return error;
+    throw error;
+  }
+}

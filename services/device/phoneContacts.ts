@@ -6,9 +6,10 @@ import type { PhoneContactsService } from '@/services/interfaces/phoneContacts';
 export function createPhoneContactsService(): PhoneContactsService {
   return {
     async getAccess() {
-      const { granted, canAskAgain, accessPrivileges } = await getPermissionsAsync();
+      const { granted, status, canAskAgain, accessPrivileges } = await getPermissionsAsync();
       if (granted) return accessPrivileges === 'limited' ? 'limited' : 'granted';
-      return canAskAgain ? 'requestable' : 'denied';
+      if (status === 'undetermined') return 'requestable';
+      return canAskAgain ? 'deniedOnce' : 'denied';
     },
 
     async requestAccess() {

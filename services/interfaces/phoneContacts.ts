@@ -1,7 +1,7 @@
 import type { AddressBookContact } from '@/types/contacts';
 
-/** 'requestable' means that the system prompt can be shown; 'limited' is iOS's partial access. */
-export type ContactsAccess = 'requestable' | 'denied' | 'limited' | 'granted';
+/** Android can prompt again after 'deniedOnce'. 'limited' is iOS's access to chosen contacts. */
+export type ContactsAccess = 'requestable' | 'deniedOnce' | 'denied' | 'limited' | 'granted';
 
 export interface PhoneContactsService {
   /** Returns the current access without a prompt. */

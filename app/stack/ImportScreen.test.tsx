@@ -1,0 +1,240 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+
+import { ServiceError } from '@/lib/errors';
+import { formatGuestName } from '@/lib/seating/names';
+import {
+  buildGuest,
+  buildSeatingPlan,
+  TEST_EVENT_ID,
+  TEST_USER_ID,
+} from '@/tests/support/builders';
+import { buildNameCsv, readImportFixture } from '@/tests/support/importFiles';
+import { createMockFilePicker } from '@/tests/support/mocks/filePicker';
+import { createMockOnlineContacts } from '@/tests/support/mocks/onlineContacts';
+import { createMockPhoneContacts } from '@/tests/support/mocks/phoneContacts';
+import { renderApp, type RenderAppOptions, type RenderedApp } from '@/tests/support/renderApp';
+import type { ImportSource } from '@/types/navigation';
+
+const SHARED_EVENT = { ownerId: 'owner', memberIds: ['owner', TEST_USER_ID] };
+const FREE_ACCOUNT = { profile: { plan: 'free' }, event: { ownerPlan: 'free' } } as const;
+const planWithAnn = buildSeatingPlan({ guests: [buildGuest()] });
+
+function renderImport(source?: ImportSource, options: RenderAppOptions = {}) {
+  return renderApp({ route: 'Import', params: { eventId: TEST_EVENT_ID, source }, ...options });
+}
+
+function renderFileImport(content: string | Uint8Array, options: RenderAppOptions = {}) {
+  return renderImport('file', {
+    services: { filePicker: createMockFilePicker(content) },
+    ...options,
+  });
+}
+
+async function pressControl(label: string | RegExp) {
+  const control = await screen.findByLabelText(label);
+  await act(async () => {
+    fireEvent.press(control);
+  });
+}
+
+function getGuestNames({ getSeatingPlan }: RenderedApp) {
+  return Object.values(getSeatingPlan().guests).map(formatGuestName);
+}
+
+it('offers a viewer no source', async () => {
+  await renderImport(undefined, { event: SHARED_EVENT });
+
+  expect(screen.getByText('You’re a viewer of this event')).toBeVisible();
+  expect(screen.queryByText('Phone contacts')).toBeNull();
+});
+
+describe('file', () => {
+  it('shows the sources when the picker is cancelled', async () => {
+    await renderImport('file');
+
+    expect(await screen.findByText('No need to tidy up first')).toBeVisible();
+  });
+
+  it('refuses an oversized file without reading it', async () => {
+    const readBytes = jest.fn();
+    const pickFile = async () => ({ name: 'guests.csv', byteCount: 3_000_000, readBytes });
+    await renderImport('file', { services: { filePicker: { pickFile } } });
+
+    expect(await screen.findByText('That file is over 2 MB')).toBeVisible();
+    expect(readBytes).not.toHaveBeenCalled();
+  });
+
+  it('offers no preview of unreadable text until an encoding is chosen', async () => {
+    await renderFileImport(readImportFixture('german-windows-1252-semicolon.csv'));
+    await screen.findByText('Which of these looks right?');
+    expect(screen.queryByLabelText(/^Preview/)).toBeNull();
+
+    await pressControl(/^Größler, Jürgen.*Western$/);
+
+    expect(screen.getByLabelText('Preview 7 guests')).toBeEnabled();
+  });
+
+  it('imports with a changed mapping', async () => {
+    const app = await renderFileImport('Name\nLind Ann');
+
+    await pressControl('Name: Full name');
+    await pressControl(/^Last, first/);
+    await pressControl('Preview 1 guest');
+    await pressControl('Add 1 guest');
+
+    await screen.findByText('1 added');
+    expect(getGuestNames(app)).toEqual(['Ann Lind']);
+  });
+
+  it('adds a duplicate that the user keeps', async () => {
+    const app = await renderFileImport('Name\nAnn Lind', { seatingPlan: planWithAnn });
+
+    await pressControl('Preview 1 guest');
+    await pressControl(/^Ann Lind, Already on your list/);
+    await pressControl('Add 1 guest');
+
+    await screen.findByText('1 added');
+    expect(getGuestNames(app)).toEqual(['Ann Lind', 'Ann Lind']);
+  });
+
+  it('lists a skipped row with its number and reason', async () => {
+    await renderFileImport('First name,Last name\nAnn,Lind\n,Marsh');
+
+    await pressControl('Preview 1 guest');
+
+    expect(screen.getByText('No first name')).toBeVisible();
+    expect(screen.getByText('Row 3')).toBeVisible();
+  });
+});
+
+describe('free limit', () => {
+  it('announces the cut-off before the import', async () => {
+    await renderFileImport(buildNameCsv(34), FREE_ACCOUNT);
+
+    await pressControl('Preview 34 guests');
+
+    expect(screen.getByText(/4 guests will be left out/)).toBeVisible();
+    expect(screen.getByLabelText('Upgrade to Pro')).toBeVisible();
+  });
+
+  it('stops at the limit and reports how many were left out', async () => {
+    const app = await renderFileImport(buildNameCsv(34), FREE_ACCOUNT);
+
+    await pressControl('Preview 34 guests');
+    await pressControl('Add 30 guests');
+
+    expect(await screen.findByText('30 added, 4 left out by the free limit')).toBeVisible();
+    expect(getGuestNames(app)).toHaveLength(30);
+  });
+
+  it('tells a collaborator that the owner needs Pro', async () => {
+    await renderFileImport(buildNameCsv(34), {
+      event: { ...SHARED_EVENT, collaboratorIds: [TEST_USER_ID], ownerPlan: 'free' },
+    });
+
+    await pressControl('Preview 34 guests');
+
+    expect(screen.getByText(/owner needs Pro/)).toBeVisible();
+    expect(screen.queryByLabelText('Upgrade to Pro')).toBeNull();
+  });
+});
+
+describe('phone contacts', () => {
+  it('requests access only after the explanation', async () => {
+    const phoneContacts = createMockPhoneContacts('requestable');
+    await renderImport('phone', { services: { phoneContacts } });
+    await screen.findByText('Pick guests from your contacts');
+    expect(phoneContacts.requestAccess).not.toHaveBeenCalled();
+
+    await pressControl('Continue');
+
+    expect(phoneContacts.requestAccess).toHaveBeenCalledTimes(1);
+  });
+
+  it('rechecks denied access when the app returns to the foreground', async () => {
+    const addEventListener = jest.mocked(AppState.addEventListener).mockClear();
+    const phoneContacts = createMockPhoneContacts('denied');
+    await renderImport('phone', { services: { phoneContacts } });
+    await screen.findByLabelText('Open settings');
+
+    phoneContacts.getAccess.mockResolvedValue('granted');
+    act(() => addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
+
+    expect(await screen.findByText('5 contacts')).toBeVisible();
+  });
+
+  it('reloads after more contacts are shared under limited access', async () => {
+    const phoneContacts = createMockPhoneContacts('limited');
+    phoneContacts.listContacts.mockResolvedValueOnce([]);
+    await renderImport('phone', { services: { phoneContacts } });
+
+    await pressControl('Share more contacts');
+
+    expect(phoneContacts.extendLimitedAccess).toHaveBeenCalled();
+    expect(await screen.findByText('5 contacts')).toBeVisible();
+  });
+
+  it('leaves existing guests out of Select all', async () => {
+    await renderImport('phone', { seatingPlan: planWithAnn });
+
+    await pressControl('Select all');
+
+    expect(screen.getByLabelText('Ann Lind, Already on your list')).not.toBeChecked();
+    expect(screen.getByLabelText('Preview 4 guests')).toBeVisible();
+  });
+});
+
+describe('online contacts', () => {
+  it('shows no error when consent is cancelled', async () => {
+    const onlineContacts = createMockOnlineContacts();
+    onlineContacts.fetchAddressBook.mockResolvedValue(null);
+    await renderImport('online', { services: { onlineContacts } });
+
+    await pressControl('Connect Google');
+
+    expect(screen.getByLabelText('Connect Google')).toBeEnabled();
+    expect(screen.queryByText('We couldn’t get your contacts')).toBeNull();
+  });
+
+  it('retries after a quota error', async () => {
+    const onlineContacts = createMockOnlineContacts();
+    onlineContacts.fetchAddressBook.mockRejectedValueOnce(new ServiceError('rate-limited', '429'));
+    await renderImport('online', { services: { onlineContacts } });
+    await pressControl('Connect Google');
+    await screen.findByText(/too many requests/);
+
+    await pressControl('Try again');
+
+    expect(await screen.findByText('4 contacts')).toBeVisible();
+  });
+
+  it('cannot connect while offline', async () => {
+    const { setIsOnline } = await renderImport('online');
+
+    setIsOnline(false);
+
+    expect(screen.getByLabelText('Connect Google')).toBeDisabled();
+  });
+});
+
+describe('pasted list', () => {
+  it('keeps the text after returning from the preview', async () => {
+    await renderImport('paste');
+    fireEvent.changeText(screen.getByLabelText('Guest list'), 'Ann & Bo Lind');
+    await pressControl('Continue');
+
+    await pressControl('Back');
+
+    expect(screen.getByLabelText('Guest list')).toHaveDisplayValue('Ann & Bo Lind');
+  });
+
+  it('asks before discarding the text', async () => {
+    await renderImport('paste');
+    fireEvent.changeText(screen.getByLabelText('Guest list'), 'Ann Lind');
+
+    await pressControl('Back');
+
+    expect(screen.getByText('Discard your changes?')).toBeVisible();
+  });
+});

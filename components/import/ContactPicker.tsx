@@ -1,0 +1,140 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useMemo, useRef, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { Chip } from '@/components/ui/Chip';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { SearchField } from '@/components/ui/SearchField';
+import { GUTTER } from '@/constants/theme';
+import { useImportSession } from '@/hooks/import/useImportSession';
+import { useSeatingPlan } from '@/hooks/useSeatingPlan';
+import { getNameKey } from '@/lib/guests/nameKey';
+import { type ContactOption, filterContacts, listContactGroups } from '@/lib/import/contacts';
+import { formatCount } from '@/lib/text/formatText';
+
+import { ContactRow } from './ContactRow';
+import { SectionHeading } from './SectionHeading';
+
+interface ContactPickerProps {
+  options: readonly ContactOption[];
+  selectedIds: ReadonlySet<string>;
+  onChange: (options: readonly ContactOption[], isSelected: boolean) => void;
+  bottomInset: number;
+  /** Content above the contacts. */
+  children?: ReactNode;
+}
+
+export function ContactPicker({
+  options,
+  selectedIds,
+  onChange,
+  bottomInset,
+  children,
+}: ContactPickerProps): ReactElement {
+  const { guests } = useSeatingPlan(useImportSession().eventId);
+  const listRef = useRef<FlashListRef<ContactOption>>(null);
+  const [query, setQuery] = useState('');
+  const [group, setGroup] = useState<string | null>(null);
+  const groups = useMemo(() => listContactGroups(options), [options]);
+  const guestNameKeys = useMemo(() => new Set(Object.values(guests).map(getNameKey)), [guests]);
+  const matches = useMemo(() => filterContacts(options, query, group), [group, options, query]);
+  const newMatches = matches.filter(({ nameKey }) => !guestNameKeys.has(nameKey));
+  const areAllSelected = newMatches.every(({ id }) => selectedIds.has(id));
+
+  function changeFilter(nextQuery: string, nextGroup: string | null): void {
+    setQuery(nextQuery);
+    setGroup(nextGroup);
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  return (
+    <>
+      {options.length > 0 && (
+        <SearchField
+          label="Search contacts"
+          value={query}
+          onChangeText={(text) => changeFilter(text, group)}
+          containerStyle={styles.search}
+        />
+      )}
+      {groups.length > 0 && (
+        <View>
+          <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.groups}
+          >
+            {[null, ...groups].map((name) => (
+              <Chip
+                key={name}
+                label={name ?? 'All'}
+                isSelected={name === group}
+                onPress={() => changeFilter(query, name)}
+              />
+            ))}
+          </ScrollView>
+        </View>
+      )}
+      <FlashList
+        ref={listRef}
+        data={matches}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item, index }) => (
+          <ContactRow
+            option={item}
+            isSelected={selectedIds.has(item.id)}
+            isOnList={guestNameKeys.has(item.nameKey)}
+            isFirst={index === 0}
+            isLast={index === matches.length - 1}
+            onChange={onChange}
+          />
+        )}
+        ListHeaderComponent={
+          <>
+            {children ? <View style={styles.notice}>{children}</View> : null}
+            {matches.length > 0 && (
+              <SectionHeading
+                title={formatCount(matches.length, 'contact')}
+                action={
+                  newMatches.length > 0
+                    ? {
+                        label: areAllSelected ? 'Select none' : 'Select all',
+                        onPress: () =>
+                          onChange(areAllSelected ? matches : newMatches, !areAllSelected),
+                      }
+                    : undefined
+                }
+              />
+            )}
+          </>
+        }
+        ListEmptyComponent={
+          options.length === 0 ? (
+            <EmptyState
+              icon="users"
+              title="No contacts here"
+              message="We found no contacts with a name. Go back to import a file or paste a list."
+            />
+          ) : (
+            <EmptyState
+              icon="search"
+              title="No one by that name"
+              message="Check the spelling, or try just the first few letters."
+            />
+          )
+        }
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: bottomInset + GUTTER }}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { marginHorizontal: GUTTER, marginTop: 8, marginBottom: 4 },
+  groups: { gap: 8, paddingHorizontal: GUTTER, paddingTop: 4 },
+  notice: { paddingTop: 8 },
+});

@@ -1,0 +1,48 @@
+import { memo, type ReactElement } from 'react';
+
+import { Avatar } from '@/components/ui/Avatar';
+import { IconCircle } from '@/components/ui/IconCircle';
+import { ListRow } from '@/components/ui/ListRow';
+import { SelectionMark } from '@/components/ui/SelectionMark';
+import type { ContactOption } from '@/lib/import/contacts';
+import { formatGuestName, formatInitials } from '@/lib/seating/names';
+
+import { CardSegment } from './CardSegment';
+
+interface ContactRowProps {
+  option: ContactOption;
+  isSelected: boolean;
+  isOnList: boolean;
+  isFirst: boolean;
+  isLast: boolean;
+  onChange: (options: readonly ContactOption[], isSelected: boolean) => void;
+}
+
+export const ContactRow = memo(function ContactRow({
+  option,
+  isSelected,
+  isOnList,
+  isFirst,
+  isLast,
+  onChange,
+}: ContactRowProps): ReactElement {
+  return (
+    <CardSegment isFirst={isFirst} isLast={isLast}>
+      <ListRow
+        role="checkbox"
+        aria-checked={isSelected}
+        title={formatGuestName(option)}
+        subtitle={isOnList ? 'Already on your list' : option.groups.join(', ')}
+        leading={
+          isOnList ? (
+            <IconCircle icon="user-check" tone="success" size={40} />
+          ) : (
+            <Avatar initials={formatInitials(option)} />
+          )
+        }
+        trailing={<SelectionMark isSelected={isSelected} />}
+        onPress={() => onChange([option], !isSelected)}
+      />
+    </CardSegment>
+  );
+});

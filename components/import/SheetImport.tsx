@@ -1,0 +1,103 @@
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { Notice } from '@/components/ui/Notice';
+import { ScrollScreen } from '@/components/ui/ScrollScreen';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { useImportSession } from '@/hooks/import/useImportSession';
+import { useSeatingPlan } from '@/hooks/useSeatingPlan';
+import { buildPreview } from '@/lib/import/buildPreview';
+import { describeDuplicates } from '@/lib/import/previewText';
+import { readBatch } from '@/lib/import/readBatch';
+import { type GuestSheet, setHasHeader } from '@/lib/import/readSheet';
+import { suggestMapping } from '@/lib/import/suggestMapping';
+import { formatCount } from '@/lib/text/formatText';
+
+import { ColumnList } from './ColumnList';
+import { PreviewStep } from './PreviewStep';
+import { StepHeader } from './StepHeader';
+
+interface SheetImportProps {
+  initialSheet: GuestSheet;
+  sourceName: string;
+  onBack: () => void;
+  /** Content above the columns. */
+  children?: ReactNode;
+}
+
+/** The column-mapping step of a file or pasted table, followed by the preview. */
+export function SheetImport({
+  initialSheet,
+  sourceName,
+  onBack,
+  children,
+}: SheetImportProps): ReactElement {
+  const seatingPlan = useSeatingPlan(useImportSession().eventId);
+  const [sheet, setSheet] = useState(initialSheet);
+  const [mapping, setMapping] = useState(() => suggestMapping(initialSheet));
+  const [isPreviewing, setIsPreviewing] = useState(false);
+  const batch = useMemo(() => readBatch(sheet, mapping), [mapping, sheet]);
+  const duplicateSummary = useMemo(
+    () => (isPreviewing ? null : describeDuplicates(buildPreview(batch, seatingPlan))),
+    [batch, isPreviewing, seatingPlan],
+  );
+
+  function changeHasHeader(hasHeader: boolean): void {
+    const nextSheet = setHasHeader(sheet, hasHeader);
+    setSheet(nextSheet);
+    if (hasHeader) setMapping(suggestMapping(nextSheet));
+  }
+
+  if (isPreviewing) {
+    return (
+      <PreviewStep batch={batch} sourceName={sourceName} onBack={() => setIsPreviewing(false)} />
+    );
+  }
+
+  const guestCount = batch.candidates.length;
+  return (
+    <ScrollScreen
+      header={
+        <StepHeader
+          title="Match your columns"
+          stepNumber={1}
+          sourceName={sourceName}
+          onBack={onBack}
+        />
+      }
+      footer={
+        <Button
+          label={guestCount > 0 ? `Preview ${formatCount(guestCount, 'guest')}` : 'Preview'}
+          isDisabled={guestCount === 0}
+          onPress={() => setIsPreviewing(true)}
+        />
+      }
+    >
+      {children}
+      {guestCount > 0 ? (
+        <AppText color="textSecondary">
+          We matched these for you. Change any that look wrong.
+        </AppText>
+      ) : (
+        <Notice
+          title="Which column has the names?"
+          message="Set one to Full name or First name to continue."
+        />
+      )}
+      <ColumnList columns={sheet.columns} mapping={mapping} onChange={setMapping} />
+      {duplicateSummary !== null && (
+        <Notice title={duplicateSummary} message="You can keep any of them in the next step." />
+      )}
+      <ListGroup>
+        <SwitchRow
+          title="The first row is headings"
+          subtitle="Turn this off if it’s a guest."
+          value={sheet.headerRow !== null}
+          onChange={changeHasHeader}
+        />
+      </ListGroup>
+    </ScrollScreen>
+  );
+}
