@@ -1,9 +1,9 @@
 import { countBy } from 'es-toolkit';
 
-import { getGuestTags, getSortedTags, needsSeat } from '@/lib/seating/queries';
+import { countGuestsByTagId, getGuestTags, getSortedTags, needsSeat } from '@/lib/seating/queries';
 import type { Guest, SeatingPlan } from '@/types/seatingPlan';
 
-import { LABEL_BY_RSVP_STATUS, RSVP_STATUSES } from './rsvp';
+import { RSVP_OPTIONS } from './rsvp';
 
 export type FacetName = 'seating' | 'tag' | 'rsvp';
 
@@ -32,20 +32,9 @@ const SEATING_OPTIONS: OptionDefinition[] = [
   { value: 'seated', label: 'Seated' },
 ];
 
-const RSVP_OPTIONS = RSVP_STATUSES.map((value) => ({ value, label: LABEL_BY_RSVP_STATUS[value] }));
-
 function getSeatingValue(guest: Guest): string {
   if (guest.tableId !== null) return 'seated';
   return needsSeat(guest) ? 'unseated' : 'declined';
-}
-
-/** Returns the number of `guests` who have each tag, by tag id. Unused tags have no entry. */
-export function countGuestsByTagId(
-  seatingPlan: SeatingPlan,
-  guests: readonly Guest[],
-): Record<string, number> {
-  const tags = guests.flatMap((guest) => getGuestTags(seatingPlan, guest.id));
-  return countBy(tags, (tag) => tag.id);
 }
 
 function applyFilter(

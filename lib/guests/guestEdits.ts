@@ -1,7 +1,7 @@
 /** Edits to guests. An id that is absent from the plan is skipped. */
 import { minBy } from 'es-toolkit';
 
-import { MAX_LENGTH } from '@/constants/limits';
+import { MAX_LENGTH, MIN_CONSTRAINT_GUEST_COUNT } from '@/constants/limits';
 import {
   buildChange,
   buildCreateOperation,
@@ -31,8 +31,6 @@ export interface GuestUpdate extends Partial<GuestDetails> {
   addedTagIds?: readonly string[];
   removedTagIds?: readonly string[];
 }
-
-const MIN_CONSTRAINT_GUEST_COUNT = 2;
 
 /** Returns the fields of an unseated, manually added guest, with `fields` applied. */
 export function buildGuestFields(

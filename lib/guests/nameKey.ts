@@ -1,6 +1,5 @@
-import { weakMapMemoize } from '@reduxjs/toolkit';
-
 import { MAX_LENGTH } from '@/constants/limits';
+import { memoizeByRecord } from '@/lib/seating/memoizeByRecord';
 import { formatGuestName, type GuestName } from '@/lib/seating/names';
 import { buildEqualityKey } from '@/lib/text/compareText';
 import { truncateText } from '@/lib/text/formatText';
@@ -26,7 +25,7 @@ export function getNameKey(name: GuestName): string {
   return buildEqualityKey(formatGuestName(name));
 }
 
-const getCachedNameKey = weakMapMemoize(getNameKey);
+const getCachedNameKey = memoizeByRecord(getNameKey);
 
 /** Returns a guest other than `ignoredGuestId` who has the same name as `name`, or null. */
 export function findDuplicateGuest(

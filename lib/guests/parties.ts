@@ -9,6 +9,12 @@ export interface PartyGroup {
   guests: Guest[];
 }
 
+export interface PartyHints {
+  lastName?: string;
+  /** The party of the guest who was added last. */
+  recentParty?: string | null;
+}
+
 const MAX_SUGGESTION_COUNT = 8;
 
 const indexParties = weakMapMemoize((guests: SeatingPlan['guests']) => {
@@ -35,21 +41,35 @@ export function groupGuestsByParty(guests: readonly Guest[]): PartyGroup[] {
   );
 }
 
-/** Returns the existing party that differs from `party` only in case or spacing, else `party`. */
-export function resolvePartyName({ guests }: SeatingPlan, party: string): string {
+/**
+ * Returns the existing party that differs from `party` only in case or spacing, else `party`.
+ * `replacedParty` is never returned, so that its spelling can be corrected.
+ */
+export function resolvePartyName(
+  { guests }: SeatingPlan,
+  party: string,
+  replacedParty?: string,
+): string {
   const partyKey = buildEqualityKey(party);
-  return (
-    indexParties(guests).find(({ name }) => buildEqualityKey(name) === partyKey)?.name ?? party
+  const existingParty = indexParties(guests).find(
+    ({ name }) => name !== replacedParty && buildEqualityKey(name) === partyKey,
   );
+  return existingParty?.name ?? party;
 }
 
-/** Returns existing parties that contain `query`; those that contain `lastName` come first. */
-export function suggestParties({ guests }: SeatingPlan, query: string, lastName = ''): string[] {
+/** Returns existing parties that contain `query`: the guest's family, the recent one, the rest. */
+export function suggestParties(
+  { guests }: SeatingPlan,
+  query: string,
+  { lastName = '', recentParty }: PartyHints = {},
+): string[] {
   const foldedQuery = foldText(query.trim());
   const foldedLastName = foldText(lastName.trim());
   const matches = indexParties(guests).filter(({ foldedName }) => foldedName.includes(foldedQuery));
-  const familyMatches = matches.filter(({ foldedName }) => foldedName.includes(foldedLastName));
-  return [...new Set([...familyMatches, ...matches])]
-    .slice(0, MAX_SUGGESTION_COUNT)
-    .map(({ name }) => name);
+  const rankedMatches = new Set([
+    ...matches.filter(({ foldedName }) => foldedLastName && foldedName.includes(foldedLastName)),
+    ...matches.filter(({ name }) => name === recentParty),
+    ...matches,
+  ]);
+  return [...rankedMatches].slice(0, MAX_SUGGESTION_COUNT).map(({ name }) => name);
 }

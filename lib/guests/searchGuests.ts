@@ -1,11 +1,10 @@
-import { weakMapMemoize } from '@reduxjs/toolkit';
-
+import { memoizeByRecord } from '@/lib/seating/memoizeByRecord';
 import { formatGuestName, formatTableName } from '@/lib/seating/names';
 import { getSortedGuests, getSortedTables } from '@/lib/seating/queries';
 import { foldText } from '@/lib/text/compareText';
 import type { Guest, SeatingPlan, Table } from '@/types/seatingPlan';
 
-const WORD_SEPARATORS = /[\s,.-]+/g;
+const WORD_SEPARATORS = /[^\S ]|[,.-]/g;
 
 /** Every numbered table is named "Table N", so these prefixes would match all seated guests. */
 const AMBIGUOUS_TABLE_TERMS = ['t', 'ta'];
@@ -15,12 +14,14 @@ function buildSearchText(text: string): string {
   return ` ${foldText(text).replace(WORD_SEPARATORS, ' ')} `;
 }
 
-const getGuestSearchText = weakMapMemoize((guest: Guest) => {
+const getSearchEntry = memoizeByRecord((guest: Guest) => {
   const name = buildSearchText(formatGuestName(guest));
-  return { name, nameAndParty: guest.party ? name + buildSearchText(guest.party) : name };
+  return { guest, name, nameAndParty: guest.party ? name + buildSearchText(guest.party) : name };
 });
 
-const getTableSearchText = weakMapMemoize((table: Table) =>
+const getSearchIndex = memoizeByRecord((guests: readonly Guest[]) => guests.map(getSearchEntry));
+
+const getTableSearchText = memoizeByRecord((table: Table) =>
   buildSearchText(formatTableName(table)),
 );
 
@@ -29,8 +30,11 @@ function splitQuery(query: string): string[] {
 }
 
 /** A number matches a whole word, so "6" excludes Table 60. Other terms match a word's start. */
-function matchesTable(table: Table, term: string): boolean {
-  return getTableSearchText(table).includes(/^\d+$/.test(term) ? ` ${term} ` : ` ${term}`);
+function findTableIds({ tables }: SeatingPlan, term: string): Set<string | null> {
+  if (AMBIGUOUS_TABLE_TERMS.includes(term)) return new Set();
+  const word = /^\d+$/.test(term) ? ` ${term} ` : ` ${term}`;
+  const matches = Object.values(tables).filter((table) => getTableSearchText(table).includes(word));
+  return new Set(matches.map((table) => table.id));
 }
 
 /** Returns the tables whose name contains every word of `query`, in natural order. */
@@ -47,27 +51,20 @@ export function searchTables(seatingPlan: SeatingPlan, query: string): Table[] {
  * blank `query` returns all guests.
  */
 export function searchGuests(seatingPlan: SeatingPlan, query: string): readonly Guest[] {
+  const guests = getSortedGuests(seatingPlan);
+  // Built for a blank query too, so that opening a list pays for it and not the first keystroke.
+  let matches = getSearchIndex(guests);
   const terms = splitQuery(query);
-  const tables = Object.values(seatingPlan.tables);
-  let matches = getSortedGuests(seatingPlan);
-  if (terms.length === 0) return matches;
+  if (terms.length === 0) return guests;
 
-  const secondaryMatches = new Set<Guest>();
+  let nameMatches = matches;
   for (const term of terms) {
     const wordStart = ` ${term}`;
-    const matchingTables = AMBIGUOUS_TABLE_TERMS.includes(term)
-      ? []
-      : tables.filter((table) => matchesTable(table, term));
-    const tableIds = new Set<string | null>(matchingTables.map((table) => table.id));
-    matches = matches.filter((guest) => {
-      const { name, nameAndParty } = getGuestSearchText(guest);
-      if (name.includes(wordStart)) return true;
-      secondaryMatches.add(guest);
-      return nameAndParty.includes(term) || tableIds.has(guest.tableId);
-    });
+    const tableIds = findTableIds(seatingPlan, term);
+    nameMatches = nameMatches.filter(({ name }) => name.includes(wordStart));
+    matches = matches.filter(
+      ({ guest, nameAndParty }) => nameAndParty.includes(term) || tableIds.has(guest.tableId),
+    );
   }
-  return [
-    ...matches.filter((guest) => !secondaryMatches.has(guest)),
-    ...matches.filter((guest) => secondaryMatches.has(guest)),
-  ];
+  return [...new Set(nameMatches.concat(matches))].map(({ guest }) => guest);
 }

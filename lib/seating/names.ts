@@ -41,3 +41,11 @@ export function formatTableName({ label }: Pick<Table, 'label'>): string {
 export function formatSeatName(seatIndex: number): string {
   return `Seat ${seatIndex + 1}`;
 }
+
+/** Returns "Table 6, Seat 1", "Unseated" or "Declined". `table` is the table of `guest`. */
+export function formatSeatStatus(guest: Guest, table: Table | null): string {
+  if (table && guest.seatIndex !== null) {
+    return `${formatTableName(table)}, ${formatSeatName(guest.seatIndex)}`;
+  }
+  return guest.rsvpStatus === 'declined' ? 'Declined' : 'Unseated';
+}

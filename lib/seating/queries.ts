@@ -4,6 +4,8 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 import { buildSortKey, sortByKey } from '@/lib/text/compareText';
 import type { Guest, Seat, SeatingPlan, Table, Tag } from '@/types/seatingPlan';
 
+import { memoizeByRecord } from './memoizeByRecord';
+
 export type SeatedGuest = Guest & Seat;
 
 export interface SeatingCounts {
@@ -20,7 +22,7 @@ export interface SeatingCounts {
 
 const NO_TAGS: readonly Tag[] = [];
 
-const getGuestSortKey = weakMapMemoize(
+const getGuestSortKey = memoizeByRecord(
   ({ firstName, lastName, id }: Guest): string =>
     `${buildSortKey(`${lastName ?? firstName}\t${firstName}`)}\t${id}`,
 );
@@ -100,6 +102,21 @@ export function getSortedTags({ tags }: SeatingPlan): readonly Tag[] {
 /** Returns the tags of `guestId`, ordered by name. */
 export function getGuestTags({ tags, guestTags }: SeatingPlan, guestId: string): readonly Tag[] {
   return indexTags(tags, guestTags).get(guestId) ?? NO_TAGS;
+}
+
+/** Returns the number of `guests` who have each tag, by tag id. Unused tags have no entry. */
+export function countGuestsByTagId(
+  { tags, guestTags }: SeatingPlan,
+  guests: readonly Guest[],
+): Record<string, number> {
+  const tagsByGuestId = indexTags(tags, guestTags);
+  const countByTagId: Record<string, number> = {};
+  for (const guest of guests) {
+    tagsByGuestId.get(guest.id)?.forEach(({ id }) => {
+      countByTagId[id] = (countByTagId[id] ?? 0) + 1;
+    });
+  }
+  return countByTagId;
 }
 
 export function getGuestTagId(guestId: string, tagId: string): string {

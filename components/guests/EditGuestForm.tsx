@@ -1,0 +1,101 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactElement, useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { GuestConstraints } from '@/components/constraints/GuestConstraints';
+import { SyncBanner } from '@/components/sync/SyncBanner';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { ScrollScreen } from '@/components/ui/ScrollScreen';
+import { useDeleteGuests } from '@/hooks/guests/useDeleteGuests';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { usePlanEditor } from '@/hooks/usePlanEditor';
+import { useToast } from '@/hooks/useToast';
+import { useUndoableChange } from '@/hooks/useUndoableChange';
+import { addPlusOne, updateGuest } from '@/lib/guests/guestEdits';
+import { buildGuestInput, buildGuestUpdate } from '@/lib/guests/guestForm';
+import { formatGuestName } from '@/lib/seating/names';
+import { guestSchema } from '@/schemas/guest';
+import type { Guest } from '@/types/seatingPlan';
+
+import { GuestFormFields } from './GuestFormFields';
+import { GuestSeatingSection } from './GuestSeatingSection';
+
+interface EditGuestFormProps {
+  eventId: string;
+  guest: Guest;
+}
+
+export function EditGuestForm({ eventId, guest }: EditGuestFormProps): ReactElement {
+  const navigation = useAppNavigation();
+  const showToast = useToast();
+  const { submitChange, getSeatingPlan, createId } = usePlanEditor(eventId);
+  const submitWithUndo = useUndoableChange(eventId);
+  const confirmAndDelete = useDeleteGuests(eventId);
+  const [savedInput, setSavedInput] = useState(() => buildGuestInput(getSeatingPlan(), guest));
+  const form = useForm({ resolver: zodResolver(guestSchema), values: savedInput });
+  const releaseGuard = useDiscardGuard(form.formState.isDirty);
+
+  /** Returns a handler that validates and saves the form, then calls `onSaved`. */
+  function createSaveHandler(onSaved: () => void): () => void {
+    return form.handleSubmit((values) => {
+      const update = buildGuestUpdate(getSeatingPlan(), savedInput, values);
+      const change = updateGuest(getSeatingPlan(), guest.id, update);
+      if (!submitWithUndo(change, `${formatGuestName(values)} saved`)) return;
+      setSavedInput(form.getValues());
+      onSaved();
+    });
+  }
+
+  function closeScreen(): void {
+    releaseGuard();
+    navigation.goBack();
+  }
+
+  function showOnPlan(): void {
+    releaseGuard();
+    navigation.popTo('Plan', { eventId, focusGuestId: guest.id });
+  }
+
+  function openNewPlusOne(): void {
+    const plusOneId = createId();
+    if (!submitChange(addPlusOne(getSeatingPlan(), guest.id, plusOneId))) return;
+    showToast('Plus-one added. Name them now or later.');
+    releaseGuard();
+    navigation.replace('GuestEdit', { eventId, guestId: plusOneId });
+  }
+
+  async function deleteGuest(): Promise<void> {
+    if (await confirmAndDelete([guest.id])) closeScreen();
+  }
+
+  const saveAndClose = createSaveHandler(closeScreen);
+  return (
+    <ScrollScreen
+      header={
+        <>
+          <ScreenHeader
+            title="Edit guest"
+            subtitle={formatGuestName(guest)}
+            actions={
+              <IconButton icon="trash-2" label="Delete guest" color="error" onPress={deleteGuest} />
+            }
+          />
+          <SyncBanner />
+        </>
+      }
+      footer={<Button label="Save" onPress={saveAndClose} />}
+    >
+      <GuestFormFields eventId={eventId} form={form} guest={guest} onSubmit={saveAndClose} />
+      <GuestSeatingSection
+        eventId={eventId}
+        guest={guest}
+        onShowOnPlan={createSaveHandler(showOnPlan)}
+        onAddPlusOne={createSaveHandler(openNewPlusOne)}
+      />
+      <GuestConstraints eventId={eventId} guestId={guest.id} />
+    </ScrollScreen>
+  );
+}

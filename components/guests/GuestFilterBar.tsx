@@ -1,0 +1,131 @@
+import { type ReactElement, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
+import { Field } from '@/components/ui/Field';
+import { IconButton } from '@/components/ui/IconButton';
+import { SearchField } from '@/components/ui/SearchField';
+import { Sheet } from '@/components/ui/Sheet';
+import { GUTTER, RADIUS } from '@/constants/theme';
+import type { GuestSearch } from '@/hooks/guests/useGuestSearch';
+import { useTheme } from '@/hooks/useTheme';
+import type { FacetName, FilterOption, FilterResult, GuestFilter } from '@/lib/guests/filterGuests';
+import { formatCount, formatNumber } from '@/lib/text/formatText';
+
+import { ChipGroup, ChipRow } from './ChipLayouts';
+
+interface GuestFilterBarProps {
+  search: GuestSearch;
+  filter: GuestFilter;
+  result: FilterResult;
+  onFilterChange: (filter: GuestFilter) => void;
+}
+
+const FACETS: { facetName: FacetName; label: string }[] = [
+  { facetName: 'seating', label: 'Seating' },
+  { facetName: 'rsvp', label: 'RSVP' },
+  { facetName: 'tag', label: 'Tags' },
+];
+
+/** The search field and the filter chips, which a sheet also shows all at once. */
+export function GuestFilterBar({
+  search,
+  filter,
+  result: { guests, options },
+  onFilterChange,
+}: GuestFilterBarProps): ReactElement {
+  const { colors } = useTheme();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isFiltered = options.some((option) => option.isSelected);
+
+  function renderOption(option: FilterOption): ReactElement {
+    const { facetName, value, isSelected } = option;
+    return (
+      <Chip
+        key={value}
+        label={`${option.label} ${formatNumber(option.guestCount)}`}
+        dotColor={option.colour}
+        isSelected={isSelected}
+        onPress={() => onFilterChange({ ...filter, [facetName]: isSelected ? undefined : value })}
+      />
+    );
+  }
+
+  function openSheet(): void {
+    Keyboard.dismiss();
+    setIsSheetOpen(true);
+  }
+
+  return (
+    <View style={styles.bar}>
+      <View style={styles.searchRow}>
+        <SearchField
+          label="Search names, parties, tables"
+          value={search.query}
+          onChangeText={search.setQuery}
+          containerStyle={styles.search}
+        />
+        <IconButton
+          icon="sliders"
+          label="Filters"
+          size={48}
+          color={isFiltered ? 'onPrimary' : 'primary'}
+          onPress={openSheet}
+          style={[
+            styles.filterButton,
+            { backgroundColor: isFiltered ? colors.primary : colors.primaryContainer },
+          ]}
+        />
+      </View>
+      <ChipRow>
+        <Chip
+          label={`All ${formatNumber(search.matches.length)}`}
+          isSelected={!isFiltered}
+          onPress={() => onFilterChange({})}
+        />
+        {options.map(renderOption)}
+      </ChipRow>
+      {isSheetOpen && (
+        <Sheet
+          title="Filters"
+          actions={
+            isFiltered && (
+              <Button
+                label="Reset"
+                variant="text"
+                size="small"
+                onPress={() => onFilterChange({})}
+              />
+            )
+          }
+          footer={
+            <Button
+              label={`Show ${formatCount(guests.length, 'guest')}`}
+              onPress={() => setIsSheetOpen(false)}
+            />
+          }
+          onClose={() => setIsSheetOpen(false)}
+        >
+          {FACETS.map(({ facetName, label }) => {
+            const facetOptions = options.filter((option) => option.facetName === facetName);
+            return (
+              facetOptions.length > 0 && (
+                <Field key={facetName} label={label}>
+                  <ChipGroup>{facetOptions.map(renderOption)}</ChipGroup>
+                </Field>
+              )
+            );
+          })}
+        </Sheet>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { gap: 6, paddingHorizontal: GUTTER, paddingTop: 6, paddingBottom: 2 },
+  searchRow: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  search: { flex: 1 },
+  filterButton: { borderRadius: RADIUS.input },
+});

@@ -1,0 +1,137 @@
+import { type ReactElement, type ReactNode, useCallback, useLayoutEffect, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { EventGate } from '@/components/sync/EventGate';
+import { SyncBanner } from '@/components/sync/SyncBanner';
+import { BottomDock } from '@/components/ui/BottomDock';
+import { Button } from '@/components/ui/Button';
+import { FloatingButton } from '@/components/ui/FloatingButton';
+import { Screen } from '@/components/ui/Screen';
+import { GUTTER } from '@/constants/theme';
+import { useListSelection } from '@/hooks/guests/useListSelection';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useEvent } from '@/hooks/useEvent';
+import { useEventPreferences } from '@/hooks/useEventPreferences';
+import { useFocusedSelector } from '@/hooks/useFocusedSelector';
+import { useOpenEvent } from '@/hooks/useOpenEvent';
+import { getSortedGuests } from '@/lib/seating/queries';
+import { formatNumber } from '@/lib/text/formatText';
+import { selectSeatingPlan } from '@/store/selectors/plans';
+
+import { BulkActions } from './BulkActions';
+import { FilteredGuestList } from './FilteredGuestList';
+import { GuestCardSheet } from './GuestCardSheet';
+import { GuestListActions } from './GuestListActions';
+import { GuestListSkeleton } from './GuestListSkeleton';
+import { NoGuestsState } from './NoGuestsState';
+
+interface GuestListViewProps {
+  eventId: string;
+  renderHeader: (headerProps: { title: string; actions: ReactNode }) => ReactElement;
+  /** Must be stable. Also called with false on unmount. */
+  onSelectionModeChange?: (isSelecting: boolean) => void;
+}
+
+/** The guest list of one event in all its states, as the Guests tab and above the Plan. */
+export function GuestListView({
+  eventId,
+  renderHeader,
+  onSelectionModeChange,
+}: GuestListViewProps): ReactElement {
+  const navigation = useAppNavigation();
+  const status = useOpenEvent(eventId);
+  const { canEdit } = useEvent(eventId);
+  const { isDayOfMode } = useEventPreferences(eventId);
+  const seatingPlan = useFocusedSelector((state) => selectSeatingPlan(state, eventId));
+  const { endSelection, ...selection } = useListSelection(seatingPlan, canEdit);
+  const { isSelecting, selectedIds } = selection;
+  const [cardGuestId, setCardGuestId] = useState<string | null>(null);
+  const [dockHeight, setDockHeight] = useState(0);
+  const hasGuests = status === 'ready' && getSortedGuests(seatingPlan).length > 0;
+
+  useLayoutEffect(() => {
+    if (!isSelecting) return;
+    onSelectionModeChange?.(true);
+    return () => onSelectionModeChange?.(false);
+  }, [isSelecting, onSelectionModeChange]);
+
+  const openGuest = useCallback(
+    (guestId: string) => {
+      if (canEdit && !isDayOfMode) navigation.navigate('GuestEdit', { eventId, guestId });
+      else setCardGuestId(guestId);
+    },
+    [canEdit, eventId, isDayOfMode, navigation],
+  );
+
+  function showOnPlan(focusGuestId: string): void {
+    navigation.navigate('Plan', { eventId, focusGuestId }, { pop: true });
+  }
+
+  return (
+    <Screen>
+      {renderHeader(
+        isSelecting
+          ? {
+              title: `${formatNumber(selectedIds.size)} selected`,
+              actions: (
+                <Button
+                  label="Cancel"
+                  accessibilityLabel="Cancel selection"
+                  variant="text"
+                  size="small"
+                  onPress={endSelection}
+                />
+              ),
+            }
+          : {
+              title: 'Guests',
+              actions: canEdit && status === 'ready' && <GuestListActions eventId={eventId} />,
+            },
+      )}
+      <SyncBanner />
+      {hasGuests ? (
+        <FilteredGuestList
+          {...selection}
+          seatingPlan={seatingPlan}
+          canEdit={canEdit}
+          bottomInset={dockHeight}
+          onOpenGuest={openGuest}
+        />
+      ) : (
+        <ScrollView contentContainerStyle={[styles.state, { paddingBottom: dockHeight }]}>
+          {status === 'loading' ? (
+            <GuestListSkeleton />
+          ) : (
+            <EventGate eventId={eventId}>
+              <NoGuestsState eventId={eventId} canEdit={canEdit} />
+            </EventGate>
+          )}
+        </ScrollView>
+      )}
+      <BottomDock onHeightChange={setDockHeight}>
+        {isSelecting && (
+          <BulkActions eventId={eventId} guestIds={[...selectedIds]} onComplete={endSelection} />
+        )}
+        {hasGuests && canEdit && !isSelecting && (
+          <FloatingButton
+            label="Add guest"
+            icon="plus"
+            onPress={() => navigation.navigate('GuestEdit', { eventId })}
+          />
+        )}
+      </BottomDock>
+      {cardGuestId !== null && (
+        <GuestCardSheet
+          eventId={eventId}
+          guestId={cardGuestId}
+          onShowOnPlan={showOnPlan}
+          onClose={() => setCardGuestId(null)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  state: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: GUTTER },
+});

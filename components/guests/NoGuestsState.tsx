@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ImportSourceTiles } from '@/components/import/ImportSourceTiles';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+
+interface NoGuestsStateProps {
+  eventId: string;
+  canEdit: boolean;
+}
+
+export function NoGuestsState({ eventId, canEdit }: NoGuestsStateProps): ReactElement {
+  const navigation = useAppNavigation();
+  if (!canEdit) {
+    return (
+      <EmptyState
+        icon="users"
+        title="No guests yet"
+        message="They’ll appear here as soon as the planner adds them."
+      />
+    );
+  }
+  return (
+    <View style={styles.container}>
+      <EmptyState
+        icon="users"
+        title="Bring in your guests"
+        message="Import a list you already have, or type names in one after another."
+      />
+      <ImportSourceTiles
+        onSelect={(source) => navigation.navigate('Import', { eventId, source })}
+      />
+      <Button
+        label="Type guests in"
+        icon="edit-3"
+        onPress={() => navigation.navigate('GuestEdit', { eventId })}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: 12 },
+});

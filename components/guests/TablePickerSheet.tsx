@@ -1,0 +1,138 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { SearchField } from '@/components/ui/SearchField';
+import { Sheet } from '@/components/ui/Sheet';
+import { GUTTER } from '@/constants/theme';
+import { useSeatingPlan } from '@/hooks/useSeatingPlan';
+import { useSeatMoves } from '@/hooks/useSeatMoves';
+import { getMoveWarnings } from '@/lib/constraints/moveWarnings';
+import { searchTables } from '@/lib/guests/searchGuests';
+import { formatGuestSelection, formatTableName } from '@/lib/seating/names';
+import {
+  getGuestsByIds,
+  getSeatedGuests,
+  getSeatOccupants,
+  getSortedTables,
+} from '@/lib/seating/queries';
+import type { Table } from '@/types/seatingPlan';
+
+import { CardList } from './CardList';
+import { SeatList } from './SeatList';
+import { TableOptionRow } from './TableOptionRow';
+
+interface TablePickerSheetProps {
+  eventId: string;
+  guestIds: readonly string[];
+  onClose: () => void;
+  /** Called after `onClose` when any guest moved. */
+  onMoved?: () => void;
+}
+
+const MIN_SEARCHABLE_TABLE_COUNT = 9;
+
+/** "Move to…": chooses a table for `guestIds` or, for one guest, an exact seat. */
+export function TablePickerSheet({
+  eventId,
+  guestIds,
+  onClose,
+  onMoved,
+}: TablePickerSheetProps): ReactElement {
+  const seatingPlan = useSeatingPlan(eventId);
+  const { moveToSeat, moveToTable } = useSeatMoves(eventId, { shouldAnnounce: true });
+  const [query, setQuery] = useState('');
+  const [openTableId, setOpenTableId] = useState<string | null>(null);
+  const guests = getGuestsByIds(seatingPlan, guestIds);
+  const warningByTableId = getMoveWarnings(seatingPlan, guestIds);
+  const singleGuest = guests.length === 1 ? guests[0] : undefined;
+  const openTable = openTableId === null ? undefined : seatingPlan.tables[openTableId];
+
+  function finishMove(hasMoved: boolean): void {
+    if (!hasMoved) return;
+    onClose();
+    onMoved?.();
+  }
+
+  function renderTable(table: Table): ReactElement {
+    const seatedGuests = getSeatedGuests(seatingPlan, table);
+    const requiredSeatCount = guests.filter((guest) => guest.tableId !== table.id).length;
+    const openSeatList = singleGuest && (() => setOpenTableId(table.id));
+    const needsExactSeat = requiredSeatCount === 0 || seatedGuests.length === table.seatCount;
+    return (
+      <TableOptionRow
+        table={table}
+        seatedGuests={seatedGuests}
+        requiredSeatCount={requiredSeatCount}
+        warning={warningByTableId.get(table.id)}
+        onChooseSeat={openSeatList}
+        onPress={
+          openSeatList && needsExactSeat
+            ? openSeatList
+            : () => finishMove(moveToTable(guestIds, table.id))
+        }
+      />
+    );
+  }
+
+  if (singleGuest && openTable) {
+    return (
+      <Sheet
+        title={formatTableName(openTable)}
+        subtitle={`Pick a seat for ${formatGuestSelection(guests)}`}
+        height="full"
+        actions={
+          <Button
+            label="All tables"
+            variant="text"
+            size="small"
+            onPress={() => setOpenTableId(null)}
+          />
+        }
+        onClose={onClose}
+      >
+        <SeatList
+          movingGuest={singleGuest}
+          occupants={getSeatOccupants(seatingPlan, openTable)}
+          onSelect={(seatIndex) =>
+            finishMove(moveToSeat(singleGuest.id, { tableId: openTable.id, seatIndex }))
+          }
+        />
+      </Sheet>
+    );
+  }
+
+  return (
+    <Sheet title="Move to…" subtitle={formatGuestSelection(guests)} height="full" onClose={onClose}>
+      {getSortedTables(seatingPlan).length >= MIN_SEARCHABLE_TABLE_COUNT && (
+        <SearchField
+          label="Search tables"
+          value={query}
+          onChangeText={setQuery}
+          containerStyle={styles.search}
+        />
+      )}
+      <CardList
+        items={searchTables(seatingPlan, query)}
+        scrollResetKey={query}
+        renderRow={renderTable}
+        emptyState={
+          query ? (
+            <EmptyState icon="search" title="No tables match" message="Try its name or number." />
+          ) : (
+            <EmptyState
+              icon="grid"
+              title="No tables yet"
+              message="Add your tables first, then choose where everyone sits."
+            />
+          )
+        }
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { marginHorizontal: GUTTER, marginBottom: 12 },
+});

@@ -1,0 +1,79 @@
+import { useMemo } from 'react';
+
+import { formatPartialMove } from '@/lib/seating/moveMessages';
+import { formatGuestSelection, formatTableName } from '@/lib/seating/names';
+import { getGuestsByIds, getSeatOccupants, isSeated } from '@/lib/seating/queries';
+import { assignSeat, moveGuestsToTable, unseatGuests } from '@/lib/seating/seatMoves';
+import type { Change } from '@/types/change';
+import type { Seat } from '@/types/seatingPlan';
+
+import { usePlanEditor } from './usePlanEditor';
+import { useToast } from './useToast';
+import { useUndoableChange } from './useUndoableChange';
+
+/** Each function returns whether any guest moved. */
+export interface SeatMoves {
+  /** Swaps with the occupant of `seat`. */
+  moveToSeat: (guestId: string, seat: Seat) => boolean;
+  /** Fills free seats in order, and names the guests who stayed in a toast. */
+  moveToTable: (guestIds: readonly string[], tableId: string) => boolean;
+  unseatGuests: (guestIds: readonly string[]) => boolean;
+}
+
+/**
+ * Returns stable functions that submit seat moves. With `shouldAnnounce`, a complete move also
+ * shows a toast with Undo, for screens on which its result may not be visible.
+ */
+export function useSeatMoves(eventId: string, { shouldAnnounce = false } = {}): SeatMoves {
+  const { submitChange, getSeatingPlan } = usePlanEditor(eventId);
+  const submitWithUndo = useUndoableChange(eventId);
+  const showToast = useToast();
+
+  return useMemo(() => {
+    function submitMove(change: Change, message: string): boolean {
+      if (change.operations.length === 0) return false;
+      return shouldAnnounce ? submitWithUndo(change, message) : submitChange(change);
+    }
+
+    return {
+      moveToSeat(guestId, seat) {
+        const seatingPlan = getSeatingPlan();
+        const guest = seatingPlan.guests[guestId];
+        const table = seatingPlan.tables[seat.tableId];
+        if (!guest || !table || seat.seatIndex >= table.seatCount) {
+          showToast('The plan just changed, so nobody was moved.');
+          return false;
+        }
+        const occupant = getSeatOccupants(seatingPlan, table)[seat.seatIndex];
+        const message = occupant
+          ? `${guest.firstName} and ${occupant.firstName} swapped`
+          : `${formatGuestSelection([guest])} seated at ${formatTableName(table)}`;
+        return submitMove(assignSeat(seatingPlan, guestId, seat), message);
+      },
+
+      moveToTable(guestIds, tableId) {
+        const seatingPlan = getSeatingPlan();
+        const table = seatingPlan.tables[tableId];
+        if (!table) return false;
+        const move = moveGuestsToTable(seatingPlan, guestIds, tableId);
+        const movedGuests = move.assignments.map(({ guest }) => guest);
+        const hasMoved = submitMove(
+          move.change,
+          `${formatGuestSelection(movedGuests)} seated at ${formatTableName(table)}`,
+        );
+        const partialMoveMessage = formatPartialMove(seatingPlan, table, move);
+        if (partialMoveMessage) showToast(partialMoveMessage);
+        return hasMoved;
+      },
+
+      unseatGuests(guestIds) {
+        const seatingPlan = getSeatingPlan();
+        const guests = getGuestsByIds(seatingPlan, guestIds).filter(isSeated);
+        return submitMove(
+          unseatGuests(seatingPlan, guestIds),
+          `${formatGuestSelection(guests)} unseated`,
+        );
+      },
+    };
+  }, [getSeatingPlan, shouldAnnounce, showToast, submitChange, submitWithUndo]);
+}

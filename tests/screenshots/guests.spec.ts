@@ -1,0 +1,131 @@
+import { buildSamplePlan } from '@/dev/seed/buildSamplePlan';
+import { WEDDING } from '@/dev/seed/wedding';
+import { expect, test } from '@/tests/e2e/support/fixtures';
+import { getCheckbox, getTextbox, openGuestsTab } from '@/tests/e2e/support/guests';
+import { getButton, signIn } from '@/tests/e2e/support/session';
+import { createAccount } from '@/tests/support/accounts';
+import {
+  buildGuest,
+  buildGuestTag,
+  buildSeatingPlan,
+  buildTable,
+  buildTag,
+} from '@/tests/support/builders';
+import { GUEST_LIST_PLAN } from '@/tests/support/guestListPlan';
+
+import { captureState } from './captureState';
+
+const WEDDING_SEED = { name: 'Maya & Jonas', seatingPlan: buildSamplePlan(WEDDING) };
+
+test('guest list', async ({ page }) => {
+  await openGuestsTab(page, WEDDING_SEED);
+  await expect(getButton(page, 'Select')).toBeVisible();
+  await captureState(page, 'guests-list');
+  for (const [name, buttonName] of Object.entries({
+    filters: 'Filters',
+    menu: 'More',
+    switcher: /switch event/,
+  })) {
+    await getButton(page, buttonName).tap();
+    await captureState(page, `guests-${name}`);
+    await getButton(page, 'Close').tap();
+  }
+  await page.context().setOffline(true);
+  await getTextbox(page, /^Search/).fill('Xanthe');
+  await captureState(page, 'guests-no-match-offline');
+});
+
+test('bulk actions', async ({ page }) => {
+  await openGuestsTab(page, WEDDING_SEED);
+  await getButton(page, 'Select').tap();
+  await getCheckbox(page, /, (Seat|Unseated)/)
+    .nth(0)
+    .tap();
+  await getCheckbox(page, /, (Seat|Unseated)/)
+    .nth(2)
+    .tap();
+  await captureState(page, 'guests-bulk-selection');
+  for (const buttonName of ['Seat', 'Tag', 'Party', 'RSVP', 'More']) {
+    await getButton(page, buttonName).tap();
+    await captureState(page, `guests-bulk-${buttonName.toLowerCase()}`);
+    await getButton(page, 'Close').tap();
+  }
+});
+
+test('adding guests', async ({ page }) => {
+  await openGuestsTab(page, { owner: await createAccount({ plan: 'free' }) });
+  await expect(getButton(page, 'Type guests in')).toBeVisible();
+  await captureState(page, 'guests-empty');
+  await getButton(page, 'Tags').tap();
+  await captureState(page, 'tags-empty');
+  await getButton(page, 'Back').tap();
+  await getButton(page, 'Type guests in').tap();
+  await captureState(page, 'guest-add');
+  await getTextbox(page, 'First name').fill('Ann');
+  await getTextbox(page, 'Party').fill('Lind family');
+  await getButton(page, 'Add and next').tap();
+  await expect(page.getByText('Ann added')).toBeVisible();
+  await getTextbox(page, 'First name').fill('Ann');
+  await getButton(page, 'New tag').tap();
+  await captureState(page, 'guest-add-duplicate');
+});
+
+test('editing a guest', async ({ page }) => {
+  await openGuestsTab(page, { seatingPlan: GUEST_LIST_PLAN });
+  await getButton(page, /^Ann Lind/).tap();
+  await captureState(page, 'guest-edit');
+  await getButton(page, 'Delete guest').tap();
+  await captureState(page, 'guest-delete');
+  await getButton(page, 'Cancel').tap();
+  await getButton(page, 'Add a plus-one').scrollIntoViewIfNeeded();
+  await captureState(page, 'guest-edit-seat');
+  await getButton(page, 'Move').tap();
+  await captureState(page, 'guest-move');
+  await getButton(page, 'Pick seat at Table 6').tap();
+  await captureState(page, 'guest-move-seat');
+});
+
+test('tags', async ({ page }) => {
+  await openGuestsTab(page, WEDDING_SEED);
+  await getButton(page, 'Tags').tap();
+  await captureState(page, 'tags-list');
+  await getButton(page, /^Vegan, /).tap();
+  await captureState(page, 'tags-edit');
+});
+
+test('viewer with long names', async ({ page }) => {
+  const table = buildTable({ label: 'The grandparents’ window table' });
+  const tags = ['Severe shellfish allergy (pen)', 'Wheelchair', '日本語'].map((name) =>
+    buildTag({ name }),
+  );
+  const guest = buildGuest({
+    firstName: 'Maximiliana Wilhelmina Alexandrina Theodora Bartholomea Anne',
+    lastName: 'Featherstonehaugh-Cholmondeley',
+    party: 'The Featherstonehaugh-Cholmondeleys of Upper Slaughter',
+    notes: 'Arrives after the ceremony.',
+    isCheckedIn: true,
+    tableId: table.id,
+    seatIndex: 0,
+  });
+  const seatingPlan = buildSeatingPlan({
+    tables: [table],
+    guests: [
+      guest,
+      buildGuest({ firstName: 'Мария', lastName: 'Иванова', rsvpStatus: 'declined' }),
+    ],
+    tags,
+    guestTags: tags.map((tag) => buildGuestTag(guest.id, tag.id)),
+  });
+  await openGuestsTab(page, { viewers: [await createAccount()], seatingPlan });
+  await expect(getButton(page, /^Maximiliana/)).toBeVisible();
+  await captureState(page, 'guests-viewer');
+  await getButton(page, /^Maximiliana/).tap();
+  await captureState(page, 'guests-viewer-card');
+});
+
+test('no event', async ({ page }) => {
+  await signIn(page, (await createAccount()).email);
+  await page.getByRole('tab', { name: 'Guests' }).tap();
+  await expect(getButton(page, 'Create an event')).toBeVisible();
+  await captureState(page, 'guests-no-event');
+});
