@@ -1,5 +1,32 @@
+import { getLocales } from 'expo-localization';
+import { captureRef } from 'react-native-view-shot';
+
+import { serializeDocument } from '@/lib/export/printDocument';
 import type { DocumentService } from '@/services/interfaces/documents';
 
+function downloadUrl(fileName: string, url: string): void {
+  const link = document.createElement('a');
+  link.href = url;
+  link.download = fileName;
+  link.click();
+}
+
+function downloadText(fileName: string, text: string, type: string): void {
+  downloadUrl(fileName, URL.createObjectURL(new Blob([text], { type })));
+}
+
+/** Downloads each file. A PDF arrives as the HTML that Android prints, ready for the print dialog. */
 export function createFakeDocuments(): DocumentService {
-  return {} as DocumentService; // SKELETON
+  return {
+    getRegionCode: () => getLocales()[0].regionCode,
+    async sharePdf(baseName, printDocument) {
+      downloadText(`${baseName}.html`, serializeDocument(printDocument, 'blink'), 'text/html');
+    },
+    async shareCsv(baseName, text) {
+      downloadText(`${baseName}.csv`, text, 'text/csv');
+    },
+    async shareViewImage(baseName, viewRef) {
+      downloadUrl(`${baseName}.png`, await captureRef(viewRef, { result: 'data-uri' }));
+    },
+  };
 }

@@ -1,0 +1,143 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { mapValues } from 'es-toolkit';
+
+import { applyChange } from '@/lib/changes/applyChange';
+import { serializeExportedPlan } from '@/lib/dayOf/exportedPlan';
+import { assignSeat } from '@/lib/seating/seatMoves';
+import { TEST_USER_ID } from '@/tests/support/builders';
+import { buildSmallPlan } from '@/tests/support/exportFixtures';
+import { createMockDocuments } from '@/tests/support/mocks/documents';
+import { renderApp, type RenderAppOptions } from '@/tests/support/renderApp';
+
+const plan = buildSmallPlan();
+const MOVED_AFTER_EXPORT = {
+  seatingPlan: applyChange(plan, assignSeat(plan, 'ann', { tableId: 'table-3', seatIndex: 0 })),
+  latestExport: { exportedAt: 5000, content: serializeExportedPlan(plan) },
+};
+
+async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
+  fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+async function renderDayOfMode(options: RenderAppOptions = {}) {
+  const documents = createMockDocuments();
+  const app = await renderApp({
+    route: 'Plan',
+    seatingPlan: plan,
+    services: { documents },
+    ...options,
+  });
+  await pressControl('More');
+  await pressControl(/^Day-of mode/, 'switch');
+  return { ...app, documents };
+}
+
+async function searchForGuest(query: string): Promise<void> {
+  await pressControl('Find a guest’s table');
+  fireEvent.changeText(await screen.findByLabelText('Guest’s name'), query);
+}
+
+describe('DayOfSearch', () => {
+  it('answers a search with the table and seat', async () => {
+    await renderDayOfMode();
+
+    await searchForGuest('aberg');
+
+    expect(
+      screen.getByRole('button', { name: 'Ingrid Åberg, Table 10, Seat 5' }),
+    ).toBeOnTheScreen();
+  });
+
+  it('checks a guest in from the results', async () => {
+    const { getSeatingPlan } = await renderDayOfMode();
+
+    await searchForGuest('ann');
+    await pressControl('Check in Ann Lind', 'checkbox');
+
+    await screen.findByText('1 of 7 arrived');
+    expect(getSeatingPlan().guests.ann?.isCheckedIn).toBe(true);
+  });
+
+  it('checks a whole party in', async () => {
+    const guests = mapValues(plan.guests, (guest) => ({ ...guest, party: guest.lastName }));
+    await renderDayOfMode({ seatingPlan: { ...plan, guests } });
+
+    await searchForGuest('lind');
+    await pressControl('Check in all 2');
+
+    expect(await screen.findByText('2 of 7 arrived')).toBeOnTheScreen();
+  });
+
+  it('hides arrived guests when filtered', async () => {
+    await renderDayOfMode();
+
+    await searchForGuest('');
+    await pressControl('Check in Ann Lind', 'checkbox');
+    await pressControl('Only those still to arrive', 'switch');
+
+    expect(screen.queryByText('Ann Lind')).toBeNull();
+  });
+
+  it('refuses a walk-in without a first name', async () => {
+    await renderDayOfMode();
+
+    await searchForGuest('');
+    await pressControl('Walk-in');
+    await pressControl('Add and choose a table');
+
+    expect(await screen.findByText('Enter a first name.')).toBeOnTheScreen();
+  });
+
+  it('shows a viewer no check-in or walk-in control', async () => {
+    await renderDayOfMode({ event: { ownerId: 'user-2', memberIds: ['user-2', TEST_USER_ID] } });
+
+    await searchForGuest('ann');
+
+    expect(screen.getByText('Ann Lind')).toBeOnTheScreen();
+    expect(screen.queryByLabelText(/Check in|walk-in/i)).toBeNull();
+  });
+});
+
+describe('DayOfActions', () => {
+  it('says that nothing has been sent before the first export', async () => {
+    await renderDayOfMode();
+
+    await pressControl('Nothing sent yet');
+
+    expect(await screen.findByText('Nothing has been sent yet')).toBeOnTheScreen();
+  });
+
+  it('lists the changes since the last export', async () => {
+    await renderDayOfMode(MOVED_AFTER_EXPORT);
+
+    await pressControl('1 change');
+
+    expect(await screen.findByText('Ann Lind: Table 2 → Table 3')).toBeOnTheScreen();
+  });
+
+  it('keeps the changes when an update fails', async () => {
+    const { documents } = await renderDayOfMode(MOVED_AFTER_EXPORT);
+    documents.sharePdf.mockRejectedValue(new Error('Disk full'));
+
+    await pressControl('Send update');
+
+    await screen.findByText(/The export didn’t work/);
+    expect(screen.getByRole('button', { name: '1 change' })).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Catering summary', 'Spring Dinner - Catering summary (update)'],
+    ['Spreadsheet', 'Spring Dinner - List by table (update)'],
+  ])('sends an update after choosing %s as %s', async (formatName, expectedBaseName) => {
+    const { documents } = await renderDayOfMode(MOVED_AFTER_EXPORT);
+    await pressControl('1 change');
+    await pressControl(/^Change format/);
+    await pressControl(formatName, 'radio');
+    await pressControl('Back');
+
+    await pressControl('Send update');
+
+    await screen.findByRole('button', { name: 'No changes' });
+    expect(documents.sharePdf.mock.lastCall?.[0]).toBe(expectedBaseName);
+  });
+});

@@ -1,0 +1,19 @@
+import { useMemo } from 'react';
+
+import { useExportSnapshot } from '@/hooks/useExportSnapshot';
+import { type ExportedPlan, parseExportedPlan } from '@/lib/dayOf/exportedPlan';
+
+export interface LastExport {
+  exportedAt: number;
+  exportedPlan: ExportedPlan;
+}
+
+/** Returns null before the first export, and without parsing the snapshot unless `isEnabled`. */
+export function useLastExport(eventId: string, isEnabled = true): LastExport | null {
+  const { latestSnapshot } = useExportSnapshot(eventId);
+  return useMemo(() => {
+    if (!latestSnapshot || !isEnabled) return null;
+    const exportedPlan = parseExportedPlan(latestSnapshot.content);
+    return exportedPlan && { exportedAt: latestSnapshot.exportedAt, exportedPlan };
+  }, [isEnabled, latestSnapshot]);
+}

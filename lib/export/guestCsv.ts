@@ -1,0 +1,27 @@
+import { capitalize } from 'es-toolkit';
+import Papa from 'papaparse';
+
+import { formatTagList, FORMULA_PATTERN, SITWELL_CSV_HEADERS } from '@/lib/import/sitwellCsv';
+import { getGuestTable, getGuestTags, getSortedGuests } from '@/lib/seating/queries';
+import type { SeatingPlan } from '@/types/seatingPlan';
+
+type CsvRow = Record<(typeof SITWELL_CSV_HEADERS)[number], string | number | null | undefined>;
+
+/** Excel reads a CSV file without it in the system's legacy encoding. */
+const BYTE_ORDER_MARK = '\ufeff';
+
+/** Returns one row per guest, including declined guests, in the format that import reads back. */
+export function buildGuestCsv(seatingPlan: SeatingPlan): string {
+  const rows = getSortedGuests(seatingPlan).map((guest): CsvRow => ({
+    'First name': guest.firstName,
+    'Last name': guest.lastName,
+    Party: guest.party,
+    RSVP: capitalize(guest.rsvpStatus),
+    Tags: formatTagList(getGuestTags(seatingPlan, guest.id).map((tag) => tag.name)),
+    Table: getGuestTable(seatingPlan, guest)?.label,
+    Seat: guest.seatIndex === null ? null : guest.seatIndex + 1,
+    Notes: guest.notes,
+  }));
+  const table = { fields: [...SITWELL_CSV_HEADERS], data: rows };
+  return BYTE_ORDER_MARK + Papa.unparse(table, { escapeFormulae: FORMULA_PATTERN });
+}

@@ -1,0 +1,3 @@
+import { guestSchema } from './guest';
+
+export const walkInSchema = guestSchema.pick({ firstName: true, lastName: true });

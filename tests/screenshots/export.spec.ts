@@ -1,0 +1,36 @@
+import { buildSamplePlan } from '@/dev/seed/buildSamplePlan';
+import { WEDDING } from '@/dev/seed/wedding';
+import { test } from '@/tests/e2e/support/fixtures';
+import { tapForDownload } from '@/tests/e2e/support/pdf';
+import { getButton, openSeededEvent } from '@/tests/e2e/support/session';
+
+import { captureState } from './captureState';
+
+test('export', async ({ page, context }) => {
+  await openSeededEvent(page, {
+    name: 'Maya & Jonas',
+    date: '2027-06-12',
+    venueNote: 'The Orangery',
+    seatingPlan: buildSamplePlan(WEDDING),
+  });
+  await getButton(page, 'Export').tap();
+  await tapForDownload(getButton(page, 'Export PDF'));
+  await captureState(page, 'export-formats');
+
+  await getButton(page, /^Share as image/).tap();
+  await captureState(page, 'export-image');
+  await getButton(page, 'Close').tap();
+
+  await context.setOffline(true);
+  await page.getByRole('radio', { name: 'Spreadsheet' }).tap();
+  await captureState(page, 'export-offline');
+});
+
+test('export of an empty plan', async ({ page }) => {
+  await openSeededEvent(page);
+  await getButton(page, 'Export').tap();
+  await captureState(page, 'export-empty');
+
+  await getButton(page, /^Share as image/).tap();
+  await captureState(page, 'export-image-empty');
+});
