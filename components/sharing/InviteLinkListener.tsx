@@ -27,7 +27,7 @@ export function InviteLinkListener(): null {
     if (!token || !canNavigate) return;
     pendingTokenRef.current = null;
     navigation.navigate('Invite', { token });
-    storage.removeItem(STORAGE_KEY).catch(reportStorageError);
+    storage.multiRemove([STORAGE_KEY]).catch(reportStorageError);
   });
 
   const handleLink = useEffectEvent((url: string) => {

@@ -15,9 +15,9 @@ export async function getOrCreateVerifiedUser(email: string): Promise<UserRecord
   if (user.emailVerified) return user;
 
   // Whoever registered the address without verifying it must not keep access to the account.
+  const providersToUnlink = user.providerData.map(({ providerId }) => providerId);
+  await auth.updateUser(user.uid, { providersToUnlink });
   await auth.revokeRefreshTokens(user.uid);
-  return auth.updateUser(user.uid, {
-    emailVerified: true,
-    providersToUnlink: user.providerData.map(({ providerId }) => providerId),
-  });
+  // A separate update, because unlinking the password provider also clears `email`.
+  return auth.updateUser(user.uid, { email, emailVerified: true });
 }
