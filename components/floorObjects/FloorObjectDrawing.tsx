@@ -5,11 +5,16 @@ import { DrawingCaption, ICON_PLACEHOLDER } from '@/components/tables/DrawingCap
 import { type DetailLevel, DrawingFrame } from '@/components/tables/DrawingFrame';
 import { Icon } from '@/components/ui/Icon';
 import { useTheme } from '@/hooks/useTheme';
-import type { FloorObjectDetails } from '@/lib/floorObjects/floorObjectEdits';
-import { type CaptionFontSizes, fitCaption } from '@/lib/geometry/caption';
+import {
+  type CaptionFontSizes,
+  type CaptionLayout,
+  type CaptionText,
+  fitCaption,
+} from '@/lib/geometry/caption';
 import { getFloorObjectOutline } from '@/lib/geometry/planBounds';
-import { buildCenteredBox, expandBox, ORIGIN } from '@/lib/geometry/primitives';
+import { buildCenteredBox, expandBox, ORIGIN, type Outline } from '@/lib/geometry/primitives';
 import { buildFloorObjectPath } from '@/lib/geometry/svgPaths';
+import type { FloorObjectDetails } from '@/schemas/floorObject';
 import type { FloorObject } from '@/types/seatingPlan';
 
 import { APPEARANCE_BY_KIND } from './floorObjectAppearance';
@@ -22,11 +27,20 @@ interface FloorObjectDrawingProps {
 }
 
 const FONT_SIZES: Record<DetailLevel, CaptionFontSizes> = {
-  overview: { maxTitleSize: 28, minTitleSize: 18, maxSubtitleSize: 28 },
-  detail: { maxTitleSize: 18, minTitleSize: 11, maxSubtitleSize: 18 },
+  overview: { maxTitleSize: 28, minTitleSize: 20, maxSubtitleSize: 28 },
+  detail: { maxTitleSize: 18, minTitleSize: 13, maxSubtitleSize: 18 },
 };
+const OVERFLOW_OUTLINE: Outline = { width: 300, height: 120, isEllipse: false, rotation: 0 };
 const STROKE_WIDTH = 2;
 const STROKE_MARGIN = 8;
+
+/** A label that does not fit inside a narrow object extends beyond its edges. */
+function fitLabel(outline: Outline, text: CaptionText, fontSizes: CaptionFontSizes): CaptionLayout {
+  const layout = fitCaption(outline, text, fontSizes);
+  return layout.titleSize > fontSizes.minTitleSize
+    ? layout
+    : fitCaption(OVERFLOW_OUTLINE, text, fontSizes);
+}
 
 /** One floor object in plan units, centred on its parent's centre. It receives no touches. */
 export const FloorObjectDrawing = memo(function FloorObjectDrawing({
@@ -37,7 +51,7 @@ export const FloorObjectDrawing = memo(function FloorObjectDrawing({
   const { colors } = useTheme();
   const { icon, tone } = APPEARANCE_BY_KIND[floorObject.kind];
   const isCustomLabel = floorObject.kind === 'label';
-  const layout = fitCaption(
+  const layout = fitLabel(
     getFloorObjectOutline(floorObject),
     { title: floorObject.label, subtitle: isCustomLabel ? '' : ICON_PLACEHOLDER },
     FONT_SIZES[detailLevel],

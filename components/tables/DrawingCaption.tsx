@@ -38,7 +38,7 @@ export function DrawingCaption({
       <DrawingText {...titleProps} fontSize={fontSize} numberOfLines={layout.titleLineCount}>
         {title}
       </DrawingText>
-      <View style={styles.row}>{children}</View>
+      <View style={[styles.row, { gap: fontSize / 8 }]}>{children}</View>
     </View>
   );
 }

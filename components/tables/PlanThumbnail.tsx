@@ -9,7 +9,7 @@ import {
   type PositionedFloorObject,
   type PositionedTable,
 } from '@/lib/geometry/planBounds';
-import { expandBox, type Size, translatePoint } from '@/lib/geometry/primitives';
+import { type Box, type Size, translatePoint } from '@/lib/geometry/primitives';
 import {
   buildCirclesPath,
   buildFloorObjectPath,
@@ -29,9 +29,9 @@ interface PlanThumbnailProps {
   size: number | Size;
   /** Defaults to the theme's primary colour. */
   color?: string;
+  /** The area shown, in plan coordinates. Defaults to the whole plan. */
+  viewBox?: Box;
 }
-
-const PLAN_MARGIN = 8;
 
 /** A whole plan in one colour on a transparent background, as four paths. */
 export const PlanThumbnail = memo(function PlanThumbnail({
@@ -39,11 +39,12 @@ export const PlanThumbnail = memo(function PlanThumbnail({
   floorObjects,
   size,
   color,
+  viewBox,
 }: PlanThumbnailProps): ReactElement {
   const { colors } = useTheme();
   const fill = color ?? colors.primary;
   const dimensions = typeof size === 'number' ? { width: size, height: size } : size;
-  const bounds = getPlanBounds(tables, floorObjects);
+  const bounds = viewBox ?? getPlanBounds(tables, floorObjects);
   const seats = tables.flatMap((table) =>
     getTableLayout(table).seats.map((seat, seatIndex) => ({
       ...translatePoint(table, seat),
@@ -61,7 +62,7 @@ export const PlanThumbnail = memo(function PlanThumbnail({
   return (
     <View aria-hidden style={dimensions}>
       {bounds && (
-        <Svg {...dimensions} viewBox={formatViewBox(expandBox(bounds, PLAN_MARGIN))}>
+        <Svg {...dimensions} viewBox={formatViewBox(bounds)}>
           {layers.map(({ opacity, path }) => (
             <Path key={opacity} d={path} fill={fill} fillOpacity={opacity} />
           ))}

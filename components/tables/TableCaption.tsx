@@ -29,7 +29,11 @@ const NAME_FONT_SIZES: Record<DetailLevel, CaptionFontSizes> = {
   detail: { ...NUMBER_FONT_SIZES.detail, maxTitleSize: 18 },
 };
 
-export const RESERVED_ICON = 'bookmark';
+/** Below this scale the count is omitted, so that the label can fill the table. */
+const MIN_COUNT_RENDER_SCALE = 0.2;
+const LABEL_ONLY_FONT_SIZES: CaptionFontSizes = { ...NUMBER_FONT_SIZES.overview, maxTitleSize: 56 };
+
+export const RESERVED_ICON = 'lock';
 
 /** A table's label and filled/total count, upright inside its outline. */
 export function TableCaption({
@@ -40,11 +44,15 @@ export function TableCaption({
   renderScale,
   colors,
 }: TableCaptionProps): ReactElement {
-  const countText = `${seatedCount}/${seatCount}`;
+  const isCountLegible = renderScale >= MIN_COUNT_RENDER_SCALE;
+  const countText = isCountLegible ? `${seatedCount}/${seatCount}` : '';
+  const fontSizes = (parseTableNumber(label) === null ? NAME_FONT_SIZES : NUMBER_FONT_SIZES)[
+    detailLevel
+  ];
   const layout = fitCaption(
     outline,
     { title: label, subtitle: isReserved ? ICON_PLACEHOLDER + countText : countText },
-    (parseTableNumber(label) === null ? NAME_FONT_SIZES : NUMBER_FONT_SIZES)[detailLevel],
+    isCountLegible ? fontSizes : LABEL_ONLY_FONT_SIZES,
   );
   const subtitleSize = layout.subtitleSize * renderScale;
   return (
@@ -55,10 +63,12 @@ export function TableCaption({
       weight="bold"
       color={colors.text}
     >
-      {isReserved && <Icon name={RESERVED_ICON} size={subtitleSize} color="primary" />}
-      <DrawingText fontSize={subtitleSize} weight="medium" color={colors.textSecondary}>
-        {countText}
-      </DrawingText>
+      {isReserved && <Icon name={RESERVED_ICON} size={subtitleSize * 0.85} color="primary" />}
+      {isCountLegible && (
+        <DrawingText fontSize={subtitleSize} weight="medium" color={colors.textSecondary}>
+          {countText}
+        </DrawingText>
+      )}
     </DrawingCaption>
   );
 }

@@ -7,10 +7,10 @@ import {
 } from '@/lib/changes/operations';
 import { findNearestFreePosition, getFloorObjectFootprint } from '@/lib/geometry/placement';
 import { ORIGIN, type Point } from '@/lib/geometry/primitives';
+import type { FloorObjectDetails } from '@/schemas/floorObject';
 import type { Change, IdFactory, RecordOperation } from '@/types/change';
 import type { FloorObject, FloorObjectKind, SeatingPlan } from '@/types/seatingPlan';
 
-export type FloorObjectDetails = Pick<FloorObject, 'label' | 'width' | 'height' | 'rotation'>;
 export type NewFloorObject = Pick<FloorObject, 'kind'> & Partial<FloorObjectDetails>;
 
 export const DEFAULT_DETAILS_BY_KIND: Record<FloorObjectKind, FloorObjectDetails> = {

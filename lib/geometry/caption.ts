@@ -31,6 +31,8 @@ export const CAPTION_LINE_HEIGHT = 1.2;
 const MAX_TITLE_LINE_COUNT = 3;
 const MAX_SUBTITLE_RATIO = 0.9;
 const MIN_INLINE_ASPECT_RATIO = 1.9;
+/** The rest of the width is padding, which also absorbs errors in the estimated text width. */
+const TITLE_WIDTH_FRACTION = 0.9;
 
 /** Returns the width of the widest upright, centred box of `boxHeight` that fits in `outline`. */
 function getInscribedWidth(outline: Outline, boxHeight: number): number {
@@ -74,7 +76,8 @@ function doesTextFit({ title, subtitle }: CaptionText, layout: CaptionLayout): b
     : layout.width;
   return (
     subtitleWidth <= layout.width &&
-    countWrappedLines(title, layout.titleSize, titleWidth) <= layout.titleLineCount
+    countWrappedLines(title, layout.titleSize, titleWidth * TITLE_WIDTH_FRACTION) <=
+      layout.titleLineCount
   );
 }
 
@@ -90,7 +93,7 @@ export function fitCaption(
     const glyphHeight = titleSize * titleLineCount + subtitleHeight;
     const height = glyphHeight * CAPTION_LINE_HEIGHT;
     // The leading above the first line and below the last one is empty, so it may cross the edge.
-    const width = getInscribedWidth(outline, height - 2 * (CAPTION_LINE_HEIGHT - 1) * titleSize);
+    const width = getInscribedWidth(outline, height - (CAPTION_LINE_HEIGHT - 1) * titleSize);
     return { width, height, titleSize, subtitleSize, titleLineCount, isInline };
   }
 

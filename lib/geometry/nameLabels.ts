@@ -31,11 +31,22 @@ export const NAME_LABEL_SIZE: Size = { width: 68, height: 16 };
 const ANCHOR_DISTANCE = SEAT_RADIUS + 8;
 /** A component of a seat's normal below this magnitude centres the label on that axis. */
 const CENTERING_THRESHOLD = { x: 0.29, y: 0.5 };
-const DISPLACEMENT_STEP = 2;
+/** A label that is nearly above or below its seat overhangs it, to avoid the adjacent seat. */
+const OVERHANG = { width: 16, maxNormalX: 0.6 };
+const LABEL_GAP = 1;
 const MIN_LEADER_LINE_LENGTH = 12;
 
 function getAxisDirection(component: number, threshold: number): number {
   return Math.abs(component) < threshold ? 0 : Math.sign(component);
+}
+
+/** Returns how far `box` must move along the unit vector `direction` to clear `obstacle`. */
+function getSeparationDistance(box: Box, obstacle: Box, direction: Point): number {
+  const overlapX =
+    direction.x > 0 ? obstacle.x + obstacle.width - box.x : box.x + box.width - obstacle.x;
+  const overlapY =
+    direction.y > 0 ? obstacle.y + obstacle.height - box.y : box.y + box.height - obstacle.y;
+  return Math.min(overlapX / Math.abs(direction.x), overlapY / Math.abs(direction.y));
 }
 
 /**
@@ -46,23 +57,28 @@ export function positionLabel(seat: SeatPosition, size: Size, obstacles: Box[]):
   const { normal } = seat;
   const directionX = getAxisDirection(normal.x, CENTERING_THRESHOLD.x);
   const directionY = getAxisDirection(normal.y, CENTERING_THRESHOLD.y);
+  const overhang = Math.abs(normal.x) < OVERHANG.maxNormalX ? OVERHANG.width : 0;
   const tangentClearance =
-    (directionX === 0 ? Math.abs(normal.x * size.width) / 2 : 0) +
+    Math.abs(normal.x) * (directionX === 0 ? size.width / 2 : overhang) +
     (directionY === 0 ? Math.abs(normal.y * size.height) / 2 : 0);
   const anchoredBox = buildCenteredBox(
-    { x: (directionX * size.width) / 2, y: (directionY * size.height) / 2 },
+    { x: directionX * (size.width / 2 - overhang), y: (directionY * size.height) / 2 },
     size,
   );
   const getBox = (distance: number): Box =>
     translateBox(anchoredBox, translatePoint(seat, normal, distance));
-  const isObstructed = (box: Box): boolean => obstacles.some((other) => doBoxesOverlap(box, other));
 
   const minDistance = Math.max(ANCHOR_DISTANCE, SEAT_RADIUS + 1 + tangentClearance);
   let distance = minDistance;
-  while (isObstructed(getBox(distance))) distance += DISPLACEMENT_STEP;
+  let box = getBox(distance);
+  const findObstacle = (): Box | undefined => obstacles.find((other) => doBoxesOverlap(box, other));
+  for (let obstacle = findObstacle(); obstacle; obstacle = findObstacle()) {
+    distance += getSeparationDistance(box, obstacle, normal) + LABEL_GAP;
+    box = getBox(distance);
+  }
 
   return {
-    ...getBox(distance),
+    ...box,
     align: directionX === 0 ? 'center' : directionX > 0 ? 'left' : 'right',
     leaderLine:
       distance - minDistance < MIN_LEADER_LINE_LENGTH

@@ -27,7 +27,7 @@ interface Tabletop extends Size {
 export const SEAT_OFFSET = 27;
 
 const CURVED_SEAT_PITCH = 62;
-const STRAIGHT_SEAT_PITCH = 54;
+export const STRAIGHT_SEAT_PITCH = 54;
 const MIN_DIAMETER = 104;
 const OVAL_ASPECT_RATIO = 1.6;
 const RECTANGLE_DEPTH = 76;

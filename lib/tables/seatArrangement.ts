@@ -2,6 +2,7 @@
 import { sortBy, uniq } from 'es-toolkit';
 
 import { getSeatedGuests } from '@/lib/seating/queries';
+import type { Change } from '@/types/change';
 import type { Guest, SeatingPlan, Table } from '@/types/seatingPlan';
 
 /** The requested seat index by guest id; null unseats. Other guests keep their seat index. */
@@ -41,4 +42,15 @@ export function arrangeSeats(
     occupants: occupants.map((guest) => guest ?? displacedGuests.shift() ?? null),
     overflowGuests: displacedGuests,
   };
+}
+
+/** Returns the seat index that `change` gives to each guest it moves. */
+export function getSeatRequests({ operations }: Change): SeatRequests {
+  return Object.fromEntries(
+    operations.flatMap((operation) =>
+      operation.collection === 'guests' && operation.type === 'update'
+        ? [[operation.id, operation.after.seatIndex ?? null]]
+        : [],
+    ),
+  );
 }

@@ -18,9 +18,11 @@ import {
 import type { Point } from '@/lib/geometry/primitives';
 import { formatTableName } from '@/lib/seating/names';
 import { getSeatedGuests } from '@/lib/seating/queries';
+import { buildSeatOperation } from '@/lib/seating/seatMoves';
 import { formatCount } from '@/lib/text/formatText';
+import type { TableDetails } from '@/schemas/table';
 import type { Change, IdFactory, RecordOperation } from '@/types/change';
-import type { Guest, RecordFields, SeatingPlan, Table } from '@/types/seatingPlan';
+import type { RecordFields, SeatingPlan, Table } from '@/types/seatingPlan';
 
 import { arrangeSeats, type SeatRequests } from './seatArrangement';
 import {
@@ -32,7 +34,6 @@ import {
 
 export type TableStyle = Pick<Table, 'shape' | 'seatCount' | 'isOneSided'>;
 export type NewTable = Partial<TableStyle & Pick<Table, 'label'>>;
-export type TableUpdate = NewTable & Partial<Pick<Table, 'rotation' | 'isReserved'>>;
 
 const INITIAL_TABLE_STYLE: TableStyle = { shape: 'round', seatCount: 8, isOneSided: false };
 
@@ -40,10 +41,6 @@ function assertSeatCount(seatCount: number): void {
   if (!Number.isInteger(seatCount) || seatCount < 1 || seatCount > MAX_SEAT_COUNT) {
     throw new RangeError(`seatCount ${seatCount} is not an integer in 1..${MAX_SEAT_COUNT}`);
   }
-}
-
-function buildUnseatOperation(guest: Guest): RecordOperation {
-  return buildUpdateOperation('guests', guest, { tableId: null, seatIndex: null });
 }
 
 /** Returns the style of the table with the highest number, which new tables repeat. */
@@ -114,7 +111,7 @@ function buildTableChange(
 export function updateTable(
   seatingPlan: SeatingPlan,
   tableId: string,
-  update: TableUpdate,
+  update: Partial<TableDetails>,
   seatRequests?: SeatRequests,
 ): Change {
   return buildTableChange('Edit', seatingPlan.tables[tableId], (table) => {
@@ -124,9 +121,9 @@ export function updateTable(
     const guestOperations = [
       ...getSeatedGuests(seatingPlan, table)
         .filter((guest) => !occupants.includes(guest))
-        .map(buildUnseatOperation),
+        .map((guest) => buildSeatOperation(guest, null)),
       ...occupants.flatMap((guest, seatIndex) =>
-        guest ? buildUpdateOperation('guests', guest, { tableId, seatIndex }) : [],
+        guest ? buildSeatOperation(guest, { tableId, seatIndex }) : [],
       ),
     ];
     const tableOperation = buildUpdateOperation('tables', table, {
@@ -147,7 +144,7 @@ export function moveTable(seatingPlan: SeatingPlan, tableId: string, { x, y }: P
 
 export function deleteTable(seatingPlan: SeatingPlan, tableId: string): Change {
   return buildTableChange('Delete', seatingPlan.tables[tableId], (table) => [
-    ...getSeatedGuests(seatingPlan, table).map(buildUnseatOperation),
+    ...getSeatedGuests(seatingPlan, table).map((guest) => buildSeatOperation(guest, null)),
     buildDeleteOperation('tables', table),
   ]);
 }

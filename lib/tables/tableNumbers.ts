@@ -1,5 +1,6 @@
 import { sortBy } from 'es-toolkit';
 
+import { foldText } from '@/lib/text/compareText';
 import type { SeatingPlan, Table } from '@/types/seatingPlan';
 
 /** Tables whose centres are within this vertical distance of a row's first table share the row. */
@@ -33,4 +34,12 @@ export function sortInReadingOrder(tables: Table[]): Table[] {
     return { table, rowY, x: table.x };
   });
   return sortBy(entries, ['rowY', 'x']).map(({ table }) => table);
+}
+
+/** Returns whether another table has the label of `table`, ignoring case and accents. */
+export function hasDuplicateLabel({ tables }: SeatingPlan, table: Table): boolean {
+  const foldedLabel = foldText(table.label.trim());
+  return Object.values(tables).some(
+    ({ id, label }) => id !== table.id && foldText(label) === foldedLabel,
+  );
 }

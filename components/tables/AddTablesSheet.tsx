@@ -1,0 +1,138 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { ChipRow } from '@/components/guests/ChipLayouts';
+import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
+import { FormStepper, FormStepperRow } from '@/components/ui/FormStepper';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { Sheet } from '@/components/ui/Sheet';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { usePlanEditor } from '@/hooks/usePlanEditor';
+import { useSeatingPlan } from '@/hooks/useSeatingPlan';
+import type { Point } from '@/lib/geometry/primitives';
+import { formatBulkSummary, getInitialBulkValues, listBulkTables } from '@/lib/tables/bulkTables';
+import { addTables, buildNewTables } from '@/lib/tables/tableEdits';
+import { formatCount } from '@/lib/text/formatText';
+import {
+  addTablesSchema,
+  type AddTablesValues,
+  MAX_FIRST_NUMBER,
+  MAX_NEW_TABLE_COUNT,
+} from '@/schemas/table';
+
+import { AddTablesPreview } from './AddTablesPreview';
+import { ONE_SIDED_SWITCH_PROPS, SEAT_COUNT_STEPPER_PROPS } from './fieldProps';
+import { ShapePicker } from './ShapePicker';
+
+interface AddTablesSheetProps {
+  eventId: string;
+  initialCount?: number;
+  /** The preferred position of a single table. */
+  center?: Point;
+  onClose: () => void;
+  /** Called after `onClose`. */
+  onAdded?: (tableIds: string[]) => void;
+}
+
+const PRESET_TABLE_COUNTS = [5, 10, 15, 20, 30, 50];
+
+export function AddTablesSheet({
+  eventId,
+  initialCount,
+  center,
+  onClose,
+  onAdded,
+}: AddTablesSheetProps): ReactElement {
+  const seatingPlan = useSeatingPlan(eventId);
+  const { submitChange, createId } = usePlanEditor(eventId);
+  const defaultValues = getInitialBulkValues(seatingPlan, initialCount);
+  const { control, handleSubmit, setValue } = useForm<AddTablesValues>({
+    resolver: zodResolver(addTablesSchema),
+    defaultValues,
+  });
+  const values = { ...defaultValues, ...useWatch({ control }) };
+  const newTables = listBulkTables(seatingPlan, values);
+
+  function submitTables(): void {
+    const change = addTables(seatingPlan, newTables, createId, center);
+    if (!submitChange(change)) return;
+    onClose();
+    onAdded?.(change.operations.map(({ id }) => id));
+  }
+
+  return (
+    <Sheet
+      title="Add tables"
+      subtitle={formatBulkSummary(newTables)}
+      footer={
+        <Button
+          label={`Add ${formatCount(values.tableCount, 'table')}`}
+          onPress={handleSubmit(submitTables)}
+        />
+      }
+      onClose={onClose}
+    >
+      <AddTablesPreview
+        seatingPlan={seatingPlan}
+        newTables={buildNewTables(seatingPlan, newTables, center)}
+      />
+      <View style={styles.counts}>
+        <View style={styles.row}>
+          <FormStepper
+            control={control}
+            name="tableCount"
+            label="Tables"
+            min={1}
+            max={MAX_NEW_TABLE_COUNT}
+            style={styles.column}
+          />
+          <FormStepper
+            control={control}
+            {...SEAT_COUNT_STEPPER_PROPS}
+            label="Seats per table"
+            style={styles.column}
+          />
+        </View>
+        <ChipRow>
+          {PRESET_TABLE_COUNTS.map((tableCount) => (
+            <Chip
+              key={tableCount}
+              label={formatCount(tableCount, 'table')}
+              isSelected={tableCount === values.tableCount}
+              onPress={() => {
+                Keyboard.dismiss();
+                setValue('tableCount', tableCount);
+              }}
+            />
+          ))}
+        </ChipRow>
+      </View>
+      <ShapePicker value={values.shape} onChange={(shape) => setValue('shape', shape)} />
+      {values.shape === 'rectangle' && (
+        <ListGroup>
+          <SwitchRow
+            {...ONE_SIDED_SWITCH_PROPS}
+            value={values.isOneSided}
+            onChange={(isOneSided) => setValue('isOneSided', isOneSided)}
+          />
+        </ListGroup>
+      )}
+      <FormStepperRow
+        control={control}
+        name="firstNumber"
+        label="First table number"
+        min={0}
+        max={MAX_FIRST_NUMBER}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  counts: { gap: 6, marginBottom: -4 },
+  row: { flexDirection: 'row', gap: 12 },
+  column: { flex: 1 },
+});

@@ -1,0 +1,15 @@
+import { formatGuestName } from '@/lib/seating/names';
+import { formatCount, formatList } from '@/lib/text/formatText';
+import type { Guest } from '@/types/seatingPlan';
+
+/** Returns "6 of 8 seats filled" for one entry per seat in `occupants`. */
+export function formatOccupancy(occupants: readonly (Guest | null)[]): string {
+  const seatedCount = occupants.filter((guest) => guest !== null).length;
+  return `${seatedCount} of ${formatCount(occupants.length, 'seat')} filled`;
+}
+
+/** Names every guest in `overflowGuests`. */
+export function formatOverflowMessage(overflowGuests: readonly Guest[]): string {
+  const names = formatList(overflowGuests.map(formatGuestName), overflowGuests.length);
+  return `${names} will go back to unseated.`;
+}
