@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { getBoxStyle } from '@/components/tables/DrawingFrame';
+import type { Box } from '@/lib/geometry/primitives';
+
+interface AccessibleTargetProps {
+  box: Box;
+  label: string;
+  isSelected?: boolean;
+  onActivate: () => void;
+  secondaryAction?: { label: string; onActivate: () => void };
+}
+
+/** Exposes part of a drawing to screen readers. Touches are handled by the canvas gesture. */
+export function AccessibleTarget({
+  box,
+  label,
+  isSelected,
+  onActivate,
+  secondaryAction,
+}: AccessibleTargetProps): ReactElement {
+  return (
+    <View
+      accessible
+      role="button"
+      aria-label={label}
+      aria-selected={isSelected}
+      accessibilityActions={[
+        { name: 'activate' },
+        ...(secondaryAction ? [{ name: 'secondary', label: secondaryAction.label }] : []),
+      ]}
+      onAccessibilityTap={onActivate}
+      onAccessibilityAction={({ nativeEvent }) =>
+        nativeEvent.actionName === 'activate' ? onActivate() : secondaryAction?.onActivate()
+      }
+      style={getBoxStyle(box)}
+    />
+  );
+}

@@ -1,0 +1,75 @@
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, {
+  type SharedValue,
+  useAnimatedStyle,
+  useSharedValue,
+  withSpring,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import type { DetailLevel } from '@/components/tables/DrawingFrame';
+import type { CompletedDrop } from '@/hooks/plan/useGuestMoves';
+import { getSeatCenter } from '@/lib/canvas/scene';
+import { ORIGIN, type Point } from '@/lib/geometry/primitives';
+
+import { SeatMarker } from './SeatMarker';
+
+interface DropAnimationProps {
+  drop: CompletedDrop;
+  detailLevel: DetailLevel;
+  onFinish: () => void;
+}
+
+interface TransitionProps {
+  start: Point;
+  end: Point;
+  progress: SharedValue<number>;
+  children: ReactNode;
+}
+
+const SPRING_CONFIG = { duration: 320, dampingRatio: 0.62 };
+const INITIAL_SCALE = 1.6;
+
+function Transition({ start, end, progress, children }: TransitionProps): ReactElement {
+  const transitionStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: start.x + (end.x - start.x) * progress.get() },
+      { translateY: start.y + (end.y - start.y) * progress.get() },
+      { scale: INITIAL_SCALE + (1 - INITIAL_SCALE) * progress.get() },
+    ],
+  }));
+  return <Animated.View style={[styles.origin, transitionStyle]}>{children}</Animated.View>;
+}
+
+/** Springs the dropped guests from the release point into their seats. */
+export function DropAnimation({
+  drop: { table, assignments, origin },
+  detailLevel,
+  onFinish,
+}: DropAnimationProps): ReactElement[] {
+  const progress = useSharedValue(0);
+
+  useEffect(() => {
+    progress.set(
+      withSpring(1, SPRING_CONFIG, (isFinished) => {
+        if (isFinished) scheduleOnRN(onFinish);
+      }),
+    );
+  }, [onFinish, progress]);
+
+  return assignments.map(({ guest, seatIndex }) => (
+    <Transition
+      key={guest.id}
+      start={origin}
+      end={getSeatCenter(table, seatIndex)}
+      progress={progress}
+    >
+      <SeatMarker guest={guest} center={ORIGIN} tone="primary" detailLevel={detailLevel} />
+    </Transition>
+  ));
+}
+
+const styles = StyleSheet.create({
+  origin: { position: 'absolute', left: 0, top: 0 },
+});

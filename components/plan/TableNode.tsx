@@ -1,0 +1,131 @@
+import { compact } from 'es-toolkit';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { type DetailLevel, getBoxStyle } from '@/components/tables/DrawingFrame';
+import { TableDrawing } from '@/components/tables/TableDrawing';
+import { useTheme } from '@/hooks/useTheme';
+import type { CanvasTarget } from '@/lib/canvas/hitTesting';
+import { formatOccupancy } from '@/lib/canvas/planStatus';
+import type { TableView } from '@/lib/canvas/tableView';
+import { getTableBounds } from '@/lib/geometry/planBounds';
+import { buildCenteredBox, getOutlineBounds, translatePoint } from '@/lib/geometry/primitives';
+import { getTableLayout, SEAT_SIZE } from '@/lib/geometry/tableLayout';
+import { formatGuestName, formatSeatName, formatTableName } from '@/lib/seating/names';
+
+import { AccessibleTarget } from './AccessibleTarget';
+import { TableHalo } from './TableHalo';
+import { TableMarker } from './TableMarker';
+
+export interface TableNodeCallbacks {
+  onActivate: (target: CanvasTarget) => void;
+  onShowTable: (tableId: string) => void;
+  /** Absent when guests cannot be selected. */
+  onSelectGuests?: (guestIds: readonly string[]) => void;
+}
+
+interface TableNodeProps extends TableView, TableNodeCallbacks {
+  detailLevel: DetailLevel;
+  renderScale: number;
+  /** True while a dragged copy is shown instead. */
+  isHidden: boolean;
+  isChanged: boolean;
+  /** Whether moving the dragged or selected guests here violates a constraint. */
+  hasWarning: boolean;
+}
+
+const FULL_TABLE_OPACITY = 0.4;
+
+/** One table at its plan position, with its markers and screen-reader targets. */
+export const TableNode = memo(function TableNode({
+  capacity,
+  isHidden,
+  isChanged,
+  hasWarning,
+  onActivate,
+  onShowTable,
+  onSelectGuests,
+  ...drawingProps
+}: TableNodeProps): ReactElement {
+  const { colors } = useTheme();
+  const { table, occupants, occupantTags, selectedSeatIndexes, renderScale } = drawingProps;
+  const isDetailed = drawingProps.detailLevel === 'detail';
+  const { bounds, outline, seats } = getTableLayout(table);
+  const center = { x: -bounds.x, y: -bounds.y };
+  const tabletopBox = buildCenteredBox(center, getOutlineBounds(outline));
+  const tableId = table.id;
+  const tableName = formatTableName(table);
+  // At the detail level a full table is still a target, for a swap.
+  const isUnavailable = capacity === 'none' && !isDetailed;
+  const showsWarning = hasWarning && !isUnavailable;
+
+  const label = compact([
+    tableName,
+    formatOccupancy(occupants),
+    table.isReserved && 'reserved',
+    isChanged && 'changed',
+    showsWarning && 'breaks a seating rule',
+  ]).join(', ');
+
+  return (
+    <View
+      style={[
+        getBoxStyle(getTableBounds(table)),
+        styles.node,
+        isUnavailable && styles.unavailable,
+        isHidden && styles.hidden,
+      ]}
+    >
+      {(showsWarning || capacity === 'all') && (
+        <TableHalo
+          table={table}
+          center={center}
+          fillColor={showsWarning ? colors.warningContainer : colors.successContainer}
+        />
+      )}
+      {isChanged && <TableHalo table={table} center={center} strokeColor={colors.warning} />}
+      <View style={getBoxStyle(tabletopBox)}>
+        <TableDrawing {...drawingProps} />
+      </View>
+      {(showsWarning || isChanged) && (
+        <TableMarker label={showsWarning ? 'Breaks a rule' : 'Changed'} renderScale={renderScale} />
+      )}
+      <AccessibleTarget
+        box={tabletopBox}
+        label={label}
+        onActivate={() => onActivate({ type: 'table', tableId })}
+        secondaryAction={{ label: 'Show seats', onActivate: () => onShowTable(tableId) }}
+      />
+      {isDetailed &&
+        seats.map((seat, seatIndex) => {
+          const guest = occupants[seatIndex] ?? null;
+          return (
+            <AccessibleTarget
+              key={seatIndex}
+              box={buildCenteredBox(translatePoint(center, seat), SEAT_SIZE)}
+              label={[
+                `${formatSeatName(seatIndex)} at ${tableName}`,
+                guest ? formatGuestName(guest) : 'free',
+                ...(occupantTags[seatIndex] ?? []).map((tag) => tag.name),
+              ].join(', ')}
+              isSelected={selectedSeatIndexes.includes(seatIndex)}
+              onActivate={() =>
+                onActivate({ type: 'seat', tableId, seatIndex, guestId: guest?.id ?? null })
+              }
+              secondaryAction={
+                guest && onSelectGuests
+                  ? { label: 'Select', onActivate: () => onSelectGuests([guest.id]) }
+                  : undefined
+              }
+            />
+          );
+        })}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  node: { pointerEvents: 'box-none' },
+  unavailable: { opacity: FULL_TABLE_OPACITY },
+  hidden: { opacity: 0 },
+});

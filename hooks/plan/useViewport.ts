@@ -1,0 +1,99 @@
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { useSharedValue } from 'react-native-reanimated';
+
+import type { Scene } from '@/lib/canvas/scene';
+import {
+  buildViewport,
+  convertToPlanPoint,
+  getFitViewport,
+  type Viewport,
+} from '@/lib/canvas/viewport';
+import { type Box, getBoxCenter, type Point } from '@/lib/geometry/primitives';
+
+import { animateViewport, type CanvasValues, readViewport } from './canvasValues';
+import type { PlanLayout } from './usePlanLayout';
+import { useSharedCopy } from './useSharedCopy';
+import { useStableCallback } from './useStableCallback';
+
+export interface ViewportController {
+  canvas: CanvasValues;
+  initialViewport: Viewport;
+  /** Shows the whole plan, and does so again after layout changes until `disableAutoFit`. */
+  fitPlan: () => void;
+  disableAutoFit: () => void;
+  /** Zooms in on `bounds`. When they are too large for names to be legible, centres `point`. */
+  focusBounds: (bounds: Box, point: Point) => void;
+  /** Shows `bounds` without zooming in. */
+  showBounds: (bounds: Box) => void;
+  getPlanCenter: () => Point;
+}
+
+/** Below this zoom tables are too small to hit, so the plan extends under the drawer instead. */
+const MIN_ZOOM_BESIDE_DRAWER = 0.2;
+const MIN_FOCUS_ZOOM = 0.75;
+
+/** `coveredWidth` is the width of `layout.fitArea` that the drawer covers. */
+export function useViewport(
+  scene: Scene,
+  layout: PlanLayout,
+  coveredWidth: number,
+): ViewportController {
+  const { fitArea } = layout;
+  const screenCenter = getBoxCenter(fitArea);
+
+  function getPlanViewport(): Viewport {
+    const uncoveredArea = { ...fitArea, width: fitArea.width - coveredWidth };
+    const viewport = getFitViewport(scene.bounds, uncoveredArea);
+    return viewport.zoom >= MIN_ZOOM_BESIDE_DRAWER
+      ? viewport
+      : getFitViewport(scene.bounds, fitArea);
+  }
+
+  const [initialViewport] = useState(getPlanViewport);
+  const x = useSharedValue(initialViewport.x);
+  const y = useSharedValue(initialViewport.y);
+  const zoom = useSharedValue(initialViewport.zoom);
+  const sharedScene = useSharedCopy(scene);
+  const visibleArea = useSharedCopy(layout.visibleArea);
+  const touchTargetSize = useSharedCopy(layout.touchTargetSize);
+  const canvas = useMemo(
+    () => ({ x, y, zoom, scene: sharedScene, visibleArea, touchTargetSize }),
+    [sharedScene, touchTargetSize, visibleArea, x, y, zoom],
+  );
+
+  const isAutoFitEnabledRef = useRef(true);
+  const disableAutoFit = useCallback(() => {
+    isAutoFitEnabledRef.current = false;
+  }, []);
+  const fitPlan = useStableCallback(() => {
+    isAutoFitEnabledRef.current = true;
+    animateViewport(canvas, getPlanViewport());
+  });
+
+  const itemCount = scene.tables.length + scene.floorObjects.length;
+  useEffect(() => {
+    if (isAutoFitEnabledRef.current || itemCount === 0) fitPlan();
+  }, [coveredWidth, fitArea, fitPlan, itemCount]);
+
+  return {
+    canvas,
+    initialViewport,
+    fitPlan,
+    disableAutoFit,
+    focusBounds(bounds, point) {
+      disableAutoFit();
+      const viewport = getFitViewport(bounds, fitArea);
+      const isLegible = viewport.zoom >= MIN_FOCUS_ZOOM;
+      animateViewport(
+        canvas,
+        isLegible ? viewport : buildViewport(point, screenCenter, MIN_FOCUS_ZOOM),
+      );
+    },
+    showBounds(bounds) {
+      if (isAutoFitEnabledRef.current) return;
+      const nextZoom = Math.min(zoom.get(), getFitViewport(bounds, fitArea).zoom);
+      animateViewport(canvas, buildViewport(getBoxCenter(bounds), screenCenter, nextZoom));
+    },
+    getPlanCenter: () => convertToPlanPoint(readViewport(canvas), screenCenter),
+  };
+}

@@ -1,0 +1,51 @@
+import { getSeatingCounts, type SeatingCounts } from '@/lib/seating/queries';
+import { getDefaultTableStyle } from '@/lib/tables/tableEdits';
+import { formatCount, formatNumber } from '@/lib/text/formatText';
+import type { Guest, SeatingPlan } from '@/types/seatingPlan';
+
+export interface SaveState {
+  canEdit: boolean;
+  isOnline: boolean;
+  unsentCount: number;
+  failedCount: number;
+}
+
+function formatSaveState({ canEdit, isOnline, unsentCount, failedCount }: SaveState): string {
+  if (!canEdit) return 'View only';
+  if (failedCount > 0) return 'Not saved';
+  if (unsentCount === 0) return 'Saved';
+  return isOnline ? 'Saving…' : 'Will sync';
+}
+
+/** Returns "72 of 84 seated · 3 declined · Saved". */
+export function formatSeatingStatus(counts: SeatingCounts, saveState: SaveState): string {
+  const { seatedCount, guestCount, declinedCount } = counts;
+  return [
+    guestCount === 0
+      ? 'No guests yet'
+      : `${formatNumber(seatedCount)} of ${formatNumber(guestCount)} seated`,
+    ...(declinedCount > 0 ? [`${formatNumber(declinedCount)} declined`] : []),
+    formatSaveState(saveState),
+  ].join(' · ');
+}
+
+/** Returns "12 unseated" or "All seated". */
+export function formatUnseatedCount({ unseatedCount }: SeatingCounts): string {
+  return unseatedCount === 0 ? 'All seated' : `${formatNumber(unseatedCount)} unseated`;
+}
+
+/** Returns the number by which the guests who have not declined exceed the seats. */
+export function getMissingSeatCount(counts: SeatingCounts): number {
+  return Math.max(0, counts.guestCount - counts.declinedCount - counts.seatCount);
+}
+
+/** Returns the number of tables of the default style that provide the missing seats. */
+export function getMissingTableCount(seatingPlan: SeatingPlan): number {
+  const missingSeatCount = getMissingSeatCount(getSeatingCounts(seatingPlan));
+  return Math.ceil(missingSeatCount / getDefaultTableStyle(seatingPlan).seatCount);
+}
+
+/** Returns "6 of 8 seats filled". `occupants` has one entry per seat. */
+export function formatOccupancy(occupants: readonly (Guest | null)[]): string {
+  return `${occupants.filter(Boolean).length} of ${formatCount(occupants.length, 'seat')} filled`;
+}
