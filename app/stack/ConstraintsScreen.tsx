@@ -1,3 +1,47 @@
-export function ConstraintsScreen(): null {
-  return null; // SKELETON
+import { type ReactElement, useState } from 'react';
+
+import { ConstraintRow } from '@/components/constraints/ConstraintRow';
+import { NewConstraintButtons } from '@/components/constraints/NewConstraintButtons';
+import { CardList } from '@/components/guests/CardList';
+import { EventGate } from '@/components/sync/EventGate';
+import { SyncBanner } from '@/components/sync/SyncBanner';
+import { BottomDock } from '@/components/ui/BottomDock';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useEvent } from '@/hooks/useEvent';
+import { useSeatingPlan } from '@/hooks/useSeatingPlan';
+import type { StackScreenProps } from '@/types/navigation';
+
+export function ConstraintsScreen({ route }: StackScreenProps<'Constraints'>): ReactElement {
+  const { eventId } = route.params;
+  const { event, canEdit } = useEvent(eventId);
+  const [dockHeight, setDockHeight] = useState(0);
+  const constraints = Object.values(useSeatingPlan(eventId).constraints).sort(
+    (first, second) => second.updatedAt - first.updatedAt,
+  );
+
+  return (
+    <EventGate eventId={eventId}>
+      <Screen>
+        <ScreenHeader title="Seating rules" subtitle={event?.name} />
+        <SyncBanner />
+        <CardList
+          items={constraints}
+          bottomInset={dockHeight}
+          renderRow={(constraint) => <ConstraintRow eventId={eventId} constraint={constraint} />}
+          emptyState={
+            <EmptyState
+              icon="link-2"
+              title="No seating rules yet"
+              message="Rules say who should sit together or apart. Auto-seat follows them, and the plan warns when one is broken."
+            />
+          }
+        />
+        <BottomDock isFormFooter={canEdit} onHeightChange={setDockHeight}>
+          {canEdit && <NewConstraintButtons eventId={eventId} />}
+        </BottomDock>
+      </Screen>
+    </EventGate>
+  );
 }
