@@ -31,7 +31,7 @@ interface CountRow {
 const MAX_TAG_COLUMN_COUNT = 7;
 
 /** Column headings repeat per block, because WebKit does not repeat a `thead` on each page. */
-const ROWS_PER_BLOCK = 22;
+const ROWS_PER_BLOCK = 20;
 
 function buildCountRow(
   seatingPlan: SeatingPlan,
@@ -74,13 +74,13 @@ function renderCountBlock(rows: CountRow[], tags: Tag[]): Html {
 function renderCounts(seatingPlan: SeatingPlan, guests: Guest[], tags: Tag[]): Html[] {
   const unseatedGuests = guests.filter(needsSeat);
   const rows = [
+    buildCountRow(seatingPlan, 'Total', guests, true),
     ...getSortedTables(seatingPlan).map((table) =>
       buildCountRow(seatingPlan, formatTableName(table), getSeatedGuests(seatingPlan, table)),
     ),
     ...(unseatedGuests.length > 0
       ? [buildCountRow(seatingPlan, UNSEATED_LABEL, unseatedGuests)]
       : []),
-    buildCountRow(seatingPlan, 'Total', guests, true),
   ];
   const tagGroups = tags.length > 0 ? chunk(tags, MAX_TAG_COLUMN_COUNT) : [[]];
   return tagGroups.map((tagGroup, index) =>

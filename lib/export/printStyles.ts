@@ -152,8 +152,8 @@ export const PRINT_STYLES = html`<style>
     font-weight: 700;
   }
   .row.total {
-    border-top: 0.1rem solid;
-    background: none;
+    padding-block: 0.5rem;
+    border-bottom: 0.1rem solid;
     font-weight: 700;
   }
   .note {

@@ -67,7 +67,7 @@ const UPRIGHT_ARRANGEMENTS: Arrangement[] = [
 ];
 const RADIAL_ARRANGEMENT: Arrangement = {
   isFullWidth: true,
-  lineWidth: 20,
+  lineWidth: 26,
   positionBlocks: positionRadially,
 };
 
