@@ -8,7 +8,7 @@ import { VALUE_TERMS } from './vocabulary/values';
 
 /** A separator outside parentheses. Google Contacts separates labels with ":::". */
 const TAG_SEPARATOR = /(?:[,;|\n]| ::: | \/ )(?![^(]*\))/;
-const GOOGLE_SYSTEM_LABEL = /^\* (my ?contacts|starred)$/i;
+const GOOGLE_SYSTEM_LABEL = /^(my ?contacts|starred( in android)?|imported on .*)$/i;
 
 /** Returns `text` without an ending such as "(optional)" or "+1". */
 export function removeRemark(text: string): string {
@@ -49,11 +49,16 @@ export function parseRsvp(cell: string): RsvpStatus | null {
 
 /** Splits a list of tags. A yes stands for the tag that `header` names. */
 export function parseTags(cell: string, header: string): string[] {
-  if (isYes(cell) && header !== '') return [collapseWhitespace(header.replace(/[¿?:]/g, ''))];
+  if (isYes(cell) && header !== '')
+    return [collapseWhitespace(header.replace(/^is[ _]|[¿?:_]/gi, ' '))];
   if (isPlaceholder(cell)) return [];
   return cell
     .split(TAG_SEPARATOR)
-    .map(collapseWhitespace)
+    .map((tag) =>
+      collapseWhitespace(tag)
+        .replace(/^\* /, '')
+        .replace(/^"(.*)"$/, '$1'),
+    )
     .filter((tag) => !isPlaceholder(tag) && !isYes(tag) && !GOOGLE_SYSTEM_LABEL.test(tag))
     .filter((tag) => !VALUE_TERMS.absent.equals(buildTermKey(tag)));
 }
@@ -89,11 +94,11 @@ export function isTitle(cell: string): boolean {
 
 /** Returns whether `text` labels a totals row: "Total", "Total guests: 84". */
 export function isTotalLabel(text: string): boolean {
-  const key = buildTermKey(text);
+  const key = buildTermKey(removeRemark(text));
   if (!VALUE_TERMS.total.occursIn(key)) return false;
-  const { filler, guest, adult, child, rsvp, table } = HEADER_TERMS;
+  const { filler, guest, adult, child, rsvp, table, count } = HEADER_TERMS;
   const { total, pending } = VALUE_TERMS;
-  return consistsOfTerms(key, [total, filler, guest, adult, child, rsvp, table, pending]);
+  return consistsOfTerms(key, [total, filler, guest, adult, child, rsvp, table, count, pending]);
 }
 
 /** Returns false for numbers, email addresses, links and spreadsheet errors. */

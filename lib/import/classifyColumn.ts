@@ -49,10 +49,13 @@ export function hasNames({ samples }: SheetColumn): boolean {
 
 /** Plain yes and no are not enough, since they also answer "Paid?" or "Thank-you sent?". */
 function hasRsvpWording({ samples }: SheetColumn): boolean {
+  const { attending, declined, no } = VALUE_TERMS;
   const replies = samples.filter((cell) => parseRsvp(cell) !== null && !cell.includes('@'));
   return (
     replies.length >= samples.length * 0.75 &&
-    replies.some((cell) => !isYesOrNo(cell) && !isCount(cell) && parseRsvp(cell) !== 'pending')
+    replies
+      .map(buildTermKey)
+      .some((key) => attending.occursIn(key) || (declined.equals(key) && !no.equals(key)))
   );
 }
 
@@ -131,7 +134,8 @@ export function classifyColumn(column: SheetColumn): ColumnKind {
   const headerKey = buildHeaderKey(column.header);
   const nameKind = getHeaderNameKind(column.header);
   const isIgnored = HEADER_TERMS.ignored.occursIn(buildHeaderKey(removeRemark(column.header)));
-  if (isIgnored || column.samples.length === 0) return 'skip';
+  const isNameColumn = nameKind !== null && nameKind !== 'guest';
+  if ((isIgnored && !isNameColumn) || column.samples.length === 0) return 'skip';
 
   const keywordField = getKeywordFields(headerKey).find((field) =>
     matchesValues(field, headerKey, column),
@@ -139,6 +143,7 @@ export function classifyColumn(column: SheetColumn): ColumnKind {
   const companionField = classifyCompanion(headerKey, column);
   if (companionField) {
     // "Partner meal" and "Plus-one RSVP" describe a companion and name nobody.
+    if (keywordField === 'tags' && !HEADER_TERMS.child.occursIn(headerKey)) return 'partnerTags';
     if (keywordField === 'tags' || keywordField === 'notes') return 'notes';
     return keywordField && !column.header.includes('?') ? 'skip' : companionField;
   }

@@ -1,4 +1,4 @@
-import { removeRemark } from './cellValues';
+import { isPlaceholder, parseRsvp, removeRemark } from './cellValues';
 import type { ColumnField } from './columnFields';
 import { HEADER_TERMS } from './vocabulary/headers';
 import { buildTermKey, consistsOfTerms } from './vocabulary/terms';
@@ -9,7 +9,14 @@ export type NameKind = 'firstName' | 'lastName' | 'fullName' | 'reversedName' | 
 const { filler, guest, name, firstName, lastName, fullName } = HEADER_TERMS;
 
 const KEYWORD_FIELDS = ['tags', 'notes', 'table', 'seat', 'rsvp', 'party'] as const;
-const UNAMBIGUOUS_KINDS = ['tags', 'notes', 'table', 'rsvp', 'partySize', 'ignored'] as const;
+const VALUE_LIKE_KINDS = ['guest', 'party', 'child', 'partner', 'plusOne'] as const;
+const KNOWN_KINDS = [
+  ...KEYWORD_FIELDS,
+  ...VALUE_LIKE_KINDS,
+  'adult',
+  'partySize',
+  'ignored',
+] as const;
 
 /** Like `buildTermKey`, and splits "firstName" and "Child1" into words. */
 export function buildHeaderKey(header: string): string {
@@ -21,9 +28,10 @@ export function getNameKind(headerKey: string): NameKind | null {
   const qualifiedKey = filler.removeFrom(headerKey);
   const key = guest.removeFrom(qualifiedKey);
   if (key === '') return qualifiedKey === '' ? null : 'guest';
+  if (HEADER_TERMS.nameList.equals(key)) return 'guest';
   if (!consistsOfTerms(key, [firstName, lastName, fullName, name])) return null;
 
-  if (HEADER_TERMS.lastThenFirst.occursIn(key)) return 'reversedName';
+  if (HEADER_TERMS.lastThenFirst.occursIn(headerKey)) return 'reversedName';
   if (HEADER_TERMS.firstThenLast.occursIn(key) || fullName.occursIn(key)) return 'fullName';
   if (firstName.occursIn(key)) return 'firstName';
   return lastName.occursIn(key) ? 'lastName' : 'name';
@@ -39,14 +47,21 @@ export function getKeywordFields(headerKey: string): ColumnField[] {
   return KEYWORD_FIELDS.filter((field) => HEADER_TERMS[field].occursIn(headerKey));
 }
 
-/** Returns how many of `cells` are headers that a guest's row is unlikely to contain. */
+/** Returns how many of `cells` consist of a term of the header vocabulary. */
 export function countKnownHeaders(cells: readonly string[]): number {
   return cells.filter((cell) => {
-    if (cell === '' || /@|\d\d/.test(cell)) return false;
+    if (cell === '' || /@|\d\d/.test(cell) || isPlaceholder(cell)) return false;
     const key = HEADER_TERMS.count.removeFrom(buildHeaderKey(cell));
     return (
-      UNAMBIGUOUS_KINDS.some((kind) => HEADER_TERMS[kind].equals(key)) ||
-      getHeaderNameKind(cell) !== null
+      KNOWN_KINDS.some((kind) => HEADER_TERMS[kind].equals(key)) || getHeaderNameKind(cell) !== null
     );
   }).length;
+}
+
+/** Returns whether the header `cell` could also be a value in a guest's row. */
+export function isAlsoValue(cell: string): boolean {
+  const key = buildHeaderKey(cell);
+  const isValue =
+    VALUE_LIKE_KINDS.some((kind) => HEADER_TERMS[kind].equals(key)) || parseRsvp(cell) !== null;
+  return isValue && !cell.endsWith('?');
 }

@@ -16,6 +16,7 @@ export const COLUMN_FIELDS = {
   adultCount: { label: 'Adults', hint: 'The party size without children' },
   partnerName: { label: 'Partner', hint: 'Their first or full name' },
   partnerLastName: { label: 'Partner’s last name', hint: 'Goes with a Partner column' },
+  partnerTags: { label: 'Partner’s tags', hint: 'The meal or diet of a partner or plus-one' },
   childName: { label: 'Children', hint: 'Their names, or how many' },
   childLastName: { label: 'Child’s last name', hint: 'Goes with a Children column' },
 } as const;
@@ -26,6 +27,15 @@ export type ColumnField = keyof typeof COLUMN_FIELDS;
 export type ColumnMapping = readonly ColumnField[];
 
 const FIRST_NAME_FIELDS: readonly ColumnField[] = ['firstName', 'fullName', 'reversedName'];
+
+/** Fields that add people to a row. */
+export const COMPANION_FIELDS: readonly ColumnField[] = [
+  'plusOne',
+  'partySize',
+  'adultCount',
+  'partnerName',
+  'childName',
+];
 
 /** Fields that at most one column can have. */
 export const SINGLE_COLUMN_FIELDS: readonly ColumnField[] = [

@@ -76,6 +76,10 @@ export function buildRowCandidates(guestRow: GuestRow, hostRow: GuestRow): Guest
   ) {
     warnings.push('This looks like a household, and is added as one guest.');
   }
+  const { tags, partnerTags } = details;
+  if (household.people.length === 1 && partnerTags?.length) {
+    warnings.push(`“${partnerTags.join(', ')}” is left out, since this row has no partner.`);
+  }
   const notes = [details.notes, ...remarks].filter(Boolean).join('\n');
 
   return household.people.map(({ firstName, lastName }, index) =>
@@ -86,6 +90,7 @@ export function buildRowCandidates(guestRow: GuestRow, hostRow: GuestRow): Guest
       firstName: firstName || formatPlusOneName(host.firstName),
       lastName: firstName ? lastName : host.lastName,
       hostId: firstName ? null : `${hostRow.id}.0`,
+      tags: partnerTags === null ? tags : ([tags, partnerTags][index] ?? []),
       seatIndex: index === 0 ? details.seatIndex : null,
       notes,
       warnings,

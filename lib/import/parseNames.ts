@@ -23,7 +23,16 @@ export interface NameCell {
 
 const PLUS_COUNT = / ?\(?(?:\+ ?|\bplus )(\d|one)\b(?: guests?)?\)?/i;
 const REMARK = / ?\(([^()]*)\)| <([^<>]*)>| [-–—] (.*)$/g;
+const LINE_BETWEEN_FULL_NAMES = /( \S+) *\n(?=\S+ \S)/g;
 const FIRST_NAME_FORMAT: NameFormat = { order: 'firstOnly', hasTwoLastNames: false };
+
+/** Returns whether `text` is only words of one name, which needs none of the splitting below. */
+function isPlainName(text: string): boolean {
+  return (
+    /^[A-Za-zÀ-ž][A-Za-zÀ-ž'’.-]*( [A-ZÀ-Þ][a-zß-ž][A-Za-zÀ-ž'’.-]*)*$/.test(text) &&
+    !CONJUNCTION_PATTERN.test(text)
+  );
+}
 
 function isSuffix(text: string): boolean {
   const key = buildTermKey(text);
@@ -82,7 +91,12 @@ function parseReversedNames(text: string, format: NameFormat): PersonName[] {
       lastName = person.lastName;
       return [person];
     }
-    return items.map((item) => ({ ...splitName(item, FIRST_NAME_FORMAT), lastName }));
+    return items.map((item) => {
+      const [, firstName = '', suffix = ''] = /^(.+) (\S+)$/.exec(item) ?? [];
+      return NAME_TERMS.generation.equals(buildTermKey(suffix))
+        ? { ...splitName(firstName, FIRST_NAME_FORMAT), lastName: `${lastName} ${suffix}` }
+        : { ...splitName(item, FIRST_NAME_FORMAT), lastName };
+    });
   });
 }
 
@@ -147,7 +161,7 @@ function isSingleReversedName(text: string): boolean {
 function extractAnnotations(cell: string): NameCell & { text: string } {
   const people: PersonName[] = [];
   const remarks: string[] = [];
-  const text = collapseWhitespace(cell)
+  const text = collapseWhitespace(cell.replace(LINE_BETWEEN_FULL_NAMES, '$1 & '))
     .replace(PLUS_COUNT, (_match, count: string) => {
       people.push(...Array<PersonName>(/\d/.test(count) ? Number(count) : 1).fill(UNNAMED_PERSON));
       return '';
@@ -161,6 +175,7 @@ function extractAnnotations(cell: string): NameCell & { text: string } {
 
 export function parseNameCell(cell: string, format: NameFormat): NameCell {
   if (cell === '') return { people: [], remarks: [] };
+  if (isPlainName(cell)) return { people: [splitName(cell, format)], remarks: [] };
   const { text, people: plusOnes, remarks } = extractAnnotations(cell);
   const isReversed =
     format.order === 'lastFirst' || (format.order === 'firstLast' && isSingleReversedName(text));
@@ -177,7 +192,11 @@ export function parseNameParts(
   hasTwoLastNames: boolean,
 ): NameCell {
   const { people, remarks } = parseNameCell(firstNameCell, { order: 'firstOnly', hasTwoLastNames });
-  if (people.length === 0) return { people, remarks };
+  const [firstPerson] = people;
+  if (!firstPerson) return { people, remarks };
+  if (people.length === 1 && firstPerson.firstName && isPlainName(lastNameCell)) {
+    return { people: [{ ...firstPerson, lastName: lastNameCell }], remarks };
+  }
 
   const annotations = extractAnnotations(lastNameCell.replace(' - ', '-'));
   const [unnamedParts, lastNames] =
@@ -186,11 +205,13 @@ export function parseNameParts(
       : [[], [annotations.text]];
   const ownLastNames = lastNames.flatMap((lastName) => lastName.split('/'));
   const hasOwnLastNames = ownLastNames.length === people.length;
+  // "Mrs." beside "Lind" is the only name there is, and "Maj" is also a first name.
+  const hasTitlesOnly = people.every(({ firstName }) => firstName === '');
   const sharedLastName = unnamedParts.length > 0 ? lastNames.join(' ') : annotations.text;
   return {
     people: [
       ...people.map((person, index) => ({
-        ...person,
+        ...(hasTitlesOnly ? { firstName: person.title, title: '' } : person),
         lastName: hasOwnLastNames ? (ownLastNames[index] ?? '') : sharedLastName,
       })),
       ...unnamedParts.map(() => UNNAMED_PERSON),

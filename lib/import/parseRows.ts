@@ -19,21 +19,21 @@ const DELIMITERS = ['\t', ';', ',', '|'];
 const SINGLE_COLUMN_DELIMITER = Papa.UNIT_SEP;
 const SEPARATOR_LINE = /^"?sep=(.)"?[,;\t]*\n/i;
 const LAST_COMMA_FIRST = /^(?:\p{Ll}+ )*[^\s,]+, \p{Lu}[^,]*$/u;
-const INVISIBLE_CHARACTERS = /[\u200b\ufeff]/g;
+/** Zero-width characters, and the code fence around a list that was copied from a chat. */
+const IGNORED_TEXT = /[\u200b\ufeff]|^```\w*$/gm;
 const HEADER_WEIGHT = 100;
 
 export function getFilledCells({ cells }: Pick<SheetRow, 'cells'>): string[] {
-  return cells.filter((cell) => cell !== '');
+  return cells.filter(Boolean);
 }
 
 /** Scores how well `delimiter` splits the first rows of `text`; 0 means that it does not. */
 function scoreDelimiter(text: string, delimiter: string): number {
-  const { data: rows } = Papa.parse<string[]>(text.trimStart(), {
+  const { data: rows } = Papa.parse<string[]>(text, {
     delimiter,
     newline: '\n',
     preview: HEADER_SEARCH_ROW_COUNT,
     skipEmptyLines: true,
-    fastMode: false,
   });
   const splitRows = rows.filter((cells) => cells.length > 1);
   const headerCount = Math.max(0, ...splitRows.map(countKnownHeaders));
@@ -50,9 +50,14 @@ function scoreDelimiter(text: string, delimiter: string): number {
 }
 
 function detectDelimiter(text: string): string {
+  // With a wrong delimiter, a quoted cell can extend to the end of the input.
+  const sample = text
+    .trimStart()
+    .split('\n', HEADER_SEARCH_ROW_COUNT * 2)
+    .join('\n');
   const candidates = DELIMITERS.map((delimiter) => ({
     delimiter,
-    score: scoreDelimiter(text, delimiter),
+    score: scoreDelimiter(sample, delimiter),
   })).filter(({ score }) => score > 0);
   return maxBy(candidates, ({ score }) => score)?.delimiter ?? SINGLE_COLUMN_DELIMITER;
 }
@@ -66,7 +71,7 @@ function cleanCell(cell: string): string {
 
 /** Returns the non-blank rows of delimited `source`, with trimmed cells. */
 export function parseRows(source: string): SheetRow[] {
-  const normalizedSource = source.replace(/\r\r?\n|\r/g, '\n').replace(INVISIBLE_CHARACTERS, '');
+  const normalizedSource = source.replace(/\r\r?\n|\r/g, '\n').replace(IGNORED_TEXT, '');
   const text = normalizedSource.replace(SEPARATOR_LINE, '');
   const rows: SheetRow[] = [];
   let rowNumber = 0;

@@ -6,7 +6,7 @@ import { formatList } from '@/lib/text/formatText';
 import type { ImportBatch, SkippedRow, SkipReason } from './candidates';
 import { isTitle, isTotalLabel, parseCount, parseTableHeading } from './cellValues';
 import { buildHeaderKey } from './classifyHeader';
-import { type ColumnMapping, providesFirstName } from './columnFields';
+import { type ColumnMapping, COMPANION_FIELDS, providesFirstName } from './columnFields';
 import { buildRowCandidates, type GuestRow, linkHostRows } from './guestRows';
 import { getFilledCells, type SheetRow } from './parseRows';
 import { type HouseholdOptions, readHousehold } from './readHousehold';
@@ -30,12 +30,14 @@ function getHouseholdOptions(
     sizes.push(parseCount(reader.getCell(row, 'partySize')));
     if (party !== '') sizesByParty.set(party, sizes);
   }
-  const multiRowParties = [...sizesByParty.values()].filter((sizes) => sizes.length > 1);
-  const fullyListedParties = multiRowParties.filter((sizes) =>
+  const multiRowParties = [...sizesByParty].filter(([, sizes]) => sizes.length > 1);
+  const matchingParties = multiRowParties.filter(([, sizes]) =>
     sizes.every((size) => size === null || size === sizes.length),
   );
+  const hasRowPerPerson = matchingParties.length * 2 > multiRowParties.length;
   return {
-    isPartySizePerRow: fullyListedParties.length * 2 <= multiRowParties.length,
+    fullyListedParties: new Set(hasRowPerPerson ? multiRowParties.map(([party]) => party) : []),
+    hasCompanionColumns: mapping.some((field) => COMPANION_FIELDS.includes(field)),
     hasTwoLastNames: mapping
       .filter(providesFirstName)
       .flatMap(reader.getHeaders)

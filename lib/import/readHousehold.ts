@@ -1,4 +1,6 @@
 /** Reads everyone on one row: the guest, partner, children and plus-ones. */
+import { remove } from 'es-toolkit';
+
 import { isPlaceholder, isYes, parseCount } from './cellValues';
 import { type NameCell, parseNameCell, parseNameParts } from './parseNames';
 import type { SheetRow } from './parseRows';
@@ -13,8 +15,9 @@ export interface Household extends NameCell {
 
 export interface HouseholdOptions {
   hasTwoLastNames: boolean;
-  /** False when the party size counts people who have rows of their own. */
-  isPartySizePerRow: boolean;
+  hasCompanionColumns: boolean;
+  /** Parties whose size counts people who have rows of their own. */
+  fullyListedParties: ReadonlySet<string>;
 }
 
 interface CompanionCell extends NameCell {
@@ -80,13 +83,14 @@ function parseCompanionCell(
 export function readHousehold(
   row: SheetRow,
   reader: RowReader,
-  { hasTwoLastNames, isPartySizePerRow }: HouseholdOptions,
+  { hasTwoLastNames, hasCompanionColumns, fullyListedParties }: HouseholdOptions,
 ): Household {
   const { people: primaryPeople, remarks } = readPrimaryNames(row, reader, hasTwoLastNames);
   const warnings: string[] = [];
   const host = primaryPeople.find(({ firstName }) => firstName !== '');
   if (!host) return { people: primaryPeople, remarks, warnings };
   const people = [host, ...primaryPeople.filter((person) => person !== host)];
+  if (!hasCompanionColumns) return { people, remarks, warnings };
 
   function addUnnamed(count: number): void {
     if (count > MAX_UNNAMED_COUNT) {
@@ -128,7 +132,16 @@ export function readHousehold(
     getCells(row, 'partnerLastName'),
     host.lastName,
   );
+  const plusOneStartIndex = people.length;
   const plusOneCounts = getCells(row, 'plusOne').map((cell) => addNamed([cell], [], ''));
+  // A reply form's list of attendees repeats the respondent.
+  remove(
+    people,
+    ({ firstName, lastName }, index) =>
+      index >= plusOneStartIndex &&
+      firstName === host.firstName &&
+      [host.lastName, ''].includes(lastName),
+  );
   // "Plus one? Yes" beside "Plus one name: Bo" announces the person that the other column names.
   const adultCount = primaryCount + Math.max(partnerCount, ...plusOneCounts);
   addUnnamed(Math.max(adultCount, readCount('adultCount')) - people.length);
@@ -139,7 +152,9 @@ export function readHousehold(
     getCells(row, 'childLastName'),
     host.lastName,
   );
-  const partySize = isPartySizePerRow ? readCount('partySize') : 0;
+  const partySize = fullyListedParties.has(reader.getCell(row, 'party'))
+    ? 0
+    : readCount('partySize');
   addUnnamed(Math.max(countWithoutChildren + childCount, partySize) - people.length);
 
   return { people, remarks, warnings };

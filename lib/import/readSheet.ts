@@ -1,7 +1,7 @@
 import { maxBy, range, takeWhile } from 'es-toolkit';
 
-import { isTitle, parseRsvp, parseTableHeading } from './cellValues';
-import { countKnownHeaders, getHeaderNameKind } from './classifyHeader';
+import { isTitle, parseTableHeading } from './cellValues';
+import { countKnownHeaders, getHeaderNameKind, isAlsoValue } from './classifyHeader';
 import { ImportError, MAX_ROW_COUNT, REFUSALS } from './importError';
 import { getFilledCells, HEADER_SEARCH_ROW_COUNT, parseRows, type SheetRow } from './parseRows';
 
@@ -49,6 +49,22 @@ function isTitleRow(row: SheetRow): boolean {
   return otherCells.length === 0 && isTitle(cell) && parseTableHeading(cell) === null;
 }
 
+/** Returns the leading rows that are titles by their words, or by standing alone above a table. */
+function findTitleRows(rows: readonly SheetRow[]): SheetRow[] {
+  const singleCellRows = takeWhile(rows, (row) => getFilledCells(row).length === 1);
+  const tableRows = rows.slice(singleCellRows.length, HEADER_SEARCH_ROW_COUNT);
+  const precedesBlankRow =
+    (tableRows[0]?.rowNumber ?? 0) > (singleCellRows.at(-1)?.rowNumber ?? 0) + 1;
+  const startsWithPhrase = (row: SheetRow): boolean => /\S \S/.test(getFilledCells(row)[0] ?? '');
+  const isTitleBlock =
+    singleCellRows.length < tableRows.length &&
+    tableRows.every((row) => getFilledCells(row).length > 1) &&
+    !singleCellRows.some(({ cells }) => parseTableHeading(cells.join('')) !== null) &&
+    (precedesBlankRow ||
+      (singleCellRows.every(startsWithPhrase) && !tableRows.some(startsWithPhrase)));
+  return isTitleBlock ? singleCellRows : takeWhile(rows, isTitleRow);
+}
+
 /** Returns the evidence that `row` is the header; 0 means that it is not. */
 function scoreHeaderRow(row: SheetRow, previousRows: readonly SheetRow[]): number {
   const cells = getFilledCells(row);
@@ -56,19 +72,22 @@ function scoreHeaderRow(row: SheetRow, previousRows: readonly SheetRow[]): numbe
   if (knownCount === 0) return 0;
 
   const nameKinds = cells.map(getHeaderNameKind);
-  if (nameKinds.some((kind) => kind !== null && kind !== 'guest')) return knownCount + 1;
+  const hasNameHeader = nameKinds.some((kind) => kind !== null && kind !== 'guest');
+  // "Guest", "Family" and "Attending" also occur as a guest's values.
+  const unambiguousCount = countKnownHeaders(cells.filter((cell) => !isAlsoValue(cell)));
+  const score = knownCount + Number(hasNameHeader);
+  if (unambiguousCount > 1 && nameKinds.some(Boolean)) return score;
 
-  // "Guest" and "Attending" also occur as a guest's values, so they need more evidence.
-  const isFirstFullRow = previousRows.every(
-    (previousRow) =>
-      isTitleRow(previousRow) || getFilledCells(previousRow).length * 2 <= cells.length,
-  );
-  const unambiguousCount = countKnownHeaders(
-    cells.filter((cell, index) => nameKinds[index] === null && parseRsvp(cell) === null),
-  );
+  const maxTitleCellCount = Math.max(Number(hasNameHeader), cells.length / 2);
+  const followsTitlesOnly = previousRows
+    .map(getFilledCells)
+    .every((otherCells) => otherCells.length <= maxTitleCellCount || isTitle(otherCells[0] ?? ''));
   const hasEvidence =
-    nameKinds[0] === 'guest' || (unambiguousCount > 0 && knownCount * 3 >= cells.length);
-  return isFirstFullRow && hasEvidence && !isTitleRow(row) ? knownCount : 0;
+    hasNameHeader ||
+    (nameKinds[0] === 'guest' && !isTitleRow(row)) ||
+    (cells.length > 1 && knownCount === cells.length) ||
+    (unambiguousCount > 0 && knownCount * 3 >= cells.length);
+  return followsTitlesOnly && hasEvidence ? score : 0;
 }
 
 function findHeaderIndex(rows: readonly SheetRow[]): number | undefined {
@@ -93,7 +112,7 @@ function unpivotTableColumns([firstRow, ...rows]: readonly SheetRow[]): SheetRow
 }
 
 function locateData(rows: SheetRow[]): GuestSheet {
-  const titleRows = takeWhile(rows, isTitleRow);
+  const titleRows = findTitleRows(rows);
   const unpivotedRows = unpivotTableColumns(rows.slice(titleRows.length));
   if (unpivotedRows) return buildSheet([...titleRows, ...unpivotedRows], titleRows.length, true);
   const headerIndex = findHeaderIndex(rows);

@@ -17,7 +17,10 @@ import { HEADER_TERMS } from './vocabulary/headers';
 export type RowDetails = Pick<
   GuestCandidate,
   'party' | 'notes' | 'rsvpStatus' | 'tags' | 'tableLabel' | 'seatIndex' | 'warnings'
->;
+> & {
+  /** Null when the sheet has no such column, in which case `tags` apply to everyone. */
+  partnerTags: string[] | null;
+};
 
 export interface RowReader {
   /** Whether cells are taken as written, because Sitwell exported them. */
@@ -39,7 +42,10 @@ export function createRowReader(sheet: GuestSheet, mapping: ColumnMapping): RowR
 
   const getCells: RowReader['getCells'] = ({ cells }, field) =>
     indexesByField[field].map((index) => cells[index] ?? '');
-  const getCell: RowReader['getCell'] = (row, field) => getCells(row, field)[0] ?? '';
+  const getCell: RowReader['getCell'] = ({ cells }, field) => {
+    const index = indexesByField[field][0];
+    return index === undefined ? '' : (cells[index] ?? '');
+  };
   const getHeaders: RowReader['getHeaders'] = (field) =>
     indexesByField[field].map((index) => sheet.columns[index]?.header ?? '');
 
@@ -49,16 +55,21 @@ export function createRowReader(sheet: GuestSheet, mapping: ColumnMapping): RowR
     if (isLiteral) return cell || null;
     return isPlaceholder(cell) && !/^\w$/.test(cell) ? null : collapseWhitespace(cell);
   });
-  const tagReaders = getHeaders('tags').map((header) =>
-    memoize((cell: string) =>
-      isLiteral && header === 'Tags'
-        ? parseTagList(cell)
-            .map((tag) => tag.trim())
-            .filter(Boolean)
-        : parseTags(cell, header),
-    ),
-  );
-  // A value from a column such as "Partner meal" means nothing without its header.
+  function createTagReader(field: ColumnField): (row: SheetRow) => string[] {
+    const cellReaders = getHeaders(field).map((header) =>
+      memoize((cell: string) =>
+        isLiteral && header === 'Tags'
+          ? parseTagList(cell)
+              .map((tag) => tag.trim())
+              .filter(Boolean)
+          : parseTags(cell, header),
+      ),
+    );
+    return (row) => getCells(row, field).flatMap((cell, index) => cellReaders[index]?.(cell) ?? []);
+  }
+  const readTags = createTagReader('tags');
+  const readPartnerTags = mapping.includes('partnerTags') ? createTagReader('partnerTags') : null;
+  // A value from a column such as "Child meal" means nothing without its header.
   const notePrefixes = getHeaders('notes').map((header) =>
     header === '' || HEADER_TERMS.notes.occursIn(buildHeaderKey(header)) ? '' : `${header}: `,
   );
@@ -80,7 +91,8 @@ export function createRowReader(sheet: GuestSheet, mapping: ColumnMapping): RowR
         .flatMap((cell, index) => (cell === '' ? [] : [`${notePrefixes[index]}${cell}`]))
         .join('\n'),
       rsvpStatus: rsvpStatus ?? 'pending',
-      tags: getCells(row, 'tags').flatMap((cell, index) => tagReaders[index]?.(cell) ?? []),
+      tags: readTags(row),
+      partnerTags: readPartnerTags?.(row) ?? null,
       tableLabel: readTable(getCell(row, 'table')),
       seatIndex: isValidSeat ? seatNumber - 1 : null,
       warnings,

@@ -29,6 +29,7 @@ const MAX_GIVEN_NAME_WORD_COUNT = 4;
 
 function splitWords(text: string): Word[] {
   return text
+    .replace(/^([A-Z][a-z]{1,3}\.)(?=[A-Z][a-z])/, '$1 ')
     .split(' ')
     .filter(Boolean)
     .map((word) => ({ text: word, key: buildTermKey(word) }));
@@ -46,10 +47,11 @@ function isUpperCase({ text }: Word): boolean {
   return text === text.toUpperCase() && text !== text.toLowerCase() && !text.includes('.');
 }
 
-/** Returns the word count of the capitalized last name in "LE GOFF Anne", or 0. */
+/** Returns the word count of the upper-case last name in "LE GOFF Anne", or 0. */
 function countLeadingCapitals(words: readonly Word[]): number {
   const count = words.findIndex((word) => !isUpperCase(word));
-  return count > 0 && joinWords(words.slice(0, count)).length > 2 ? count : 0;
+  const isCapitalized = /^\p{Lu}/u.test(words[count]?.text ?? '');
+  return count > 0 && isCapitalized && joinWords(words.slice(0, count)).length > 2 ? count : 0;
 }
 
 /** Returns the word count of a leading compound first name such as "Mary Anne", or 1. */

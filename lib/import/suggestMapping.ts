@@ -37,7 +37,7 @@ function findColumn(
   return columns.find(({ kind }) => kinds.includes(kind));
 }
 
-/** Returns whether the cells of `outer` usually contain those of `inner` and more. */
+/** Returns whether the cells of `outer` usually contain those of `inner`. */
 function containsColumn(
   { rows }: GuestSheet,
   outer: ClassifiedColumn,
@@ -45,7 +45,7 @@ function containsColumn(
 ): boolean {
   const results = rows.slice(0, COMPARED_ROW_COUNT).flatMap(({ cells }) => {
     const [outerCell, innerCell] = [cells[outer.index], cells[inner.index]];
-    return outerCell && innerCell ? [outerCell.includes(' ') && outerCell.includes(innerCell)] : [];
+    return outerCell && innerCell ? [outerCell.includes(innerCell)] : [];
   });
   return results.filter(Boolean).length * 2 > results.length;
 }
@@ -60,11 +60,14 @@ function resolveNameKind(
   const last = findColumn(columns, 'lastName');
   const full = findColumn(columns, 'fullName', 'reversedName');
   const namePart = first ?? last;
+  const listsCompanions =
+    column.kind === 'guest' &&
+    HEADER_TERMS.companionGuest.occursIn(buildHeaderKey(column.header)) &&
+    !columns.some(({ header }) => HEADER_TERMS.ticket.occursIn(buildHeaderKey(header)));
   if (namePart && containsColumn(sheet, column, namePart)) return 'fullName';
-  if (column.kind === 'guest' && (first || full)) {
-    return HEADER_TERMS.companionGuest.occursIn(buildHeaderKey(column.header)) ? 'plusOne' : 'skip';
-  }
-  if (full || (first && last) || (column.kind === 'guest' && !hasNames(column))) return 'skip';
+  if (listsCompanions && (first || full)) return 'plusOne';
+  if (column.kind === 'guest' && (first || !hasNames(column))) return 'skip';
+  if (full || (first && last)) return 'skip';
   if (first) return 'lastName';
   return last ? 'firstName' : 'fullName';
 }
@@ -127,5 +130,9 @@ export function suggestMapping(sheet: GuestSheet): ColumnMapping {
     }
   }
   if (!findColumn(columns, 'firstName', 'fullName', 'reversedName')) inferNameColumns(columns);
+
+  // A full name is the fallback for an empty first name, unless it is a salutation: "The Linds".
+  const [first, full] = [findColumn(columns, 'firstName'), findColumn(columns, 'fullName')];
+  if (first && full && !containsColumn(sheet, full, first)) full.kind = 'skip';
   return columns.map((column) => getField(column, columns));
 }

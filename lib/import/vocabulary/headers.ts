@@ -3,7 +3,7 @@ import { createVocabulary } from './terms';
 export const HEADER_TERMS = {
   /** Words that do not change which name a header denotes. */
   filler: createVocabulary({
-    en: 'what, is, are, your, the, of, s, please, enter, optional, required, if, any, applicable, known, so, yes, their, and, primary, main, legal',
+    en: 'what, is, are, your, the, of, s, please, enter, optional, required, if, any, applicable, known, so, yes, their, and, primary, main, legal, title',
     de: 'wie, ist, lautet, deine?, ihre?, euer, des, der, und, n, in',
     fr: 'quel, est, votre, vos, ton, de, du, l, la, d, et',
     es: 'cual, es, tus?, su, del, y',
@@ -20,7 +20,7 @@ export const HEADER_TERMS = {
   /** A first, last or full name, depending on the other columns. */
   name: createVocabulary({
     en: 'names?',
-    de: 'namen, heisst (du|ihr), heissen sie',
+    de: 'namen, heisst( ihr)?, heissen sie',
     fr: 'noms?',
     es: 'nombres?, como te llamas',
     pt: 'nomes?',
@@ -53,18 +53,19 @@ export const HEADER_TERMS = {
   firstThenLast: createVocabulary({
     en: '(first|forename)( name)? (last|surname)',
     de: 'vorname (nach)?name',
-    fr: 'prenoms? noms?',
+    // "Nom et prénom" is an idiom that implies no order.
+    fr: 'prenoms? noms?, noms? prenoms?',
     es: 'nombres? apellidos?',
     pt: 'nome (sobrenome|apelido)',
     other: 'imie nazwisko, jmeno prijmeni, имя фамилия',
   }),
   lastThenFirst: createVocabulary({
-    en: '(last|surname)( name)? (first|forename)',
-    de: '(nach)?name vorname',
+    en: '(last|surname)( name)?( and)? (first|forename)',
+    de: '(nach)?name( und)? vorname',
     fr: 'noms? prenoms?',
-    es: 'apellidos? nombres?',
-    pt: '(sobrenome|apelido) nome',
-    other: 'nazwisko imie, prijmeni jmeno, фамилия имя, фио',
+    es: 'apellidos?( y)? nombres?',
+    pt: '(sobrenome|apelido)( e)? nome',
+    other: 'nazwisko( i)? imie, prijmeni( a)? jmeno, фамилия( и)? имя, фио',
   }),
   /** Headers in the languages whose full names usually end in two last names. */
   iberian: createVocabulary({
@@ -94,8 +95,14 @@ export const HEADER_TERMS = {
     es: 'acompanantes?, acompanad[oa], mas uno',
     pt: 'acompanhantes?, acompanhad[oa], mais um',
   }),
+  /** Everyone on a reply form, once the filler and guest terms are removed. */
+  nameList: createVocabulary({
+    en: 'names? ((all|other|everyone|those) )?(attending|coming|in (party|group))',
+  }),
   /** A plus-one when another column holds the name. */
-  companionGuest: createVocabulary({ en: 'guests?', de: 'gast' }),
+  companionGuest: createVocabulary({ en: 'guests?, names', de: 'gast' }),
+  /** In a ticketing report everyone has a row, and "Guest" marks a complimentary ticket. */
+  ticket: createVocabulary({ en: 'ticket' }),
   numberSign: createVocabulary({
     en: 'number, no, num, id, code',
     de: 'nummer, nr',
@@ -173,8 +180,8 @@ export const HEADER_TERMS = {
   }),
   notes: createVocabulary({
     en: 'notes?, comments?, remarks?, message, memo, anything else, special requests?',
-    de: 'bemerkung(en)?, anmerkung(en)?, notiz(en)?, kommentare?, hinweise?, nachricht, sonstiges',
-    fr: 'remarques?, commentaires?, observations?',
+    de: 'bemerkung(en)?, anmerkung(en)?, notiz(en)?, kommentare?, hinweise?, nachricht, sonstiges, noch etwas',
+    fr: 'remarques?, commentaires?, observations?, petit mot',
     es: 'notas?, comentarios?, observacion(es)?, mensaje',
     pt: 'observac(ao|oes), obs, anotacoes, mensagem, recado',
   }),
@@ -193,7 +200,7 @@ export const HEADER_TERMS = {
   }),
   /** Columns that are never imported, whatever other terms their header contains. */
   ignored: createVocabulary({
-    en: `e ?mail, (tele)?phone, mobile, fax, address, street, city, zip, postal, country, timestamp, date$,
+    en: `e ?mail, (tele)?phone, mobile, fax, address, street, city, zip, postal, country, timestamp, ^date$,
       gifts?, thank you, sent, paid, payment, price, amount, title, prefix, suffix, middle, buyer, phonetic, yomi, marital, song,
       hotel, shuttle, ages?, capacity, checked in, check in, maybe invited`,
     de: 'anrede, titel, telefon, adresse, strasse, plz, ort, zeitstempel, geschenk, bezahlt, verschickt, alter',

@@ -19,7 +19,7 @@ export const NAME_TERMS = {
     fr: 'de, du, des, le, la',
     es: 'del, las, los, san',
     pt: 'da, das, do, dos',
-    other: 'van, der, den, ten, ter, te, di, della, al, el, bin, ibn',
+    other: 'van, der, den, ten, ter, te, di, della, al, el, bin, binti?, ibn',
   }),
   /** The second part of a compound first name, such as Mary Anne or María del Carmen. */
   secondGivenName: createVocabulary({
@@ -39,7 +39,7 @@ export const NAME_TERMS = {
   }),
   household: createVocabulary({
     en: 'family, household, kids, children, ^the',
-    de: 'familie, fam, kindern?',
+    de: 'familie, ^fam, kindern?',
     fr: 'famille, enfants',
     es: 'familia, hijos',
     pt: 'filhos',
@@ -47,7 +47,7 @@ export const NAME_TERMS = {
 } as const;
 
 /** Joins two people in one cell. */
-export const CONJUNCTION_PATTERN = /\s*&\s*|,? (?:and|und|et|mit|with|avec|\+|\/) /i;
+export const CONJUNCTION_PATTERN = /\s*&\s*|,? (?:and|und|u\.|et|mit|with|avec|\+|\/) /i;
 
 /** Joins two people, or the two last names of one: "Ortega y Gasset". */
 export const IBERIAN_CONJUNCTIONS = ['y', 'e'];

@@ -17,6 +17,7 @@ const PUNCTUATION = /[\s!-/:-@[-`{-~¿¡«»°ºª·…–—“”„\ufe0f]+/g
 
 /** Returns the words of `text` in lower case, without accents or punctuation. */
 export function buildTermKey(text: string): string {
+  if (/^[A-Za-z]*$/.test(text)) return text.toLowerCase();
   return foldText(text)
     .replace(/\+ ?(?=\d)/g, ' plus ')
     .replace(PUNCTUATION, ' ')

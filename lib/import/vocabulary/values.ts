@@ -2,7 +2,7 @@ import { createVocabulary } from './terms';
 
 export const VALUE_TERMS = {
   yes: createVocabulary({
-    en: 'yes, y, yep, yeah, true, ok, allowed',
+    en: 'yes, y, yep, yeah, true, ok, allowed, unlimited',
     de: 'ja, j, wahr',
     fr: 'oui, o, vrai',
     es: 'si, s, verdadero',
@@ -35,7 +35,7 @@ export const VALUE_TERMS = {
     pt: 'pendente, talvez, aguardando, sem resposta, nao sei, ainda nao, nao (respondeu|confirmad[oa]|confirmou)',
   }),
   declined: createVocabulary({
-    en: 'declin\\w+, regret\\w*, not, can t, cant, cannot, won t, unable, sorry, sadly, unfortunately, cancell?ed, refunded, rejected, apologies',
+    en: 'declin\\w+, regret\\w*, not, can t, cant, cannot, won t, unable, sorry, sadly, unfortunately, cancell?ed, refunded, rejected, apologies, from afar, (will|to) miss',
     de: 'absage, abgesagt, abgelehnt, sag\\w+ ab, nicht, leider, verhindert',
     fr: 'absente?s?, refus\\w*, pas, malheureusement, desolee?s?, excusee?, annulee?',
     es: 'rechaz\\w+, cancelad[oa], ausente, lo siento, lamentablemente, no (asist|pod|pued|vien|vend|ir|va|voy|estar)\\w*',
