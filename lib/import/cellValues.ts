@@ -92,6 +92,11 @@ export function isTitle(cell: string): boolean {
   return /^#|:$/.test(cell) || VALUE_TERMS.title.occursIn(buildTermKey(removeRemark(cell)));
 }
 
+/** Like `isTitle` for a row among guests, where "Ann Lind - bride's aunt" is a guest. */
+export function isSectionHeading(cell: string): boolean {
+  return isTitle(cell.replace(/(,| [-–&]| and) .*[^:]$/, '')) || parseTableHeading(cell) !== null;
+}
+
 /** Returns whether `text` labels a totals row: "Total", "Total guests: 84". */
 export function isTotalLabel(text: string): boolean {
   const key = buildTermKey(removeRemark(text));

@@ -76,7 +76,7 @@ export function buildRowCandidates(guestRow: GuestRow, hostRow: GuestRow): Guest
   ) {
     warnings.push('This looks like a household, and is added as one guest.');
   }
-  const { tags, partnerTags } = details;
+  const { party, rsvpStatus, tableLabel, tags, partnerTags } = details;
   if (household.people.length === 1 && partnerTags?.length) {
     warnings.push(`“${partnerTags.join(', ')}” is left out, since this row has no partner.`);
   }
@@ -84,7 +84,9 @@ export function buildRowCandidates(guestRow: GuestRow, hostRow: GuestRow): Guest
 
   return household.people.map(({ firstName, lastName }, index) =>
     buildCandidate({
-      ...details,
+      party,
+      rsvpStatus,
+      tableLabel,
       id: `${id}.${index}`,
       rowNumber: row.rowNumber,
       firstName: firstName || formatPlusOneName(host.firstName),

@@ -4,7 +4,7 @@ import { range } from 'es-toolkit';
 import { formatList } from '@/lib/text/formatText';
 
 import type { ImportBatch, SkippedRow, SkipReason } from './candidates';
-import { isTitle, isTotalLabel, parseCount, parseTableHeading } from './cellValues';
+import { isSectionHeading, isTotalLabel, parseCount, parseTableHeading } from './cellValues';
 import { buildHeaderKey } from './classifyHeader';
 import { type ColumnMapping, COMPANION_FIELDS, providesFirstName } from './columnFields';
 import { buildRowCandidates, type GuestRow, linkHostRows } from './guestRows';
@@ -61,9 +61,7 @@ function getStructureReason(
   if (headerRow && row.cells.every((cell, index) => cell === (headerRow.cells[index] ?? ''))) {
     return isUnnamedGuest(name) && secondCell === undefined ? null : 'heading';
   }
-  const isHeading =
-    secondCell === undefined && (isTitle(firstCell) || parseTableHeading(firstCell) !== null);
-  return isHeading ? 'heading' : null;
+  return secondCell === undefined && isSectionHeading(firstCell) ? 'heading' : null;
 }
 
 function buildSkippedRow(row: SheetRow, reason: SkipReason): SkippedRow {

@@ -38,7 +38,7 @@ export const NAME_TERMS = {
     pt: 'acompanhante, convidad[oa], mais um',
   }),
   household: createVocabulary({
-    en: 'family, household, kids, children, ^the',
+    en: 'family, household, kids, children, guests, friends, ^the',
     de: 'familie, ^fam, kindern?',
     fr: 'famille, enfants',
     es: 'familia, hijos',
