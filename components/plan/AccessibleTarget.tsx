@@ -4,12 +4,14 @@ import { View } from 'react-native';
 import { getBoxStyle } from '@/components/tables/DrawingFrame';
 import type { Box } from '@/lib/geometry/primitives';
 
+import { buildAccessibilityActions, type SecondaryAction } from './accessibilityActions';
+
 interface AccessibleTargetProps {
   box: Box;
   label: string;
   isSelected?: boolean;
   onActivate: () => void;
-  secondaryAction?: { label: string; onActivate: () => void };
+  secondaryAction?: SecondaryAction;
 }
 
 /** Exposes part of a drawing to screen readers. Touches are handled by the canvas gesture. */
@@ -26,14 +28,7 @@ export function AccessibleTarget({
       role="button"
       aria-label={label}
       aria-selected={isSelected}
-      accessibilityActions={[
-        { name: 'activate' },
-        ...(secondaryAction ? [{ name: 'secondary', label: secondaryAction.label }] : []),
-      ]}
-      onAccessibilityTap={onActivate}
-      onAccessibilityAction={({ nativeEvent }) =>
-        nativeEvent.actionName === 'activate' ? onActivate() : secondaryAction?.onActivate()
-      }
+      {...buildAccessibilityActions(onActivate, secondaryAction)}
       style={getBoxStyle(box)}
     />
   );

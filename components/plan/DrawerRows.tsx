@@ -8,20 +8,21 @@ import { ColorDot } from '@/components/ui/ColorDot';
 import { Icon } from '@/components/ui/Icon';
 import { SelectionMark } from '@/components/ui/SelectionMark';
 import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
-import type { GuestDragWorklets } from '@/hooks/plan/guestDragWorklets';
-import { useDrawerRowGesture } from '@/hooks/plan/useDrawerRowGesture';
+import { preventDefaultPress } from '@/hooks/plan/gestureInput';
+import {
+  type DrawerRowGestureOptions,
+  useDrawerRowGesture,
+} from '@/hooks/plan/useDrawerRowGesture';
 import { useTheme } from '@/hooks/useTheme';
 import { formatGuestName, formatInitials } from '@/lib/seating/names';
 import { formatCount } from '@/lib/text/formatText';
 import type { Guest, Tag } from '@/types/seatingPlan';
 
+import { buildAccessibilityActions } from './accessibilityActions';
+
 /** The behaviour that all rows share. */
-export interface DrawerRowOptions {
-  canMoveGuests: boolean;
+export interface DrawerRowOptions extends DrawerRowGestureOptions {
   minHeight: number;
-  guestDrag: GuestDragWorklets;
-  onPress: (guestIds: readonly string[]) => void;
-  onLongPress: (guestIds: readonly string[]) => void;
 }
 
 interface RowProps {
@@ -35,21 +36,25 @@ const MAX_TAG_DOT_COUNT = 3;
 function DraggableRow({
   guestIds,
   isSelected,
-  options: { canMoveGuests, minHeight, guestDrag, onPress, onLongPress },
+  options,
   style,
   ...touchableProps
 }: RowProps & TouchableProps & { guestIds: readonly string[] }): ReactElement {
-  const gesture = useDrawerRowGesture(guestIds, guestDrag, canMoveGuests, onLongPress);
+  const { canMoveGuests, minHeight, onPress, onLongPress } = options;
+  const gesture = useDrawerRowGesture(guestIds, options);
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View collapsable={false}>
+      <View collapsable={false} onTouchEnd={preventDefaultPress}>
         <Touchable
           {...touchableProps}
           feedback="fade"
           aria-selected={isSelected}
-          accessibilityActions={canMoveGuests ? [{ name: 'select', label: 'Select several' }] : []}
-          onAccessibilityAction={() => onLongPress(guestIds)}
-          onPress={() => onPress(guestIds)}
+          {...buildAccessibilityActions(
+            () => onPress(guestIds),
+            canMoveGuests
+              ? { label: 'Select several', onActivate: () => onLongPress(guestIds) }
+              : undefined,
+          )}
           style={[styles.row, { minHeight }, style]}
         />
       </View>

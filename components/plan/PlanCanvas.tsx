@@ -4,6 +4,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { useChangedTableIds } from '@/hooks/export/useChangedTableIds';
+import { preventDefaultPress } from '@/hooks/plan/gestureInput';
 import { useCanvasGesture } from '@/hooks/plan/useCanvasGesture';
 import type { GuestDragController } from '@/hooks/plan/useGuestDrag';
 import { useGuestEmphasis } from '@/hooks/plan/useGuestEmphasis';
@@ -55,7 +56,12 @@ export function PlanCanvas({ state, actions, guestDrag, feedback }: PlanCanvasPr
 
   return (
     <GestureDetector gesture={gesture}>
-      <View testID="plan-canvas" collapsable={false} style={[StyleSheet.absoluteFill, styles.clip]}>
+      <View
+        testID="plan-canvas"
+        collapsable={false}
+        onTouchEnd={preventDefaultPress}
+        style={[StyleSheet.absoluteFill, styles.clip]}
+      >
         <DottedFloor canvas={canvas} />
         {draggedItemId !== null && <AlignmentGuides canvas={canvas} position={itemDrag.position} />}
         <Animated.View style={[StyleSheet.absoluteFill, styles.plan, viewportStyle]}>

@@ -7,13 +7,13 @@ import { GuestCardSheet } from '@/components/guests/GuestCardSheet';
 import { GuestPickerSheet } from '@/components/guests/GuestPickerSheet';
 import { TablePickerSheet } from '@/components/guests/TablePickerSheet';
 import { AddTablesSheet } from '@/components/tables/AddTablesSheet';
+import { TableListSheet } from '@/components/tables/TableListSheet';
 import { TableSheet } from '@/components/tables/TableSheet';
 import { BulkTagSheet } from '@/components/tags/BulkTagSheet';
 import type { PlanActions } from '@/hooks/plan/usePlanActions';
 import type { PlanSheet, PlanState } from '@/hooks/plan/usePlanState';
 import { formatSeatName, formatTableName } from '@/lib/seating/names';
 
-import { FindTableSheet } from './FindTableSheet';
 import { PlanMenuSheet } from './PlanMenuSheet';
 import { SelectionMenuSheet } from './SelectionMenuSheet';
 import { TagHighlightSheet } from './TagHighlightSheet';
@@ -95,7 +95,8 @@ export function PlanSheets({ sheet, state, actions }: PlanSheetsProps): ReactEle
       return <GuestPickerSheet {...sheetProps} title="Find a guest" onSelect={actions.showGuest} />;
     case 'findTable':
       return (
-        <FindTableSheet
+        <TableListSheet
+          title="Go to a table"
           seatingPlan={state.seatingPlan}
           onSelect={actions.showTable}
           onClose={onClose}

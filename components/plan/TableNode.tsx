@@ -6,12 +6,12 @@ import { type DetailLevel, getBoxStyle } from '@/components/tables/DrawingFrame'
 import { TableDrawing } from '@/components/tables/TableDrawing';
 import { useTheme } from '@/hooks/useTheme';
 import type { CanvasTarget } from '@/lib/canvas/hitTesting';
-import { formatOccupancy } from '@/lib/canvas/planStatus';
 import type { TableView } from '@/lib/canvas/tableView';
 import { getTableBounds } from '@/lib/geometry/planBounds';
 import { buildCenteredBox, getOutlineBounds, translatePoint } from '@/lib/geometry/primitives';
 import { getTableLayout, SEAT_SIZE } from '@/lib/geometry/tableLayout';
 import { formatGuestName, formatSeatName, formatTableName } from '@/lib/seating/names';
+import { formatOccupancy } from '@/lib/tables/tableMessages';
 
 import { AccessibleTarget } from './AccessibleTarget';
 import { TableHalo } from './TableHalo';

@@ -8,15 +8,21 @@ import { getDistance, ORIGIN } from '@/lib/geometry/primitives';
 import { DRAG_ACTIVATION_DISTANCE, getScreenPoint, LONG_PRESS_DURATION_MS } from './gestureInput';
 import type { GuestDragWorklets } from './guestDragWorklets';
 
+/** The callbacks run on the React Native thread. */
+export interface DrawerRowGestureOptions {
+  canMoveGuests: boolean;
+  guestDrag: GuestDragWorklets;
+  onPress: (guestIds: readonly string[]) => void;
+  onLongPress: (guestIds: readonly string[]) => void;
+}
+
 /** The vertical movement at which a touch is left to the list's scroll. */
 const SCROLL_DISTANCE = 16;
 
 /** A sideways movement drags `guestIds` at once. After a long press, any direction does. */
 export function useDrawerRowGesture(
   guestIds: readonly string[],
-  guestDrag: GuestDragWorklets,
-  isEnabled: boolean,
-  onLongPress: (guestIds: readonly string[]) => void,
+  { canMoveGuests, guestDrag, onPress, onLongPress }: DrawerRowGestureOptions,
 ): ComposedGesture {
   const touchStart = useSharedValue(ORIGIN);
   const isDragging = useSharedValue(false);
@@ -24,7 +30,7 @@ export function useDrawerRowGesture(
   return useMemo(() => {
     const createDragGesture = (): PanGesture =>
       Gesture.Pan()
-        .enabled(isEnabled)
+        .enabled(canMoveGuests)
         .maxPointers(1)
         .onBegin((event) => {
           touchStart.set(getScreenPoint(event));
@@ -52,6 +58,11 @@ export function useDrawerRowGesture(
         'worklet';
         scheduleOnRN(onLongPress, guestIds);
       });
-    return Gesture.Race(sidewaysDrag, longPressDrag);
-  }, [guestDrag, guestIds, isDragging, isEnabled, onLongPress, touchStart]);
+    const tap = Gesture.Tap()
+      .maxDistance(DRAG_ACTIVATION_DISTANCE)
+      .onStart(() => {
+        scheduleOnRN(onPress, guestIds);
+      });
+    return Gesture.Race(sidewaysDrag, longPressDrag, tap);
+  }, [canMoveGuests, guestDrag, guestIds, isDragging, onLongPress, onPress, touchStart]);
 }

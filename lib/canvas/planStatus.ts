@@ -1,7 +1,7 @@
 import { getSeatingCounts, type SeatingCounts } from '@/lib/seating/queries';
 import { getDefaultTableStyle } from '@/lib/tables/tableEdits';
-import { formatCount, formatNumber } from '@/lib/text/formatText';
-import type { Guest, SeatingPlan } from '@/types/seatingPlan';
+import { formatNumber } from '@/lib/text/formatText';
+import type { SeatingPlan } from '@/types/seatingPlan';
 
 export interface SaveState {
   canEdit: boolean;
@@ -43,9 +43,4 @@ export function getMissingSeatCount(counts: SeatingCounts): number {
 export function getMissingTableCount(seatingPlan: SeatingPlan): number {
   const missingSeatCount = getMissingSeatCount(getSeatingCounts(seatingPlan));
   return Math.ceil(missingSeatCount / getDefaultTableStyle(seatingPlan).seatCount);
-}
-
-/** Returns "6 of 8 seats filled". `occupants` has one entry per seat. */
-export function formatOccupancy(occupants: readonly (Guest | null)[]): string {
-  return `${occupants.filter(Boolean).length} of ${formatCount(occupants.length, 'seat')} filled`;
 }
