@@ -1,7 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
+import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -16,13 +17,28 @@ interface EventGateProps {
 }
 
 const SKELETON_HEIGHTS = [48, 180, 64, 64, 64];
+const SLOW_LOAD_THRESHOLD_MS = 12_000;
 
 function LoadingState(): ReactElement {
+  const [isSlow, setIsSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsSlow(true), SLOW_LOAD_THRESHOLD_MS);
+    return () => clearTimeout(timer);
+  }, []);
   return (
-    <View accessible role="progressbar" aria-label="Loading the event" style={styles.skeletons}>
-      {SKELETON_HEIGHTS.map((height, index) => (
-        <Skeleton key={index} height={height} radius={RADIUS.card} />
-      ))}
+    <View style={styles.loading}>
+      {isSlow && (
+        <Notice
+          icon="wifi"
+          title="This is taking longer than usual"
+          message="Check your connection. The event opens as soon as it arrives."
+        />
+      )}
+      <View accessible role="progressbar" aria-label="Loading the event" style={styles.skeletons}>
+        {SKELETON_HEIGHTS.map((height, index) => (
+          <Skeleton key={index} height={height} radius={RADIUS.card} />
+        ))}
+      </View>
     </View>
   );
 }
@@ -52,5 +68,6 @@ export function EventGate({ eventId, children, title }: EventGateProps): ReactNo
 }
 
 const styles = StyleSheet.create({
-  skeletons: { flex: 1, gap: 12, padding: GUTTER, overflow: 'hidden' },
+  loading: { flex: 1, gap: 12, padding: GUTTER, overflow: 'hidden' },
+  skeletons: { gap: 12 },
 });

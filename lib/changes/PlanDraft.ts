@@ -18,7 +18,7 @@ export function buildSeatMaps(guests: SeatingPlan['guests']): Map<string, SeatMa
   return seatMapByTableId;
 }
 
-/** A mutable view of a SeatingPlan that copies each collection once, on its first write. */
+/** A mutable view of a SeatingPlan that copies each collection and record on its first write. */
 export class PlanDraft {
   readonly seatingPlan: SeatingPlan;
   private readonly basePlan: SeatingPlan;
@@ -36,15 +36,15 @@ export class PlanDraft {
   }
 
   /** Creates the record or merges `fields` into it. Its `updatedAt` never decreases. */
-  writeRecord(reference: RecordReference, fields: object, metadata: WriteMetadata): void {
-    const record = this.getRecord(reference);
-    this.getWritableRecords(reference.collection)[reference.id] = {
-      ...record,
-      ...fields,
-      id: reference.id,
-      updatedAt: Math.max(record?.updatedAt ?? 0, metadata.updatedAt),
-      updatedBy: metadata.updatedBy,
-    };
+  writeRecord({ collection, id }: RecordReference, fields: object, metadata: WriteMetadata): void {
+    let record: (WriteMetadata & { id: string }) | undefined = this.seatingPlan[collection][id];
+    if (!record || record === this.basePlan[collection][id]) {
+      record = record ? { ...record } : { id, ...metadata };
+      this.getWritableRecords(collection)[id] = record;
+    }
+    Object.assign(record, fields);
+    record.updatedAt = Math.max(record.updatedAt, metadata.updatedAt);
+    record.updatedBy = metadata.updatedBy;
   }
 
   deleteRecord({ collection, id }: RecordReference): void {
@@ -67,7 +67,7 @@ export class PlanDraft {
     }
   }
 
-  private getSeatMaps(): Map<string, SeatMap> {
+  getSeatMaps(): Map<string, SeatMap> {
     return (this.seatMapByTableId ??= buildSeatMaps(this.basePlan.guests));
   }
 

@@ -7,9 +7,12 @@ import type { CollectionName, Guest, SeatingPlan } from '@/types/seatingPlan';
 
 import { COLLECTION_NAMES } from './inspectOperation';
 import { mergeOperations } from './mergeOperations';
-import { PlanDraft } from './PlanDraft';
+import { PlanDraft, type SeatMap } from './PlanDraft';
 
 type RecordsById = Record<string, object>;
+
+/** Spares consecutive edits a scan of every guest. */
+const seatMapsByGuests = new WeakMap<SeatingPlan['guests'], ReadonlyMap<string, SeatMap>>();
 
 /** Unseats each guest whose seat does not exist or is held by an earlier guest. */
 function clearInvalidSeats(seatingPlan: SeatingPlan): SeatingPlan {
@@ -77,17 +80,31 @@ function shareStructure(previousPlan: SeatingPlan, seatingPlan: SeatingPlan): Se
     : (sharedPlan as SeatingPlan);
 }
 
+function mergeChanges(
+  seatingPlan: SeatingPlan,
+  changes: PendingChange<PlanPayload>[],
+  userId: string,
+): SeatingPlan {
+  if (changes.length === 0) return seatingPlan;
+  const draft = new PlanDraft(seatingPlan, seatMapsByGuests.get(seatingPlan.guests));
+  for (const { payload, createdAt } of changes) {
+    mergeOperations(draft, payload, { updatedAt: createdAt, updatedBy: userId });
+  }
+  seatMapsByGuests.set(draft.seatingPlan.guests, draft.getSeatMaps());
+  return draft.seatingPlan;
+}
+
 /** Returns `localPlan` with further `changes` by `userId` applied. */
 export function extendLocalPlan(
   localPlan: SeatingPlan,
   changes: PendingChange<PlanPayload>[],
   userId: string,
 ): SeatingPlan {
-  const draft = new PlanDraft(localPlan);
-  for (const { payload, createdAt } of changes) {
-    mergeOperations(draft, payload, { updatedAt: createdAt, updatedBy: userId });
-  }
-  return removeOrphanGuestTags(draft.seatingPlan);
+  const mergedPlan = mergeChanges(localPlan, changes, userId);
+  const hasDeletion = changes.some(({ payload }) =>
+    payload.operations.some(({ type }) => type === 'delete'),
+  );
+  return hasDeletion ? removeOrphanGuestTags(mergedPlan) : mergedPlan;
 }
 
 /** Returns `confirmedPlan` with `changes` applied, sharing structure with `previousLocalPlan`. */
@@ -97,6 +114,8 @@ export function buildLocalPlan(
   userId: string,
   previousLocalPlan?: SeatingPlan,
 ): SeatingPlan {
-  const localPlan = extendLocalPlan(clearInvalidSeats(confirmedPlan), changes, userId);
+  const localPlan = removeOrphanGuestTags(
+    mergeChanges(clearInvalidSeats(confirmedPlan), changes, userId),
+  );
   return previousLocalPlan ? shareStructure(previousLocalPlan, localPlan) : localPlan;
 }

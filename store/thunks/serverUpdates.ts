@@ -1,7 +1,13 @@
 /** Applies what the server reports: snapshots, and the results of sent changes. */
 import { findDependentChanges } from '@/lib/changes/pendingChanges';
+import { splitOperations } from '@/lib/changes/splitOperations';
 import type { AccountSnapshot, PlanSnapshot, SendResult } from '@/services/interfaces/database';
-import type { SyncCursor } from '@/types/pendingChange';
+import type {
+  ChangePayload,
+  FailureReason,
+  PendingChange,
+  SyncCursor,
+} from '@/types/pendingChange';
 
 import {
   accountSnapshotReceived,
@@ -13,7 +19,37 @@ import {
 import { selectEvent, selectEvents } from '../selectors/events';
 import { selectQueuedChanges } from '../selectors/queue';
 import { eventRemovalNoticed } from '../slices/notices';
+import { changesDiscarded } from '../slices/pendingChanges';
 import type { AppThunk } from '../types';
+import { queueChanges } from './queueChanges';
+
+/** Returns the payloads that `change` takes on a free event, whose commits can be smaller. */
+function splitForFreeEvent({ payload }: PendingChange): ChangePayload[] {
+  return payload.type === 'editPlan'
+    ? splitOperations(payload.operations, 'free').map((operations) => ({ ...payload, operations }))
+    : [payload];
+}
+
+/** Fails `change` and its dependents among `laterChanges`. */
+function refuseChange(
+  change: PendingChange,
+  laterChanges: PendingChange[],
+  reason: FailureReason,
+): AppThunk {
+  return (dispatch) => {
+    if (reason !== 'rejected' || splitForFreeEvent(change).length === 1) {
+      const changes = [change, ...findDependentChanges(change, laterChanges)];
+      dispatch(changesFailed({ changes, reason }));
+      return;
+    }
+    // The owner may have lost Pro since `change` was split, so the queue is split again.
+    const changes = [change, ...laterChanges];
+    dispatch(changesDiscarded(changes.map(({ id }) => id)));
+    for (const part of changes) {
+      dispatch(queueChanges(part.description, splitForFreeEvent(part), part.createdAt));
+    }
+  };
+}
 
 /** Records `result` for the change `changeId`, unless it is settled already. */
 export function settleChange(changeId: string, result: SendResult): AppThunk {
@@ -26,8 +62,7 @@ export function settleChange(changeId: string, result: SendResult): AppThunk {
       dispatch(changeCommitted({ change, conflicts: result.conflicts }));
       if (change.payload.eventId) dispatch(purgeUnlistedEvents([change.payload.eventId]));
     } else {
-      const dependentChanges = findDependentChanges(change, queuedChanges.slice(index + 1));
-      dispatch(changesFailed({ changes: [change, ...dependentChanges], reason: result.reason }));
+      dispatch(refuseChange(change, queuedChanges.slice(index + 1), result.reason));
     }
   };
 }

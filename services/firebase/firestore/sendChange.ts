@@ -2,7 +2,7 @@ import {
   doc,
   type DocumentSnapshot,
   type FirestoreError,
-  getDocFromServer,
+  runTransaction,
 } from 'firebase/firestore';
 
 import { type ErrorCode, ServiceError } from '@/lib/errors';
@@ -34,13 +34,10 @@ function isRefusal(error: unknown): boolean {
 
 /** The rules give no reason for a denial, so this reads the state that they check. */
 async function findRefusalReason(
-  { firestore }: FirebaseClient,
+  readDocument: (path: string) => Promise<DocumentSnapshot>,
   userId: string,
   payload: ChangePayload,
 ): Promise<FailureReason> {
-  const readDocument = (path: string): Promise<DocumentSnapshot> =>
-    getDocFromServer(doc(firestore, path));
-
   if (payload.type === 'renameUser') return 'rejected';
   const accountPlan: AccountPlan = (await readDocument(`users/${userId}`)).get('plan');
   if (payload.type === 'createEvent') {
@@ -76,7 +73,11 @@ export async function sendChange(
     }
   }
   try {
-    return { status: 'refused', reason: await findRefusalReason(client, userId, change.payload) };
+    const { firestore } = client;
+    const reason = await runTransaction(firestore, (transaction) =>
+      findRefusalReason((path) => transaction.get(doc(firestore, path)), userId, change.payload),
+    );
+    return { status: 'refused', reason };
   } catch (error) {
     if (!isRefusal(error)) throw error;
     return { status: 'refused', reason: 'eventUnavailable' };

@@ -5,6 +5,8 @@ import type { KeyValueStorage } from '@/services/interfaces/storage';
 export interface MockStorage extends KeyValueStorage {
   /** Returns every stored value, concatenated. */
   dumpValues: () => string;
+  /** Returns an independent copy of the current contents. */
+  clone: () => MockStorage;
 }
 
 const MAX_READABLE_VALUE_BYTES = 2 * 1024 * 1024;
@@ -12,11 +14,10 @@ const DEFAULT_DATABASE_BYTES = 6 * 1024 * 1024;
 
 /**
  * AsyncStorage with Android's behaviour: values pass through UTF-8, one above 2 MB is written but
- * cannot be read, the database is capped at `capacityBytes`, and an empty batch is an error.
+ * cannot be read, the database is capped at its default of 6 MB, and an empty batch is an error.
  */
-export function createMockStorage(capacityBytes = DEFAULT_DATABASE_BYTES): MockStorage {
-  const bytesByKey = new Map<string, Buffer>();
-  let usedBytes = 0;
+export function createMockStorage(bytesByKey = new Map<string, Buffer>()): MockStorage {
+  let usedBytes = sumBy([...bytesByKey.keys()], countBytes);
 
   function readValue(key: string): string | null {
     const bytes = bytesByKey.get(key);
@@ -33,7 +34,8 @@ export function createMockStorage(capacityBytes = DEFAULT_DATABASE_BYTES): MockS
   async function multiSet(entries: [string, string][]): Promise<void> {
     if (entries.length === 0) throw new Error('entries is empty');
     const addedBytes = sumBy(entries, ([key, value]) => Buffer.byteLength(value) - countBytes(key));
-    if (usedBytes + addedBytes > capacityBytes) throw new Error('database or disk is full');
+    if (usedBytes + addedBytes > DEFAULT_DATABASE_BYTES)
+      throw new Error('database or disk is full');
     usedBytes += addedBytes;
     for (const [key, value] of entries) bytesByKey.set(key, Buffer.from(value));
   }
@@ -52,5 +54,6 @@ export function createMockStorage(capacityBytes = DEFAULT_DATABASE_BYTES): MockS
       }
     },
     dumpValues: () => [...bytesByKey.values()].join(''),
+    clone: () => createMockStorage(new Map(bytesByKey)),
   };
 }

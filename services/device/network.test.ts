@@ -1,0 +1,47 @@
+import { DeviceEventEmitter } from 'react-native';
+
+import { waitUntil } from '@/tests/support/waitUntil';
+
+import { createNetworkService } from './network';
+
+// NetInfo's JavaScript runs for real, on a mock of its native module.
+jest.mock('@react-native-community/netinfo/src/internal/nativeModule', () => ({
+  __esModule: true,
+  default: {
+    configure: jest.fn(),
+    addListener: jest.fn(),
+    removeListeners: jest.fn(),
+    getCurrentState: async () => ({ type: 'wifi', isConnected: true, details: {} }),
+  },
+}));
+
+describe('createNetworkService', () => {
+  const listener = jest.fn();
+  const fetchMock = jest.fn();
+  let unsubscribe: () => void;
+
+  beforeEach(async () => {
+    listener.mockClear();
+    globalThis.fetch = fetchMock;
+    unsubscribe = createNetworkService().subscribeToConnection(listener);
+    await waitUntil(() => listener.mock.calls.length > 0);
+  });
+
+  afterEach(() => unsubscribe());
+
+  it('reports a connected device as online without a reachability request', () => {
+    expect(listener).toHaveBeenLastCalledWith(true);
+    expect(fetchMock).not.toHaveBeenCalled();
+  });
+
+  it.each([
+    [{ type: 'none', isConnected: false }, false],
+    [{ type: 'unknown', isConnected: null }, true],
+  ])('reports %j as isOnline %s', (nativeState, expected) => {
+    listener.mockClear();
+
+    DeviceEventEmitter.emit('netInfo.networkStatusDidChange', nativeState);
+
+    expect(listener).toHaveBeenLastCalledWith(expected);
+  });
+});
