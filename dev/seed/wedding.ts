@@ -105,11 +105,6 @@ export const WEDDING: SampleEvent = {
       guests: 'Uwe Schneider, Petra Schneider, Paul Schneider, Mia Schneider #Child',
     },
     { name: 'Novak family', guests: 'Tomáš Novák, Eva Nováková, Jan Novák #Child' },
-    {
-      name: 'Choir',
-      guests:
-        'Grace Mbeki, Colin Shaw, Yasmin Noor, Peter Lowe, Ines Duarte #Gluten-free, Alma Ekström',
-    },
     { name: 'O’Brien family', guests: 'Liam O’Brien, Aoife O’Brien' },
     {
       name: 'Dubois family',

@@ -1,0 +1,22 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+
+import { getTable } from './plan';
+import { getButton } from './session';
+
+/** Taps a table or floor object on the canvas, and returns its sheet once that has stopped moving. */
+export async function openItemSheet(page: Page, name: string): Promise<Locator> {
+  await getTable(page, name).tap();
+  const sheet = page.getByRole('dialog', { name });
+  await expect(getButton(sheet, 'Close')).toBeInViewport();
+  await getButton(sheet, 'Close').tap({ trial: true });
+  return sheet;
+}
+
+export function getField(sheet: Locator, name: string): Locator {
+  return sheet.getByRole('textbox', { name, exact: true });
+}
+
+export async function openRoomSheet(page: Page): Promise<void> {
+  await getButton(page, 'More').tap();
+  await getButton(page, /^Add to the room/).tap();
+}
