@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { NavigationContext, useIsFocused } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useContext } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { type ReactElement, type ReactNode, useContext, useLayoutEffect } from 'react';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -57,6 +57,8 @@ export function Sheet({
     if (!hasUnsavedChanges || (await confirmDiscard())) onClose();
   }
 
+  // Blurs the covered screen's input. Portal content mounts later, so `autoFocus` in it still works.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
   useBackButton(isFocused, requestClose);
   useToastPosition('top');
   if (!isFocused) return null;
