@@ -1,4 +1,6 @@
-/** Usage: runWithBackend.ts SUITE... [-- RUNNER_ARGUMENTS] */
+/** Usage: runWithBackend.ts SUITE... [-- [NAME...] [RUNNER_OPTION...]] */
+import { takeWhile } from 'es-toolkit';
+
 import { runCommand, runScript } from '../backend/childProcesses';
 import { getPorts, LOOPBACK_HOST } from '../backend/ports';
 import { serveProductionPreview } from '../backend/preview';
@@ -31,11 +33,17 @@ function getSuite(name: string): Suite {
   return suite;
 }
 
+/** Runners match patterns against absolute paths, so a NAME must not match a parent directory. */
+function buildRunnerArgs(args: string[]): string[] {
+  const names = takeWhile(args, (argument) => /^\w[\w.-]*$/.test(argument));
+  return [...names.map((name) => `tests/.*/${name}`), ...args.slice(names.length)];
+}
+
 runScript(async () => {
   const args = process.argv.slice(2);
   const separatorIndex = args.includes('--') ? args.indexOf('--') : args.length;
   const suites = args.slice(0, separatorIndex).map(getSuite);
-  const runnerArgs = args.slice(separatorIndex + 1);
+  const runnerArgs = buildRunnerArgs(args.slice(separatorIndex + 1));
 
   process.env.SITWELL_PORT = String(getPorts().preview + PORT_OFFSET);
   const ports = getPorts();
