@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { MenuSheet } from '@/components/ui/MenuSheet';
 import type { SharingActions } from '@/hooks/sharing/useSharingActions';
-import { formatInviteExpiry, isInviteExpired } from '@/lib/sharing/inviteExpiry';
+import { isInviteExpired } from '@/lib/sharing/inviteExpiry';
 import { INVITE_LINK_NOTE, LABEL_BY_ROLE } from '@/lib/sharing/sharingText';
 import type { Invite } from '@/types/invite';
 
@@ -26,8 +26,8 @@ export function PendingInviteSheet({
   const isExpired = isInviteExpired(invite);
   return (
     <MenuSheet
-      title={invite.email}
-      subtitle={`${LABEL_BY_ROLE[invite.role]} · ${formatInviteExpiry(invite)}`}
+      title={`${LABEL_BY_ROLE[invite.role]} invite`}
+      subtitle={invite.email}
       onClose={onClose}
       items={[
         ...(isExpired ? [] : linkItems),
@@ -44,11 +44,9 @@ export function PendingInviteSheet({
         },
       ]}
     >
-      {!isExpired && (
-        <AppText variant="caption" color="textSecondary">
-          {INVITE_LINK_NOTE}
-        </AppText>
-      )}
+      <AppText variant="caption" color="textSecondary">
+        {isExpired ? 'This invite has expired, so its link no longer works.' : INVITE_LINK_NOTE}
+      </AppText>
     </MenuSheet>
   );
 }

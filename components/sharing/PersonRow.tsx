@@ -21,7 +21,7 @@ interface PersonRowProps {
   onPress?: () => void;
 }
 
-/** A member or an invited address. The badge wraps below text that leaves it no room. */
+/** A member or an invited address. */
 export function PersonRow({
   leading,
   title,
@@ -36,15 +36,18 @@ export function PersonRow({
     <>
       {leading}
       <View style={styles.details}>
-        <View style={styles.titleLine}>
-          <AppText weight="semibold" style={styles.title}>
-            {title}
-          </AppText>
+        <AppText weight="semibold">{title}</AppText>
+        <View style={styles.subtitleLine}>
           <MemberRoleBadge role={memberRole} />
+          <AppText
+            variant="caption"
+            color={subtitleColor}
+            numberOfLines={1}
+            style={styles.subtitle}
+          >
+            {subtitle}
+          </AppText>
         </View>
-        <AppText variant="caption" color={subtitleColor}>
-          {subtitle}
-        </AppText>
       </View>
     </>
   );
@@ -82,14 +85,14 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 12,
   },
-  details: { flex: 1, gap: 2 },
-  titleLine: {
+  details: { flex: 1, gap: 4 },
+  subtitleLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: 4,
+    columnGap: 8,
+    rowGap: 4,
   },
-  title: { maxWidth: '100%' },
+  subtitle: { maxWidth: '100%' },
   indicator: { marginHorizontal: -6 },
 });

@@ -58,7 +58,7 @@ export function ShareOverview({ event, ownMembership }: ShareOverviewProps): Rea
         <Notice
           icon="wifi-off"
           title={isOwner ? 'Invites need a connection' : 'Sharing needs a connection'}
-          message={`You’re offline. Reconnect to see who has access and to ${isOwner ? 'invite or remove people' : 'leave the event'}.`}
+          message={`You’re offline, so this list may be incomplete. Reconnect to ${isOwner ? 'invite or remove people' : 'leave the event'}.`}
         />
       )}
       {isOnline && hasFailed && (
@@ -90,7 +90,7 @@ export function ShareOverview({ event, ownMembership }: ShareOverviewProps): Rea
         <EmptyState
           icon="users"
           title="Plan it together"
-          message="Invite a partner or planner to help with the seating, or let your venue follow along as a viewer."
+          message="Invite a partner or planner to help with the seating, or let your venue follow along."
         />
       )}
       {!isOwner && (

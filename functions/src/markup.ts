@@ -11,7 +11,8 @@ const FONT_STACK =
 
 const STYLES = {
   page: `margin:0;padding:40px 16px;background:${light.canvas};font-family:${FONT_STACK}`,
-  column: 'width:100%;max-width:460px;margin:0 auto;table-layout:fixed;text-align:center',
+  column:
+    'width:100%;max-width:460px;margin:0 auto;table-layout:fixed;text-align:center;text-wrap:balance',
   wordmark: `padding-bottom:24px;font-size:26px;font-weight:700;letter-spacing:-0.5px;color:${light.primary}`,
   card: `padding:32px 24px;border:1px solid ${light.divider};border-radius:24px;background:${light.surface};overflow-wrap:break-word`,
   heading: `margin:0;font-size:26px;line-height:32px;font-weight:700;letter-spacing:-0.4px;color:${light.text}`,

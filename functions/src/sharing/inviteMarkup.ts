@@ -18,7 +18,7 @@ export function renderInviteDetails({
   role,
 }: ReceivedInvite): HtmlValue {
   return [
-    renderParagraph(`${inviterName} invited you to the seating plan for`),
+    renderParagraph(`${inviterName} shared a seating plan`),
     renderHeading(eventName),
     eventDate && renderParagraph(calendarDayFormat.format(Date.parse(eventDate))),
     renderParagraph(describeInviteRole(role)),
