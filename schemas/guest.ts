@@ -2,9 +2,7 @@ import { z } from 'zod';
 
 import { MAX_LENGTH } from '@/constants/limits';
 
-function buildTextSchema(maxLength: number): z.ZodString {
-  return z.string().trim().max(maxLength, `Use ${maxLength} characters or fewer.`);
-}
+import { buildTextSchema } from './text';
 
 function convertBlankToNull(text: string): string | null {
   return text || null;
@@ -17,6 +15,8 @@ export const guestSchema = z.object({
   notes: buildTextSchema(MAX_LENGTH.notes).transform(convertBlankToNull),
   rsvpStatus: z.enum(['pending', 'attending', 'declined']),
   tagIds: z.array(z.string()),
+  /** A tag that was typed but not added yet; saving adds it. */
+  newTagName: buildTextSchema(MAX_LENGTH.tagName),
 });
 
 export const partySchema = z.object({

@@ -2,12 +2,9 @@ import { z } from 'zod';
 
 import { MAX_LENGTH } from '@/constants/limits';
 
-export const tagNameSchema = z.object({
-  name: z
-    .string()
-    .trim()
-    .min(1, 'Enter a name for the tag.')
-    .max(MAX_LENGTH.tagName, `Use ${MAX_LENGTH.tagName} characters or fewer.`),
-});
+import { buildTextSchema } from './text';
 
-export const tagSchema = tagNameSchema.extend({ colour: z.string().regex(/^#[0-9a-f]{6}$/i) });
+export const tagSchema = z.object({
+  name: buildTextSchema(MAX_LENGTH.tagName).min(1, 'Enter a name for the tag.'),
+  colour: z.string().regex(/^#[0-9a-f]{6}$/i),
+});

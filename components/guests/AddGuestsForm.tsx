@@ -10,6 +10,7 @@ import { Icon } from '@/components/ui/Icon';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { MIN_TOUCH_TARGET, RADIUS } from '@/constants/theme';
+import { useResolveTagIds } from '@/hooks/guests/useResolveTagIds';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useGuestAllowance } from '@/hooks/useGuestAllowance';
@@ -31,18 +32,21 @@ import { GuestFormFields } from './GuestFormFields';
 export function AddGuestsForm({ eventId }: { eventId: string }): ReactElement {
   const navigation = useAppNavigation();
   const seatingPlan = useSeatingPlan(eventId);
-  const { submitChange, createId } = usePlanEditor(eventId);
+  const { submitChange, getSeatingPlan, createId } = usePlanEditor(eventId);
   const { remainingCount, limitKind } = useGuestAllowance(eventId);
+  const resolveTagIds = useResolveTagIds(eventId);
   const form = useForm({ resolver: zodResolver(guestSchema), defaultValues: EMPTY_GUEST_INPUT });
   const { isDirty } = form.formState;
   const releaseGuard = useDiscardGuard(isDirty);
   const [addedGuestIds, setAddedGuestIds] = useState<string[]>([]);
   const latestGuest = getGuestsByIds(seatingPlan, addedGuestIds).at(-1);
 
-  function addGuest(values: GuestFormOutput): boolean {
+  function addGuest({ newTagName, ...values }: GuestFormOutput): boolean {
     const guestId = createId();
     const party = values.party && resolvePartyName(seatingPlan, values.party);
-    if (!submitChange(createGuest(seatingPlan, guestId, { ...values, party }))) return false;
+    const tagIds = resolveTagIds({ tagIds: values.tagIds, newTagName });
+    const change = createGuest(getSeatingPlan(), guestId, { ...values, party, tagIds });
+    if (!submitChange(change)) return false;
     setAddedGuestIds((guestIds) => [...guestIds, guestId]);
     AccessibilityInfo.announceForAccessibility(`${formatGuestName(values)} added`);
     return true;
@@ -63,7 +67,7 @@ export function AddGuestsForm({ eventId }: { eventId: string }): ReactElement {
   const guestCountText = formatCount(getSeatingCounts(seatingPlan).guestCount, 'guest');
   const subtitle =
     limitKind === 'free'
-      ? `${guestCountText} · ${remainingCount} more on the free plan`
+      ? `${guestCountText} · ${remainingCount} left on the free plan`
       : `${guestCountText} so far`;
   return (
     <ScrollScreen

@@ -53,9 +53,7 @@ export function BulkPartySheet({
             value={field.value}
             onChangeText={field.onChange}
             error={fieldState.error?.message}
-            suggestions={suggestParties(seatingPlan, fieldState.isDirty ? field.value : '', {
-              lastName,
-            })}
+            suggestions={suggestParties(seatingPlan, field.value, { lastName })}
             onSubmitEditing={() => submitParty()}
           />
         )}

@@ -9,6 +9,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { useDeleteGuests } from '@/hooks/guests/useDeleteGuests';
+import { useResolveTagIds } from '@/hooks/guests/useResolveTagIds';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { usePlanEditor } from '@/hooks/usePlanEditor';
@@ -16,12 +17,13 @@ import { useToast } from '@/hooks/useToast';
 import { useUndoableChange } from '@/hooks/useUndoableChange';
 import { addPlusOne, updateGuest } from '@/lib/guests/guestEdits';
 import { buildGuestInput, buildGuestUpdate } from '@/lib/guests/guestForm';
+import { isUnnamedPlusOne } from '@/lib/guests/nameKey';
 import { formatGuestName } from '@/lib/seating/names';
 import { guestSchema } from '@/schemas/guest';
 import type { Guest } from '@/types/seatingPlan';
 
 import { GuestFormFields } from './GuestFormFields';
-import { GuestSeatingSection } from './GuestSeatingSection';
+import { GuestSeatCard } from './GuestSeatCard';
 
 interface EditGuestFormProps {
   eventId: string;
@@ -34,17 +36,19 @@ export function EditGuestForm({ eventId, guest }: EditGuestFormProps): ReactElem
   const { submitChange, getSeatingPlan, createId } = usePlanEditor(eventId);
   const submitWithUndo = useUndoableChange(eventId);
   const confirmAndDelete = useDeleteGuests(eventId);
+  const resolveTagIds = useResolveTagIds(eventId);
   const [savedInput, setSavedInput] = useState(() => buildGuestInput(getSeatingPlan(), guest));
   const form = useForm({ resolver: zodResolver(guestSchema), values: savedInput });
   const releaseGuard = useDiscardGuard(form.formState.isDirty);
 
   /** Returns a handler that validates and saves the form, then calls `onSaved`. */
   function createSaveHandler(onSaved: () => void): () => void {
-    return form.handleSubmit((values) => {
-      const update = buildGuestUpdate(getSeatingPlan(), savedInput, values);
+    return form.handleSubmit(({ newTagName, ...values }) => {
+      const tagIds = resolveTagIds({ tagIds: values.tagIds, newTagName });
+      const update = buildGuestUpdate(getSeatingPlan(), savedInput, { ...values, tagIds });
       const change = updateGuest(getSeatingPlan(), guest.id, update);
       if (!submitWithUndo(change, `${formatGuestName(values)} saved`)) return;
-      setSavedInput(form.getValues());
+      setSavedInput({ ...form.getValues(), tagIds, newTagName: '' });
       onSaved();
     });
   }
@@ -88,13 +92,27 @@ export function EditGuestForm({ eventId, guest }: EditGuestFormProps): ReactElem
       }
       footer={<Button label="Save" onPress={saveAndClose} />}
     >
-      <GuestFormFields eventId={eventId} form={form} guest={guest} onSubmit={saveAndClose} />
-      <GuestSeatingSection
+      <GuestFormFields
         eventId={eventId}
+        form={form}
         guest={guest}
-        onShowOnPlan={createSaveHandler(showOnPlan)}
-        onAddPlusOne={createSaveHandler(openNewPlusOne)}
+        nameFooter={
+          <GuestSeatCard
+            eventId={eventId}
+            guest={guest}
+            onShowOnPlan={createSaveHandler(showOnPlan)}
+          />
+        }
+        onSubmit={saveAndClose}
       />
+      {guest.rsvpStatus !== 'declined' && !isUnnamedPlusOne(guest) && (
+        <Button
+          label="Add a plus-one"
+          icon="user-plus"
+          variant="secondary"
+          onPress={createSaveHandler(openNewPlusOne)}
+        />
+      )}
       <GuestConstraints eventId={eventId} guestId={guest.id} />
     </ScrollScreen>
   );

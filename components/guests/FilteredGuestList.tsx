@@ -1,10 +1,10 @@
 import { difference, union } from 'es-toolkit';
 import { memo, type ReactElement, useCallback, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button, type ButtonProps } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { Notice } from '@/components/ui/Notice';
 import { MIN_TOUCH_TARGET } from '@/constants/theme';
 import { useGuestSearch } from '@/hooks/guests/useGuestSearch';
 import type { ListSelection } from '@/hooks/guests/useListSelection';
@@ -47,10 +47,16 @@ export const FilteredGuestList = memo(function FilteredGuestList({
   const selectByLongPress = useCallback(
     (guestId: string) => {
       haptics.playEffect('lift');
+      Keyboard.dismiss();
       toggleGuest(guestId);
     },
     [haptics, toggleGuest],
   );
+
+  function selectGuests(guestIds: string[]): void {
+    Keyboard.dismiss();
+    setSelectedIds(guestIds);
+  }
 
   function showAllGuests(): void {
     search.setQuery('');
@@ -58,14 +64,14 @@ export const FilteredGuestList = memo(function FilteredGuestList({
   }
 
   function getSelectionButton(): ButtonProps {
-    if (!isSelecting) return { label: 'Select', onPress: () => setSelectedIds([]) };
+    if (!isSelecting) return { label: 'Select', onPress: () => selectGuests([]) };
     const listedIds = result.guests.map((guest) => guest.id);
     return listedIds.every((id) => selectedIds.has(id))
       ? {
           label: 'Deselect all',
-          onPress: () => setSelectedIds(difference([...selectedIds], listedIds)),
+          onPress: () => selectGuests(difference([...selectedIds], listedIds)),
         }
-      : { label: 'Select all', onPress: () => setSelectedIds(union([...selectedIds], listedIds)) };
+      : { label: 'Select all', onPress: () => selectGuests(union([...selectedIds], listedIds)) };
   }
 
   return (
@@ -102,11 +108,12 @@ export const FilteredGuestList = memo(function FilteredGuestList({
           />
         )}
         emptyState={
-          <EmptyState
+          <Notice
+            tone="primary"
             icon="search"
             title="No guests match"
             message="Try another spelling or fewer filters."
-            action={{ label: 'Show all guests', variant: 'tonal', onPress: showAllGuests }}
+            action={{ label: 'Show all guests', onPress: showAllGuests }}
           />
         }
       />

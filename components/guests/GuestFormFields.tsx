@@ -56,36 +56,38 @@ export function GuestFormFields({
 
   return (
     <>
-      <View style={styles.names}>
-        <FormTextField
-          {...NAME_INPUT_PROPS}
-          control={control}
-          name="firstName"
-          label="First name"
-          maxLength={MAX_LENGTH.firstName}
-          autoFocus={!guest}
-          enterKeyHint="next"
-          onSubmitEditing={() => setFocus('lastName')}
-          containerStyle={nameStyle}
-        />
-        <FormTextField
-          {...NAME_INPUT_PROPS}
-          control={control}
-          name="lastName"
-          label="Last name"
-          maxLength={MAX_LENGTH.lastName}
-          enterKeyHint="done"
-          onSubmitEditing={() => onSubmit()}
-          containerStyle={nameStyle}
-        />
-        {nameFooter ? <View style={styles.fullWidth}>{nameFooter}</View> : null}
+      <View style={styles.nameSection}>
+        <View style={styles.names}>
+          <FormTextField
+            {...NAME_INPUT_PROPS}
+            control={control}
+            name="firstName"
+            label="First name"
+            maxLength={MAX_LENGTH.firstName}
+            autoFocus={!guest}
+            enterKeyHint="next"
+            onSubmitEditing={() => setFocus('lastName')}
+            containerStyle={nameStyle}
+          />
+          <FormTextField
+            {...NAME_INPUT_PROPS}
+            control={control}
+            name="lastName"
+            label="Last name"
+            maxLength={MAX_LENGTH.lastName}
+            enterKeyHint="done"
+            onSubmitEditing={() => onSubmit()}
+            containerStyle={nameStyle}
+          />
+        </View>
+        {duplicate && (
+          <Notice
+            title={`${formatGuestName(duplicate)} is already on your list`}
+            message="Two guests can share a name."
+          />
+        )}
+        {nameFooter}
       </View>
-      {duplicate && (
-        <Notice
-          title={`${formatGuestName(duplicate)} is already on your list`}
-          message="If this is someone else with the same name, carry on."
-        />
-      )}
       <Controller
         control={control}
         name="party"
@@ -100,13 +102,7 @@ export function GuestFormFields({
           />
         )}
       />
-      <Controller
-        control={control}
-        name="tagIds"
-        render={({ field }) => (
-          <TagsField eventId={eventId} tagIds={field.value} onChange={field.onChange} />
-        )}
-      />
+      <TagsField eventId={eventId} control={control} />
       <Controller
         control={control}
         name="rsvpStatus"
@@ -137,6 +133,7 @@ export function GuestFormFields({
 }
 
 const styles = StyleSheet.create({
+  nameSection: { gap: 8 },
   names: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12, rowGap: 8 },
   halfWidth: { flexBasis: '40%', flexGrow: 1, minWidth: 0 },
   fullWidth: { width: '100%' },

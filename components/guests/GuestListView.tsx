@@ -1,5 +1,14 @@
-import { type ReactElement, type ReactNode, useCallback, useLayoutEffect, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import {
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useContext,
+  useLayoutEffect,
+  useState,
+} from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EventGate } from '@/components/sync/EventGate';
 import { SyncBanner } from '@/components/sync/SyncBanner';
@@ -7,7 +16,7 @@ import { BottomDock } from '@/components/ui/BottomDock';
 import { Button } from '@/components/ui/Button';
 import { FloatingButton } from '@/components/ui/FloatingButton';
 import { Screen } from '@/components/ui/Screen';
-import { GUTTER } from '@/constants/theme';
+import { GUTTER, RADIUS } from '@/constants/theme';
 import { useListSelection } from '@/hooks/guests/useListSelection';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useEvent } from '@/hooks/useEvent';
@@ -39,6 +48,8 @@ export function GuestListView({
   onSelectionModeChange,
 }: GuestListViewProps): ReactElement {
   const navigation = useAppNavigation();
+  const insets = useSafeAreaInsets();
+  const tabBarHeight = useContext(BottomTabBarHeightContext);
   const status = useOpenEvent(eventId);
   const { canEdit } = useEvent(eventId);
   const { isDayOfMode } = useEventPreferences(eventId);
@@ -48,6 +59,10 @@ export function GuestListView({
   const [cardGuestId, setCardGuestId] = useState<string | null>(null);
   const [dockHeight, setDockHeight] = useState(0);
   const hasGuests = status === 'ready' && getSortedGuests(seatingPlan).length > 0;
+  const hasBottomBar = isSelecting || tabBarHeight !== undefined;
+  // The content ends behind a floating bar, so that no row shows below it.
+  const contentMargin = hasBottomBar ? Math.max(insets.bottom, GUTTER) + RADIUS.sheet : 0;
+  const bottomInset = Math.max(0, dockHeight - contentMargin);
 
   useLayoutEffect(() => {
     if (!isSelecting) return;
@@ -89,37 +104,41 @@ export function GuestListView({
             },
       )}
       <SyncBanner />
-      {hasGuests ? (
-        <FilteredGuestList
-          {...selection}
-          seatingPlan={seatingPlan}
-          canEdit={canEdit}
-          bottomInset={dockHeight}
-          onOpenGuest={openGuest}
-        />
-      ) : (
-        <ScrollView contentContainerStyle={[styles.state, { paddingBottom: dockHeight }]}>
-          {status === 'loading' ? (
-            <GuestListSkeleton />
-          ) : (
-            <EventGate eventId={eventId}>
-              <NoGuestsState eventId={eventId} canEdit={canEdit} />
-            </EventGate>
-          )}
-        </ScrollView>
-      )}
-      <BottomDock onHeightChange={setDockHeight}>
-        {isSelecting && (
-          <BulkActions eventId={eventId} guestIds={[...selectedIds]} onComplete={endSelection} />
-        )}
-        {hasGuests && canEdit && !isSelecting && (
-          <FloatingButton
-            label="Add guest"
-            icon="plus"
-            onPress={() => navigation.navigate('GuestEdit', { eventId })}
+      <View style={[styles.content, { marginBottom: contentMargin }]}>
+        {hasGuests ? (
+          <FilteredGuestList
+            {...selection}
+            seatingPlan={seatingPlan}
+            canEdit={canEdit}
+            bottomInset={bottomInset}
+            onOpenGuest={openGuest}
           />
+        ) : (
+          <ScrollView contentContainerStyle={[styles.state, { paddingBottom: bottomInset }]}>
+            {status === 'loading' ? (
+              <GuestListSkeleton />
+            ) : (
+              <EventGate eventId={eventId}>
+                <NoGuestsState eventId={eventId} canEdit={canEdit} />
+              </EventGate>
+            )}
+          </ScrollView>
         )}
-      </BottomDock>
+      </View>
+      <BottomTabBarHeightContext value={isSelecting ? undefined : tabBarHeight}>
+        <BottomDock onHeightChange={setDockHeight}>
+          {isSelecting && (
+            <BulkActions eventId={eventId} guestIds={[...selectedIds]} onComplete={endSelection} />
+          )}
+          {hasGuests && canEdit && !isSelecting && (
+            <FloatingButton
+              label="Add guest"
+              icon="plus"
+              onPress={() => navigation.navigate('GuestEdit', { eventId })}
+            />
+          )}
+        </BottomDock>
+      </BottomTabBarHeightContext>
       {cardGuestId !== null && (
         <GuestCardSheet
           eventId={eventId}
@@ -133,5 +152,6 @@ export function GuestListView({
 }
 
 const styles = StyleSheet.create({
+  content: { flex: 1 },
   state: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: GUTTER },
 });

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ImportSourceTiles } from '@/components/import/ImportSourceTiles';
-import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 
@@ -27,20 +26,20 @@ export function NoGuestsState({ eventId, canEdit }: NoGuestsStateProps): ReactEl
       <EmptyState
         icon="users"
         title="Bring in your guests"
-        message="Import a list you already have, or type names in one after another."
+        message="Type names in one after another, or import a list you already have."
+        action={{
+          label: 'Type guests in',
+          icon: 'edit-3',
+          onPress: () => navigation.navigate('GuestEdit', { eventId }),
+        }}
       />
       <ImportSourceTiles
         onSelect={(source) => navigation.navigate('Import', { eventId, source })}
-      />
-      <Button
-        label="Type guests in"
-        icon="edit-3"
-        onPress={() => navigation.navigate('GuestEdit', { eventId })}
       />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { gap: 12 },
+  container: { gap: 4 },
 });

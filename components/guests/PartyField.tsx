@@ -20,7 +20,7 @@ export function PartyField({ suggestions, ...textFieldProps }: PartyFieldProps):
     <View style={styles.container}>
       <TextField
         label="Party"
-        placeholder="A family or group that sits together"
+        placeholder="Family or group"
         maxLength={MAX_LENGTH.party}
         autoCorrect={false}
         enterKeyHint="done"

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { AddTablesSheet } from '@/components/tables/AddTablesSheet';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SearchField } from '@/components/ui/SearchField';
@@ -44,6 +45,7 @@ export function TablePickerSheet({
   const { moveToSeat, moveToTable } = useSeatMoves(eventId, { shouldAnnounce: true });
   const [query, setQuery] = useState('');
   const [openTableId, setOpenTableId] = useState<string | null>(null);
+  const [isAddingTables, setIsAddingTables] = useState(false);
   const guests = getGuestsByIds(seatingPlan, guestIds);
   const warningByTableId = getMoveWarnings(seatingPlan, guestIds);
   const singleGuest = guests.length === 1 ? guests[0] : undefined;
@@ -74,6 +76,10 @@ export function TablePickerSheet({
         }
       />
     );
+  }
+
+  if (isAddingTables) {
+    return <AddTablesSheet eventId={eventId} onClose={() => setIsAddingTables(false)} />;
   }
 
   if (singleGuest && openTable) {
@@ -125,6 +131,7 @@ export function TablePickerSheet({
               icon="grid"
               title="No tables yet"
               message="Add your tables first, then choose where everyone sits."
+              action={{ label: 'Add tables', icon: 'plus', onPress: () => setIsAddingTables(true) }}
             />
           )
         }

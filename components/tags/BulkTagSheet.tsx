@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -36,6 +36,8 @@ export function BulkTagSheet({
   const seatingPlan = useSeatingPlan(eventId);
   const { createId } = usePlanEditor(eventId);
   const submitWithUndo = useUndoableChange(eventId);
+  const [typedName, setTypedName] = useState('');
+  const hasTypedName = typedName.trim() !== '';
   const guests = getGuestsByIds(seatingPlan, guestIds);
   const selectionName = formatGuestSelection(guests);
   const tags = getSortedTags(seatingPlan);
@@ -56,6 +58,7 @@ export function BulkTagSheet({
   }
 
   function finishTagging(): void {
+    if (hasTypedName) addTag(typedName.trim());
     onClose();
     onDone?.();
   }
@@ -92,10 +95,16 @@ export function BulkTagSheet({
     <Sheet
       title={`Tag ${selectionName}`}
       subtitle="Tap a tag to add or remove it."
+      hasUnsavedChanges={hasTypedName}
       footer={<Button label="Done" onPress={finishTagging} />}
       onClose={onClose}
     >
-      <NewTagField seatingPlan={seatingPlan} onSubmit={addTag} />
+      <NewTagField
+        seatingPlan={seatingPlan}
+        value={typedName}
+        onChangeText={setTypedName}
+        onSubmit={addTag}
+      />
       {tags.length > 0 && <ListGroup>{tags.map(renderTag)}</ListGroup>}
     </Sheet>
   );

@@ -1,62 +1,60 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { ChipRow } from '@/components/guests/ChipLayouts';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
-import { FormTextField } from '@/components/ui/FormTextField';
+import { TextField } from '@/components/ui/TextField';
 import { MAX_LENGTH } from '@/constants/limits';
 import { getTagSuggestions } from '@/lib/tags/tagSuggestions';
 import { foldText } from '@/lib/text/compareText';
-import { tagNameSchema } from '@/schemas/tag';
+import { tagSchema } from '@/schemas/tag';
 import type { SeatingPlan } from '@/types/seatingPlan';
 
 interface NewTagFieldProps {
   seatingPlan: SeatingPlan;
+  value: string;
   autoFocus?: boolean;
-  /** `name` is valid, and may be the name of an existing tag. */
+  onChangeText: (value: string) => void;
+  /** Called after the field is cleared. `name` is valid, and may be that of an existing tag. */
   onSubmit: (name: string) => void;
 }
 
 /** A field for a new tag's name, with one-tap suggestions that narrow while typing. */
-export function NewTagField({ seatingPlan, autoFocus, onSubmit }: NewTagFieldProps): ReactElement {
-  const { control, handleSubmit, resetField } = useForm({
-    resolver: zodResolver(tagNameSchema),
-    defaultValues: { name: '' },
-  });
-  const query = foldText(useWatch({ control, name: 'name' }).trim());
+export function NewTagField({
+  seatingPlan,
+  onSubmit,
+  ...inputProps
+}: NewTagFieldProps): ReactElement {
+  const typedName = tagSchema.shape.name.safeParse(inputProps.value).data ?? '';
   const suggestions = getTagSuggestions(seatingPlan)
     .flatMap(({ names }) => names)
-    .filter((name) => foldText(name).includes(query));
+    .filter((name) => foldText(name).includes(foldText(typedName)));
 
   function submitName(name: string): void {
-    resetField('name');
-    onSubmit(name);
+    inputProps.onChangeText('');
+    if (name !== '') onSubmit(name);
   }
 
-  const submitTypedName = handleSubmit(({ name }) => submitName(name));
   return (
     <View style={styles.container}>
-      <FormTextField
-        control={control}
-        name="name"
+      <TextField
+        {...inputProps}
         label="New tag"
         isLabelHidden
         icon="tag"
         placeholder="New tag"
         maxLength={MAX_LENGTH.tagName}
-        autoFocus={autoFocus}
         enterKeyHint="done"
-        onSubmitEditing={() => submitTypedName()}
+        onSubmitEditing={() => submitName(typedName)}
         trailing={
           <Button
             label="Add"
             accessibilityLabel="Add tag"
             variant="text"
             size="small"
-            onPress={submitTypedName}
+            isDisabled={typedName === ''}
+            onPress={() => submitName(typedName)}
           />
         }
       />

@@ -1,35 +1,41 @@
-import { union, xor } from 'es-toolkit';
+import { xor } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
+import { type Control, useController } from 'react-hook-form';
 
 import { ChipGroup } from '@/components/guests/ChipLayouts';
 import { Chip } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/Field';
-import { usePlanEditor } from '@/hooks/usePlanEditor';
+import { useResolveTagIds } from '@/hooks/guests/useResolveTagIds';
 import { useSeatingPlan } from '@/hooks/useSeatingPlan';
 import { getSortedTags } from '@/lib/seating/queries';
-import { createTag, findTagByName } from '@/lib/tags/tagEdits';
+import type { GuestFormInput, GuestFormOutput } from '@/schemas/guest';
 
 import { NewTagField } from './NewTagField';
 
 interface TagsFieldProps {
   eventId: string;
-  tagIds: string[];
-  /** `tagIds` is sorted, so that toggling a tag twice restores an equal array. */
-  onChange: (tagIds: string[]) => void;
+  control: Control<GuestFormInput, unknown, GuestFormOutput>;
 }
 
-/** Chooses among the event's tags. A new tag is added to the event at once. */
-export function TagsField({ eventId, tagIds, onChange }: TagsFieldProps): ReactElement {
+/** Chooses a guest's tags. `tagIds` stays sorted, so toggling a tag twice leaves the form clean. */
+export function TagsField({ eventId, control }: TagsFieldProps): ReactElement {
   const seatingPlan = useSeatingPlan(eventId);
-  const { submitChange, createId } = usePlanEditor(eventId);
+  const resolveTagIds = useResolveTagIds(eventId);
+  const { value: tagIds, onChange: setTagIds } = useController({ control, name: 'tagIds' }).field;
+  const { value: typedName, onChange: setTypedName } = useController({
+    control,
+    name: 'newTagName',
+  }).field;
   const [isCreating, setIsCreating] = useState(false);
 
-  function addTag(name: string): void {
-    const existingTag = findTagByName(seatingPlan, name);
-    const tagId = existingTag?.id ?? createId();
-    if (!existingTag && !submitChange(createTag(seatingPlan, tagId, { name }))) return;
-    onChange(union(tagIds, [tagId]).sort());
+  function addTag(newTagName: string): void {
+    setTagIds(resolveTagIds({ tagIds, newTagName }));
     setIsCreating(false);
+  }
+
+  function toggleNewTagField(): void {
+    setTypedName('');
+    setIsCreating(!isCreating);
   }
 
   return (
@@ -41,16 +47,24 @@ export function TagsField({ eventId, tagIds, onChange }: TagsFieldProps): ReactE
             label={tag.name}
             dotColor={tag.colour}
             isSelected={tagIds.includes(tag.id)}
-            onPress={() => onChange(xor(tagIds, [tag.id]).sort())}
+            onPress={() => setTagIds(xor(tagIds, [tag.id]).sort())}
           />
         ))}
         <Chip
           label={isCreating ? 'Cancel' : 'New tag'}
           icon={isCreating ? 'x' : 'plus'}
-          onPress={() => setIsCreating(!isCreating)}
+          onPress={toggleNewTagField}
         />
       </ChipGroup>
-      {isCreating && <NewTagField seatingPlan={seatingPlan} autoFocus onSubmit={addTag} />}
+      {isCreating && (
+        <NewTagField
+          seatingPlan={seatingPlan}
+          value={typedName}
+          autoFocus
+          onChangeText={setTypedName}
+          onSubmit={addTag}
+        />
+      )}
     </Field>
   );
 }

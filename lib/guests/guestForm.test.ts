@@ -21,7 +21,7 @@ describe('buildGuestUpdate', () => {
       { addedTagIds: ['child'], removedTagIds: ['vegan'] },
     ],
   ])('%s', (_title, input, expected) => {
-    const values = guestSchema.parse({ ...initialInput, ...input });
+    const values = guestSchema.omit({ newTagName: true }).parse({ ...initialInput, ...input });
 
     expect(buildGuestUpdate(seatingPlan, initialInput, values)).toStrictEqual({
       addedTagIds: [],

@@ -14,6 +14,7 @@ export const EMPTY_GUEST_INPUT: GuestFormInput = {
   notes: '',
   rsvpStatus: 'pending',
   tagIds: [],
+  newTagName: '',
 };
 
 export function buildGuestInput(seatingPlan: SeatingPlan, guest: Guest): GuestFormInput {
@@ -26,6 +27,7 @@ export function buildGuestInput(seatingPlan: SeatingPlan, guest: Guest): GuestFo
     tagIds: getGuestTags(seatingPlan, guest.id)
       .map((tag) => tag.id)
       .sort(),
+    newTagName: '',
   };
 }
 
@@ -36,7 +38,7 @@ export function buildGuestInput(seatingPlan: SeatingPlan, guest: Guest): GuestFo
 export function buildGuestUpdate(
   seatingPlan: SeatingPlan,
   initialInput: GuestFormInput,
-  { tagIds, ...details }: GuestFormOutput,
+  { tagIds, ...details }: Omit<GuestFormOutput, 'newTagName'>,
 ): GuestUpdate {
   const changedDetails = pickBy(details, (value, name) => (value ?? '') !== initialInput[name]);
   const { party } = changedDetails;

@@ -28,6 +28,10 @@ describe('suggestParties', () => {
     expect(suggestParties(seatingPlan, 'FRIEND')).toEqual(['College friends']);
   });
 
+  it('returns alternatives when the query is an existing party', () => {
+    expect(suggestParties(seatingPlan, 'Lind family')).toEqual(['College friends', 'Lind family']);
+  });
+
   it.each([{ lastName: 'Lind' }, { recentParty: 'Lind family' }])(
     'ranks by the hint %j',
     (hints) => {

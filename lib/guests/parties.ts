@@ -57,19 +57,25 @@ export function resolvePartyName(
   return existingParty?.name ?? party;
 }
 
-/** Returns existing parties that contain `query`: the guest's family, the recent one, the rest. */
+/**
+ * Returns existing parties that contain `query`: the guest's family, the recent one, then the rest.
+ * When `query` is itself a party, returns it among the alternatives to it.
+ */
 export function suggestParties(
   { guests }: SeatingPlan,
   query: string,
   { lastName = '', recentParty }: PartyHints = {},
 ): string[] {
-  const foldedQuery = foldText(query.trim());
+  const parties = indexParties(guests);
+  const isExistingParty = parties.some(({ name }) => name === query);
+  const foldedQuery = isExistingParty ? '' : foldText(query.trim());
   const foldedLastName = foldText(lastName.trim());
-  const matches = indexParties(guests).filter(({ foldedName }) => foldedName.includes(foldedQuery));
+  const matches = parties.filter(({ foldedName }) => foldedName.includes(foldedQuery));
   const rankedMatches = new Set([
     ...matches.filter(({ foldedName }) => foldedLastName && foldedName.includes(foldedLastName)),
     ...matches.filter(({ name }) => name === recentParty),
     ...matches,
   ]);
-  return [...rankedMatches].slice(0, MAX_SUGGESTION_COUNT).map(({ name }) => name);
+  const names = [...rankedMatches].slice(0, MAX_SUGGESTION_COUNT).map(({ name }) => name);
+  return isExistingParty && !names.includes(query) ? [query, ...names] : names;
 }

@@ -2,7 +2,9 @@ import { buildSamplePlan } from '@/dev/seed/buildSamplePlan';
 import { WEDDING } from '@/dev/seed/wedding';
 import { expect, test } from '@/tests/e2e/support/fixtures';
 import { getCheckbox, getTextbox, openGuestsTab } from '@/tests/e2e/support/guests';
-import { getButton, signIn } from '@/tests/e2e/support/session';
+import { getSeat } from '@/tests/e2e/support/plan';
+import { getButton, openSeededEvent, signIn } from '@/tests/e2e/support/session';
+import { getCenter } from '@/tests/e2e/support/touch';
 import { createAccount } from '@/tests/support/accounts';
 import {
   buildGuest,
@@ -77,12 +79,25 @@ test('editing a guest', async ({ page }) => {
   await getButton(page, 'Delete guest').tap();
   await captureState(page, 'guest-delete');
   await getButton(page, 'Cancel').tap();
-  await getButton(page, 'Add a plus-one').scrollIntoViewIfNeeded();
+  await getButton(page, 'Add a plus-one').evaluate((element) => element.scrollIntoView());
   await captureState(page, 'guest-edit-seat');
   await getButton(page, 'Move').tap();
   await captureState(page, 'guest-move');
   await getButton(page, 'Pick seat at Table 6').tap();
   await captureState(page, 'guest-move-seat');
+});
+
+test('guest card and picker', async ({ page }) => {
+  await openSeededEvent(page, { seatingPlan: GUEST_LIST_PLAN });
+  await getButton(page, 'Find a guest').tap();
+  await captureState(page, 'guest-picker');
+  await getButton(page.getByRole('dialog'), /^Ann Lind/).tap();
+  await getButton(page, 'Guests').tap();
+  await captureState(page, 'guests-above-plan');
+  await getButton(page, 'Back').tap();
+  const { x, y } = await getCenter(getSeat(page, 'Table 6', 1));
+  await page.touchscreen.tap(x, y);
+  await captureState(page, 'guest-card');
 });
 
 test('tags', async ({ page }) => {

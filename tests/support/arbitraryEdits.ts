@@ -1,6 +1,12 @@
 import fc from 'fast-check';
 
 import { MAX_SEAT_COUNT } from '@/constants/limits';
+import { buildChange } from '@/lib/changes/operations';
+import {
+  addConstraint,
+  deleteConstraint,
+  isValidConstraintSize,
+} from '@/lib/constraints/constraintEdits';
 import {
   addFloorObject,
   deleteFloorObject,
@@ -35,6 +41,8 @@ import {
 import { createTag, deleteTag, setGuestsTagged, updateTag } from '@/lib/tags/tagEdits';
 import type { Change, IdFactory } from '@/types/change';
 import type { SeatingPlan } from '@/types/seatingPlan';
+
+const EMPTY_CHANGE = buildChange('No edit', []);
 
 const indexArbitrary = fc.nat({ max: 999 });
 
@@ -135,6 +143,16 @@ export const EDIT_BY_NAME = {
   deleteTable: (plan, { tableId }) => deleteTable(plan, tableId),
   duplicateTable: (plan, { tableId, createId }) => duplicateTable(plan, tableId, createId),
   renumberTables: (plan) => renumberTables(plan),
+
+  addConstraint: (plan, { guestIds: selectedIds, flag, createId }) => {
+    const guestIds = [...new Set(selectedIds)];
+    if (!isValidConstraintSize(guestIds.length)) return EMPTY_CHANGE;
+    return addConstraint(plan, { type: flag ? 'sameTable' : 'differentTable', guestIds }, createId);
+  },
+  deleteConstraint: ({ constraints }, { index }) => {
+    const constraint = constraints[selectId(constraints, index)];
+    return constraint ? deleteConstraint(constraint) : EMPTY_CHANGE;
+  },
 
   addFloorObject: (plan, { createId }) => addFloorObject(plan, { kind: 'bar' }, createId),
   updateFloorObject: (plan, { floorObjectId, text }) =>
