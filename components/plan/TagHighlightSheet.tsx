@@ -4,8 +4,7 @@ import { ChipGroup } from '@/components/guests/ChipLayouts';
 import { Chip } from '@/components/ui/Chip';
 import { Sheet } from '@/components/ui/Sheet';
 import type { PlanState } from '@/hooks/plan/usePlanState';
-import { countGuestsByTagId } from '@/lib/guests/filterGuests';
-import { getSortedTags } from '@/lib/seating/queries';
+import { countGuestsByTagId, getSortedTags } from '@/lib/seating/queries';
 import { formatCount, formatNumber } from '@/lib/text/formatText';
 
 interface TagHighlightSheetProps {

@@ -17,16 +17,15 @@ function formatSaveState({ canEdit, isOnline, unsentCount, failedCount }: SaveSt
   return isOnline ? 'Saving…' : 'Will sync';
 }
 
-/** Returns "72 of 84 seated · 3 declined · Saved". */
+/** Returns "72 of 84 seated · Saved". With declined guests, "3 declined · Saved" is a second line. */
 export function formatSeatingStatus(counts: SeatingCounts, saveState: SaveState): string {
   const { seatedCount, guestCount, declinedCount } = counts;
-  return [
+  const seatedText =
     guestCount === 0
       ? 'No guests yet'
-      : `${formatNumber(seatedCount)} of ${formatNumber(guestCount)} seated`,
-    ...(declinedCount > 0 ? [`${formatNumber(declinedCount)} declined`] : []),
-    formatSaveState(saveState),
-  ].join(' · ');
+      : `${formatNumber(seatedCount)} of ${formatNumber(guestCount)} seated`;
+  const declinedText = declinedCount > 0 ? `\n${formatNumber(declinedCount)} declined` : '';
+  return `${seatedText}${declinedText} · ${formatSaveState(saveState)}`;
 }
 
 /** Returns "12 unseated" or "All seated". */

@@ -68,7 +68,7 @@ test('menu, tag highlight, day-of mode and offline', async ({ page, context }) =
   await openSeededEvent(page, WEDDING_SEED);
   await getButton(page, 'Highlight a tag').tap();
   await captureState(page, 'plan-tag-sheet');
-  await page.getByRole('checkbox', { name: 'Child' }).tap();
+  await page.getByRole('checkbox', { name: /^Child/ }).tap();
   await captureState(page, 'plan-tag-highlight');
   await getButton(page, 'Stop highlighting Child').tap();
 
