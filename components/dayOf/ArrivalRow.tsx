@@ -24,6 +24,8 @@ interface ArrivalRowProps {
   onToggleCheckIn?: () => void;
 }
 
+const MAX_LARGE_ANSWER_LENGTH = 14;
+
 /** A guest with their table in large type, and a check-in control. */
 export function ArrivalRow({
   guest,
@@ -35,6 +37,7 @@ export function ArrivalRow({
   const { isCheckedIn, seatIndex, party } = guest;
   const name = formatGuestName(guest);
   const details = compact([seatIndex !== null && formatSeatName(seatIndex), party]).join(' · ');
+  const answer = table ? formatTableName(table) : formatSeatStatus(guest, null);
   const tone = isCheckedIn ? 'success' : 'primary';
   return (
     <View style={styles.row}>
@@ -44,15 +47,15 @@ export function ArrivalRow({
         onPress={onPress}
         style={styles.summary}
       >
-        <AppText variant="section" weight="semibold" numberOfLines={3}>
+        <AppText variant="section" weight="semibold">
           {name}
         </AppText>
         <AppText
-          variant="screenTitle"
+          variant={answer.length > MAX_LARGE_ANSWER_LENGTH ? 'sheetTitle' : 'screenTitle'}
           color={table ? 'primary' : 'warning'}
           maxFontSizeMultiplier={1.4}
         >
-          {table ? formatTableName(table) : formatSeatStatus(guest, null)}
+          {answer}
         </AppText>
         {details ? (
           <AppText color="textSecondary" numberOfLines={1}>

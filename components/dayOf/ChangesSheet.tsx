@@ -7,10 +7,12 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
+import { RADIUS } from '@/constants/theme';
 import { useChangedTableIds } from '@/hooks/export/useChangedTableIds';
 import { useLastExport } from '@/hooks/export/useLastExport';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useSeatingPlan } from '@/hooks/useSeatingPlan';
+import { useTheme } from '@/hooks/useTheme';
 import {
   type DifferenceKind,
   getPlanDifferences,
@@ -46,6 +48,7 @@ export function ChangesSheet({
   sendAction,
   onClose,
 }: ChangesSheetProps): ReactElement {
+  const { colors } = useTheme();
   const navigation = useAppNavigation();
   const seatingPlan = useSeatingPlan(eventId);
   const lastExport = useLastExport(eventId);
@@ -87,7 +90,7 @@ export function ChangesSheet({
           <ListRow
             icon="file-text"
             title={TITLE_BY_FORMAT[updateFormat]}
-            subtitle={lastExport ? 'PDF, with the changes on top' : 'PDF'}
+            subtitle={lastExport ? 'PDF, changes first' : 'PDF'}
             aria-label={`Change format, ${TITLE_BY_FORMAT[updateFormat]}`}
             trailing={
               <AppText weight="semibold" color="primary">
@@ -95,6 +98,7 @@ export function ChangesSheet({
               </AppText>
             }
             onPress={() => navigation.navigate('Export', { eventId })}
+            style={{ borderRadius: RADIUS.card, backgroundColor: colors.canvas }}
           />
           <Button {...sendAction} />
         </>

@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
+import { writeEvent } from '@/dev/seed/writeEvent';
 import { createAccount } from '@/tests/support/accounts';
 import { buildSmallPlan } from '@/tests/support/exportFixtures';
 
@@ -8,8 +9,7 @@ import { expect, test } from './support/fixtures';
 import { tapForDownload, tapForPdf } from './support/pdf';
 import { getSeat, zoomToTable } from './support/plan';
 import { getButton, openEvent, openSeededEvent, signIn } from './support/session';
-import { dragTo } from './support/touch';
-import { writeEvent } from '@/dev/seed/writeEvent';
+import { getCenter, startTouch } from './support/touch';
 
 test('a list export shows guests by table in seat order with tags, and clears the markers', async ({
   page,
@@ -41,7 +41,11 @@ test('a viewer cannot drag a guest but can export', async ({ page }) => {
   await openEvent(page);
   await zoomToTable(page, 'Table 2');
 
-  await dragTo(page, getSeat(page, 'Table 2', 1), getSeat(page, 'Table 2', 5));
+  const touch = await startTouch(page, getSeat(page, 'Table 2', 1));
+  await touch.moveTo(getSeat(page, 'Table 2', 5));
+  // Released at rest, because Chromium suppresses a tap that interrupts a fling.
+  await getCenter(getSeat(page, 'Table 2', 1));
+  await touch.release();
   await getButton(page, 'Export').tap();
   const [pageText] = await tapForPdf(getButton(page, 'Export PDF'));
 
