@@ -13,8 +13,8 @@ interface SessionState {
   /** The only queued change that may have reached the server. */
   lastAttemptedChangeId: string | null;
   hasStorageWriteFailed: boolean;
-  /** The event that the user is leaving, whose removal needs no explanation. */
-  leavingEventId: string | null;
+  /** The events that the user is leaving, whose removal needs no explanation. */
+  leavingEventIds: string[];
 }
 
 const initialState: SessionState = {
@@ -25,7 +25,7 @@ const initialState: SessionState = {
   isServerUnreachable: false,
   lastAttemptedChangeId: null,
   hasStorageWriteFailed: false,
-  leavingEventId: null,
+  leavingEventIds: [],
 };
 
 /** State that lasts for one launch and one user. */
@@ -47,7 +47,7 @@ export const sessionSlice = createSlice({
       state.hasStorageWriteFailed = payload.hasFailed;
     },
     eventLeaveStarted(state, { payload: eventId }: PayloadAction<string>) {
-      state.leavingEventId = eventId;
+      state.leavingEventIds.push(eventId);
     },
   },
   extraReducers: (builder) =>
@@ -56,7 +56,7 @@ export const sessionSlice = createSlice({
         state.lastSequenceNumber += changes.length;
       })
       .addCase(eventPurged, (state, { payload: eventId }) => {
-        if (state.leavingEventId === eventId) state.leavingEventId = null;
+        state.leavingEventIds = state.leavingEventIds.filter((id) => id !== eventId);
       })
       .addMatcher(
         (action) => changeCommitted.match(action) || changesFailed.match(action),

@@ -103,7 +103,7 @@ export function receiveAccountSnapshot(snapshot: AccountSnapshot): AppThunk {
     dispatch(accountSnapshotReceived(snapshot));
     for (const { id, name } of selectEvents(previousState)) {
       const isRemoved = !selectEvent(getState(), id);
-      if (isRemoved && id !== previousState.session.leavingEventId) {
+      if (isRemoved && !previousState.session.leavingEventIds.includes(id)) {
         dispatch(eventRemovalNoticed(name));
       }
     }

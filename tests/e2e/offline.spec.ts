@@ -41,6 +41,8 @@ function prepareOfflineReload(page: Page, baseURL = ''): () => Promise<void> {
     if (url.startsWith(baseURL) && !fileByUrl.has(url)) fileByUrl.set(url, readFile(response));
   });
   return async () => {
+    // Chromium treats a fulfilled page as public, and the emulators are on loopback.
+    await page.context().grantPermissions(['local-network-access']);
     await page.route(
       ({ href }) => fileByUrl.has(href),
       async (route) => route.fulfill(await fileByUrl.get(route.request().url())),

@@ -6,7 +6,7 @@ import type { Conflict, PendingChange } from '@/types/pendingChange';
 
 import { callFunction } from '../callFunction';
 import type { FirebaseClient } from '../client';
-import { getCursorReference, toCursor, toEvent } from './documents';
+import { getCursorCollection, toCursor, toEvent } from './documents';
 import { readPlanRecords } from './readPlanRecords';
 import { writePlanChange } from './writePlanChange';
 
@@ -70,7 +70,7 @@ export function commitChange(
   change: PendingChange,
 ): Promise<Conflict[]> {
   const { clientId, sequenceNumber, createdAt } = change;
-  const cursorReference = getCursorReference(client.firestore, userId, clientId);
+  const cursorReference = doc(getCursorCollection(client.firestore, userId), clientId);
 
   return runTransaction(client.firestore, async (transaction) => {
     const cursorRead = transaction.get(cursorReference);

@@ -1,7 +1,7 @@
 /** Converts Firestore documents to the app's types. The rules guarantee their shapes. */
 import {
-  doc,
-  type DocumentReference,
+  collection,
+  type CollectionReference,
   type DocumentSnapshot,
   type Firestore,
 } from 'firebase/firestore';
@@ -10,12 +10,8 @@ import type { SeatMap } from '@/lib/changes/PlanDraft';
 import type { SeatingEvent } from '@/types/event';
 import type { SyncCursor } from '@/types/pendingChange';
 
-export function getCursorReference(
-  firestore: Firestore,
-  userId: string,
-  clientId: string,
-): DocumentReference {
-  return doc(firestore, 'users', userId, 'syncCursors', clientId);
+export function getCursorCollection(firestore: Firestore, userId: string): CollectionReference {
+  return collection(firestore, 'users', userId, 'syncCursors');
 }
 
 export function toCursor(snapshot: DocumentSnapshot): SyncCursor {

@@ -1,4 +1,14 @@
-import { collection, doc, type Firestore, limit, orderBy, query, where } from 'firebase/firestore';
+import { chunk } from 'es-toolkit';
+import {
+  collection,
+  doc,
+  documentId,
+  type Firestore,
+  limit,
+  orderBy,
+  query,
+  where,
+} from 'firebase/firestore';
 
 import { COLLECTION_NAMES } from '@/lib/changes/inspectOperation';
 import type {
@@ -11,8 +21,10 @@ import type { UserProfile } from '@/types/account';
 import type { ExportSnapshot, SeatingEvent } from '@/types/event';
 import type { SyncCursor } from '@/types/pendingChange';
 
-import { getCursorReference, toCursor, toEvent, toRecord } from './documents';
+import { getCursorCollection, toCursor, toEvent, toRecord } from './documents';
 import { ListenerGroup } from './ListenerGroup';
+
+const MAX_IN_FILTER_LENGTH = 30;
 
 /** Returns a group that listens to the cursors of `subscription` and reports its snapshots. */
 function createGroup<Snapshot>(
@@ -26,9 +38,11 @@ function createGroup<Snapshot>(
     () => onSnapshot(takeSnapshot(Object.values(cursorByClientId))),
     onError,
   );
-  for (const clientId of clientIds) {
-    group.addDocument(getCursorReference(firestore, userId, clientId), (snapshot) => {
-      cursorByClientId[clientId] = toCursor(snapshot);
+  // A query, because on the emulator a listener on a missing document can miss its creation.
+  const cursors = getCursorCollection(firestore, userId);
+  for (const ids of chunk(clientIds, MAX_IN_FILTER_LENGTH)) {
+    group.addQuery(query(cursors, where(documentId(), 'in', ids)), ({ docs }) => {
+      for (const snapshot of docs) cursorByClientId[snapshot.id] = toCursor(snapshot);
     });
   }
   return group;
