@@ -120,7 +120,7 @@ export function ContactPicker({
             <EmptyState
               icon="search"
               title="No one by that name"
-              message="Check the spelling, or try just the first few letters."
+              message="Check the spelling, or try fewer letters."
             />
           )
         }

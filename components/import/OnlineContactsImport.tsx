@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
+import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useServices } from '@/hooks/useServices';
@@ -40,9 +40,11 @@ export function OnlineContactsImport({ onBack }: { onBack: () => void }): ReactE
         contacts={addressBook.contacts}
         onBack={onBack}
         headerActions={
-          <IconButton
-            icon="account-switch-outline"
-            label="Use another Google account"
+          <Button
+            label="Switch"
+            accessibilityLabel="Switch Google account"
+            variant="text"
+            size="small"
             onPress={() => connectAccount('other')}
           />
         }
@@ -70,7 +72,7 @@ export function OnlineContactsImport({ onBack }: { onBack: () => void }): ReactE
       <EmptyState
         icon="cloud"
         tone="info"
-        title="Pick guests from Google Contacts"
+        title="Pick guests from Google"
         message="Use any Google account, however you signed in here. Sitwell reads names and labels, and saves just the people you pick."
         action={{
           label: error ? 'Try again' : 'Connect Google',

@@ -61,7 +61,13 @@ export function PasteImport({ onBack }: { onBack: () => void }): ReactElement {
           hasUnsavedChanges={!isBlank}
         />
       }
-      footer={<Button label="Continue" isDisabled={isBlank} onPress={readText} />}
+      footer={
+        isBlank ? (
+          <Button label="Paste from clipboard" icon="clipboard" onPress={pasteText} />
+        ) : (
+          <Button label="Continue" onPress={readText} />
+        )
+      }
     >
       <AppText color="textSecondary">
         Put each guest or couple on a line of their own, or paste rows copied from a spreadsheet.
@@ -77,18 +83,10 @@ export function PasteImport({ onBack }: { onBack: () => void }): ReactElement {
         autoCorrect={false}
         style={styles.input}
       />
-      {isBlank && (
-        <Button
-          label="Paste from clipboard"
-          icon="clipboard"
-          variant="secondary"
-          onPress={pasteText}
-        />
-      )}
     </ScrollScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  input: { height: 220 },
+  input: { height: 200 },
 });

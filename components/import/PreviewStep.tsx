@@ -95,12 +95,15 @@ export function PreviewStep({ batch, sourceName, onBack }: PreviewStepProps): Re
         contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: dockHeight + GUTTER }}
       />
       <BottomDock isFormFooter onHeightChange={setDockHeight}>
-        <Button
-          label={addedCount > 0 ? `Add ${formatCount(addedCount, 'guest')}` : 'No one to add'}
-          isDisabled={addedCount === 0}
-          isLoading={isSubmitting}
-          onPress={submitImport}
-        />
+        {addedCount > 0 ? (
+          <Button
+            label={`Add ${formatCount(addedCount, 'guest')}`}
+            isLoading={isSubmitting}
+            onPress={submitImport}
+          />
+        ) : (
+          <Button label="Go back" variant="secondary" onPress={onBack} />
+        )}
       </BottomDock>
     </Screen>
   );

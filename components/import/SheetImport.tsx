@@ -68,11 +68,12 @@ export function SheetImport({
         />
       }
       footer={
-        <Button
-          label={guestCount > 0 ? `Preview ${formatCount(guestCount, 'guest')}` : 'Preview'}
-          isDisabled={guestCount === 0}
-          onPress={() => setIsPreviewing(true)}
-        />
+        guestCount > 0 && (
+          <Button
+            label={`Preview ${formatCount(guestCount, 'guest')}`}
+            onPress={() => setIsPreviewing(true)}
+          />
+        )
       }
     >
       {children}

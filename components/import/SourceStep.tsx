@@ -45,12 +45,12 @@ export function SourceStep({ fileError, isOpeningFile, onSelect }: SourceStepPro
           <ListRow
             icon="users"
             title="Couples and plus-ones"
-            subtitle="“Ann & Bo Lind” becomes two guests in one party."
+            subtitle="“Ann & Bo Lind” becomes two guests."
           />
           <ListRow
             icon="tag"
             title="Meals, replies and tables"
-            subtitle="Those columns become tags, RSVPs and seats."
+            subtitle="They become tags, RSVPs and seats."
           />
           <ListRow
             icon="copy"

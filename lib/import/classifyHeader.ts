@@ -1,7 +1,8 @@
-import { isPlaceholder, parseRsvp, removeRemark } from './cellValues';
+import { isPlaceholder, removeRemark } from './cellValues';
 import type { ColumnField } from './columnFields';
 import { HEADER_TERMS } from './vocabulary/headers';
 import { buildTermKey, consistsOfTerms } from './vocabulary/terms';
+import { VALUE_TERMS } from './vocabulary/values';
 
 /** 'name' ("Nom") and 'guest' ("Invitee") are resolved against the other columns. */
 export type NameKind = 'firstName' | 'lastName' | 'fullName' | 'reversedName' | 'name' | 'guest';
@@ -9,7 +10,7 @@ export type NameKind = 'firstName' | 'lastName' | 'fullName' | 'reversedName' | 
 const { filler, guest, name, firstName, lastName, fullName } = HEADER_TERMS;
 
 const KEYWORD_FIELDS = ['tags', 'notes', 'table', 'seat', 'rsvp', 'party'] as const;
-const VALUE_LIKE_KINDS = ['guest', 'party', 'child', 'partner', 'plusOne'] as const;
+const VALUE_LIKE_KINDS = ['guest', 'party', 'child', 'partner', 'plusOne', 'personName'] as const;
 const KNOWN_KINDS = [
   ...KEYWORD_FIELDS,
   ...VALUE_LIKE_KINDS,
@@ -62,6 +63,7 @@ export function countKnownHeaders(cells: readonly string[]): number {
 export function isAlsoValue(cell: string): boolean {
   const key = buildHeaderKey(cell);
   const isValue =
-    VALUE_LIKE_KINDS.some((kind) => HEADER_TERMS[kind].equals(key)) || parseRsvp(cell) !== null;
+    VALUE_LIKE_KINDS.some((kind) => HEADER_TERMS[kind].equals(key)) ||
+    VALUE_TERMS.attending.equals(key);
   return isValue && !cell.endsWith('?');
 }

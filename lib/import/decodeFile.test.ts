@@ -29,3 +29,9 @@ it.each([
 it('offers no encoding for a damaged file with a byte order mark', () => {
   expect(listEncodingOptions(toBytes('\xef\xbb\xbfRen\xe9e'))).toEqual([]);
 });
+
+it('starts each sample with a name that distinguishes the encodings', () => {
+  const options = listEncodingOptions(toBytes('Name\nJ\xf3zef\nG\xf3ra\nKr\xf3l\n\xa3ucja'));
+
+  expect(new Set(options.map(({ sample }) => sample)).size).toBe(4);
+});

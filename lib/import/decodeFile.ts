@@ -1,11 +1,12 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import { countBy, partition } from 'es-toolkit';
 
 import { ImportError, MAX_FILE_BYTES, REFUSALS } from './importError';
 
 export interface EncodingOption {
   encoding: string;
   label: string;
-  /** Cells with non-ASCII characters, as this encoding decodes them. */
+  /** Words with non-ASCII characters, as this encoding decodes them. */
   sample: string;
 }
 
@@ -24,7 +25,8 @@ const WORKBOOK_SIGNATURES = [
 const OTHER_FORMAT_PATTERN =
   /^\s*(%PDF|\{\\rtf|BEGIN:VCARD|<(\?xml|!doctype|html|table)|[[{]\s*["{])/i;
 const REPLACEMENT_CHARACTER = '\ufffd';
-const SAMPLE_CELL_COUNT = 3;
+const WORD_SEPARATORS = /[ ,;"\t\r\n]+/;
+const SAMPLE_WORD_COUNT = 3;
 
 /** Returns the text of a CSV file. Throws an ImportError for any other content. */
 export function decodeFile(bytes: Uint8Array, encoding = 'utf-8'): string {
@@ -41,24 +43,33 @@ export function decodeFile(bytes: Uint8Array, encoding = 'utf-8'): string {
   return text;
 }
 
-/** Reads the first line last, so that the sample shows names rather than headers. */
-function buildSample(text: string): string {
-  const firstLineLength = Math.max(0, text.search(/[\r\n]/));
-  const cells = `${text.slice(firstLineLength)}\n${text.slice(0, firstLineLength)}`.split(
-    /[,;"\t\r\n]+/,
-  );
-  const samples = new Set<string>();
-  for (const cell of cells) {
-    if (/[^ -~]/.test(cell)) samples.add(cell.trim());
-    if (samples.size === SAMPLE_CELL_COUNT) break;
-  }
-  return [...samples].join(', ');
+function listNonAsciiWords(text: string): string[] {
+  const words = text.slice(text.search(/[\r\n]/) + 1).split(WORD_SEPARATORS);
+  const headerWords = text
+    .split(/[\r\n]/, 1)
+    .join()
+    .split(WORD_SEPARATORS);
+  return [...new Set([...words, ...headerWords])].filter((word) => /[^ -~]/.test(word));
 }
 
 /** Returns the legacy encodings that decode `bytes` without an unreadable character. */
 export function listEncodingOptions(bytes: Uint8Array): EncodingOption[] {
-  return LEGACY_ENCODINGS.flatMap((option) => {
+  const options = LEGACY_ENCODINGS.flatMap((option) => {
     const text = legacyHookDecode(bytes, option.encoding);
-    return text.includes(REPLACEMENT_CHARACTER) ? [] : [{ ...option, sample: buildSample(text) }];
+    return text.includes(REPLACEMENT_CHARACTER)
+      ? []
+      : [{ ...option, words: listNonAsciiWords(text) }];
   });
+  // Encodings share many letters, so the words that only one of them produces come first.
+  const optionCountByWord = countBy(
+    options.flatMap(({ words }) => words),
+    (word) => word,
+  );
+  return options.map(({ words, ...option }) => ({
+    ...option,
+    sample: partition(words, (word) => optionCountByWord[word] === 1)
+      .flat()
+      .slice(0, SAMPLE_WORD_COUNT)
+      .join(', '),
+  }));
 }

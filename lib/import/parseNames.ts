@@ -21,7 +21,7 @@ export interface NameCell {
   remarks: string[];
 }
 
-const PLUS_COUNT = / ?\(?(?:\+ ?|\bplus )(\d|one)\b(?: guests?)?\)?/i;
+const PLUS_COUNT = /(?: and| und| &)? ?\(?(?:\+ ?|\bplus )(\d|one)\b(?: guests?)?\)?/i;
 const REMARK = / ?\(([^()]*)\)| <([^<>]*)>| [-–—] (.*)$/g;
 const LINE_BETWEEN_FULL_NAMES = /( \S+) *\n(?=\S+ \S)/g;
 const FIRST_NAME_FORMAT: NameFormat = { order: 'firstOnly', hasTwoLastNames: false };

@@ -58,15 +58,17 @@ function restoreTitle(person: PersonName): PersonName {
 
 function parseCompanionCell(
   cell: string,
-  lastName: string,
+  lastName: string | undefined,
   hasTwoLastNames: boolean,
 ): CompanionCell {
   if (cell === '') return NO_COMPANIONS;
   const count = parseCount(cell) ?? (isYes(cell) || isUnnamedGuest(cell) ? 1 : null);
   if (count !== null) return { ...NO_COMPANIONS, announcedCount: count };
-  if (isPlaceholder(cell)) return NO_COMPANIONS;
-  if (lastName !== '')
+  // "Nada" is a placeholder on its own and a first name beside a last name.
+  if (!lastName && isPlaceholder(cell)) return NO_COMPANIONS;
+  if (lastName !== undefined) {
     return { ...parseNameParts(cell, lastName, hasTwoLastNames), announcedCount: 0 };
+  }
 
   // "Yes - Bo Lind", "No, just me"
   const [, answer = '', detail = ''] = /^(\S+?) ?(?:[,:(]| [-–]) ?(.*?)\)?$/.exec(cell) ?? [];
@@ -101,11 +103,14 @@ export function readHousehold(
   }
 
   /** Adds the people that `cells` name, and returns the number that they announce. */
-  function addNamed(cells: string[], lastNames: string[], defaultLastName: string): number {
+  function addNamed(
+    cells: string[],
+    lastNames: (string | undefined)[],
+    defaultLastName: string,
+  ): number {
     let announcedCount = 0;
     cells.forEach((cell, index) => {
-      const lastName = lastNames[index] === '' ? defaultLastName : (lastNames[index] ?? '');
-      const companions = parseCompanionCell(cell, lastName, hasTwoLastNames);
+      const companions = parseCompanionCell(cell, lastNames[index], hasTwoLastNames);
       for (const person of companions.people) {
         people.push({ ...person, lastName: person.lastName || defaultLastName });
       }
@@ -125,11 +130,11 @@ export function readHousehold(
     return count ?? 0;
   }
 
-  const { getCells } = reader;
+  const { getCells, getPairedCells } = reader;
   const primaryCount = people.filter(({ firstName }) => firstName !== '').length;
   const partnerCount = addNamed(
     getCells(row, 'partnerName'),
-    getCells(row, 'partnerLastName'),
+    getPairedCells(row, 'partnerName', 'partnerLastName'),
     host.lastName,
   );
   const plusOneStartIndex = people.length;
@@ -149,7 +154,7 @@ export function readHousehold(
   const countWithoutChildren = people.length;
   const childCount = addNamed(
     getCells(row, 'childName'),
-    getCells(row, 'childLastName'),
+    getPairedCells(row, 'childName', 'childLastName'),
     host.lastName,
   );
   const partySize = fullyListedParties.has(reader.getCell(row, 'party'))

@@ -33,9 +33,12 @@ describe('readSheet', () => {
     ]);
   });
 
-  it('keeps a first guest who has only one cell', () => {
-    expect(readSheet('Nonna,\nAnn,Lind\nBo,Marsh').rows).toHaveLength(3);
-  });
+  it.each(['Nonna,', 'Christian,Ames', 'Ana,Mesa', 'Della,Street', 'James,Last'])(
+    'keeps the first guest %j of a sheet without a header',
+    (line) => {
+      expect(readSheet(`${line}\nAnn,Lind\nBo,Marsh`).rows).toHaveLength(3);
+    },
+  );
 
   it('accepts 2,000 rows followed by blank ones', () => {
     expect(readSheet(buildNameCsv(2000) + '\n,'.repeat(500)).rows).toHaveLength(2000);

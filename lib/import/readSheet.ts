@@ -72,9 +72,13 @@ function scoreHeaderRow(row: SheetRow, previousRows: readonly SheetRow[]): numbe
   if (knownCount === 0) return 0;
 
   const nameKinds = cells.map(getHeaderNameKind);
-  const hasNameHeader = nameKinds.some((kind) => kind !== null && kind !== 'guest');
-  // "Guest", "Family" and "Attending" also occur as a guest's values.
-  const unambiguousCount = countKnownHeaders(cells.filter((cell) => !isAlsoValue(cell)));
+
+  // "Guest", "Mesa" and "Attending" also occur as a guest's values.
+  const unambiguousCells = cells.filter((cell) => !isAlsoValue(cell));
+  const unambiguousCount = countKnownHeaders(unambiguousCells);
+  const hasNameHeader = unambiguousCells
+    .map(getHeaderNameKind)
+    .some((kind) => kind !== null && kind !== 'guest');
   const score = knownCount + Number(hasNameHeader);
   if (unambiguousCount > 1 && nameKinds.some(Boolean)) return score;
 

@@ -30,6 +30,12 @@ export interface RowReader {
   /** Returns the cell of the first column that is mapped to `field`, or ''. */
   getCell: (row: SheetRow, field: ColumnField) => string;
   getHeaders: (field: ColumnField) => string[];
+  /** Returns, for each column of `field`, the cell of its adjacent `pairedField` column, if any. */
+  getPairedCells: (
+    row: SheetRow,
+    field: ColumnField,
+    pairedField: ColumnField,
+  ) => (string | undefined)[];
   readDetails: (row: SheetRow) => RowDetails;
 }
 
@@ -48,6 +54,18 @@ export function createRowReader(sheet: GuestSheet, mapping: ColumnMapping): RowR
   };
   const getHeaders: RowReader['getHeaders'] = (field) =>
     indexesByField[field].map((index) => sheet.columns[index]?.header ?? '');
+
+  const getPairedCells: RowReader['getPairedCells'] = ({ cells }, field, pairedField) => {
+    const [indexes, pairedIndexes] = [indexesByField[field], indexesByField[pairedField]];
+    const isPairedFirst = (pairedIndexes[0] ?? Infinity) < (indexes[0] ?? 0);
+    return indexes.map((index, position) => {
+      const [start = -1, end = Infinity] = isPairedFirst
+        ? [indexes[position - 1], index]
+        : [index, indexes[position + 1]];
+      const pairedIndex = pairedIndexes.find((candidate) => candidate > start && candidate < end);
+      return pairedIndex === undefined ? undefined : (cells[pairedIndex] ?? '');
+    });
+  };
 
   const readRsvp = memoize(parseRsvp);
   const readTable = memoize((cell: string) => (isLiteral ? cell || null : parseTableLabel(cell)));
@@ -99,5 +117,5 @@ export function createRowReader(sheet: GuestSheet, mapping: ColumnMapping): RowR
     };
   }
 
-  return { isLiteral, getCells, getCell, getHeaders, readDetails };
+  return { isLiteral, getCells, getCell, getHeaders, getPairedCells, readDetails };
 }

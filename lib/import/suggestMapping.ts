@@ -6,6 +6,7 @@ import { type ColumnField, type ColumnMapping, SINGLE_COLUMN_FIELDS } from './co
 import { isReversedName } from './parseNames';
 import type { GuestSheet, SheetColumn } from './readSheet';
 import { SITWELL_CSV_HEADERS } from './sitwellCsv';
+import { isFirstNameOnly } from './splitName';
 import { HEADER_TERMS } from './vocabulary/headers';
 
 interface ClassifiedColumn extends SheetColumn {
@@ -81,10 +82,10 @@ function inferNameColumns(columns: ClassifiedColumn[]): void {
       : columns.filter((column) => column.kind === 'unknown' && hasNames(column));
   if (!first) return;
 
-  const hasSingleWords = !isMostly(first.samples, (cell) => cell.includes(' '));
+  const hasFirstNames = !isMostly(first.samples, (cell) => !isFirstNameOnly(cell));
   if (findColumn(columns, 'lastName')) {
     first.kind = 'firstName';
-  } else if (hasSingleWords && second?.index === first.index + 1) {
+  } else if (hasFirstNames && second?.index === first.index + 1) {
     first.kind = 'firstName';
     second.kind = 'lastName';
   } else {

@@ -27,7 +27,7 @@ export const HEADER_TERMS = {
     other: 'naam',
   }),
   firstName: createVocabulary({
-    en: 'first, firstname, fname, given, givenname, forenames?, christian',
+    en: 'first, firstname, fname, given, givenname, forenames?, christian name',
     de: 'vornamen?',
     fr: 'prenoms?',
     es: 'pila, primer nombre',
@@ -197,6 +197,13 @@ export const HEADER_TERMS = {
     fr: 'place, siege',
     es: 'asiento, silla',
     pt: 'assento, lugar, cadeira',
+  }),
+  /** Header terms that are also people's names. */
+  personName: createVocabulary({
+    en: 'given, last, gift, street, price, place, song',
+    de: 'alter, ort, platz',
+    fr: 'ville',
+    es: 'mesa, pila, silla',
   }),
   /** Columns that are never imported, whatever other terms their header contains. */
   ignored: createVocabulary({

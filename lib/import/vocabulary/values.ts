@@ -19,8 +19,8 @@ export const VALUE_TERMS = {
   }),
   /** Cells that stand for an empty one. */
   placeholder: createVocabulary({
-    en: `none, n a, na, nil, null, nothing, not applicable, unassigned, unseated, not (yet )?(seated|assigned|selected|specified),
-      (no|none) (thanks|thank you), no (known |food |special )?(dietary )?(restrictions?|requirements?|allergies|preferences?|needs|meal|selection|table)`,
+    en: `none( that .+| known| at all)?, n a, na, nil, null, nothing, not applicable, unassigned, unseated, not (yet )?(seated|assigned|selected|specified),
+      (no|none) (thanks|thank you), no (known |food |special )?(dietary )?(restrictions?|requirements?|allergies|preferences?|needs|meal|menu|selection|table)`,
     de: 'keine?( \\w+)?, keins, nichts, k a, ohne( tisch)?',
     fr: 'aucune?( \\w+)?, rien, neant, ras, r a s, sans( objet| table)?, pas d allergies?',
     es: 'ningun[oa]?( \\w+)?, nada, no (aplica|tengo), sin (restricciones|alergias|mesa|asignar)',
@@ -42,7 +42,7 @@ export const VALUE_TERMS = {
     pt: 'recus\\w+, infelizmente, nao',
   }),
   attending: createVocabulary({
-    en: 'attend\\w*, accept\\w*, confirm\\w*, coming, going, approved, registered, checked in, be there, count (me|us) in, of course, absolutely, definitely',
+    en: 'attend(s|ing|ed)?, accept\\w*, confirm\\w*, coming, going, approved, registered, checked in, be there, count (me|us) in, of course, absolutely, definitely',
     de: 'zusage, zugesagt, sag\\w+ zu, komm\\w+, dabei, bestatigt, angenommen, teil, gerne?',
     fr: 'presente?s?, vien\\w+, avec (plaisir|joie), serai la',
     es: 'asist\\w+, acept\\w+, estare(mos)?, claro, por supuesto',
