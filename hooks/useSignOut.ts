@@ -1,18 +1,17 @@
-import { getErrorMessage } from '@/lib/errors';
 import { formatCount } from '@/lib/text/formatText';
 
 import { useAccountActions } from './useAccountActions';
 import { useAsyncAction } from './useAsyncAction';
 import { useConfirmation } from './useConfirmation';
+import { useErrorToast } from './useErrorToast';
 import { useSyncStatus } from './useSyncStatus';
-import { useToast } from './useToast';
 
 /** Returns a function that signs out, asking first when that would discard the user's work. */
 export function useSignOut(): () => Promise<boolean> {
   const { signOutAndWipe } = useAccountActions();
   const { isOnline, unsentCount, failedCount } = useSyncStatus();
   const requestConfirmation = useConfirmation();
-  const showToast = useToast();
+  const showError = useErrorToast();
   const unsavedCount = unsentCount + failedCount;
 
   async function confirmSignOut(): Promise<boolean> {
@@ -35,10 +34,7 @@ export function useSignOut(): () => Promise<boolean> {
     });
   }
 
-  return useAsyncAction(
-    async () => {
-      if (await confirmSignOut()) await signOutAndWipe();
-    },
-    (error) => showToast(getErrorMessage(error), { tone: 'error' }),
-  ).runAction;
+  return useAsyncAction(async () => {
+    if (await confirmSignOut()) await signOutAndWipe();
+  }, showError).runAction;
 }

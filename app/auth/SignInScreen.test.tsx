@@ -4,15 +4,12 @@ import { AppleAuthenticationButton } from 'expo-apple-authentication';
 import { ServiceError } from '@/lib/errors';
 import { createMockSocialSignIn } from '@/tests/support/mocks/socialSignIn';
 import { renderApp } from '@/tests/support/renderApp';
+import { pressButton } from '@/tests/support/userActions';
 
 jest.mock('expo-apple-authentication', () => ({
   ...jest.requireActual('expo-apple-authentication'),
   AppleAuthenticationButton: () => null,
 }));
-
-function pressButton(name: string) {
-  return fireEventAsync.press(screen.getByRole('button', { name }));
-}
 
 async function submitEmail(email: string) {
   fireEvent.changeText(screen.getByLabelText('Email'), email);

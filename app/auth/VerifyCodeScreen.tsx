@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AuthStep } from '@/components/auth/AuthStep';
 import { CodeInput } from '@/components/auth/CodeInput';
@@ -12,10 +13,12 @@ import {
 } from '@/constants/signIn';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useCountdown } from '@/hooks/useCountdown';
+import { useErrorToast } from '@/hooks/useErrorToast';
 import { useServices } from '@/hooks/useServices';
 import { useToast } from '@/hooks/useToast';
 import { extractSignInCode, findSignInCode } from '@/lib/account/signInCode';
 import { type ErrorCode, getErrorCode, getErrorMessage } from '@/lib/errors';
+import { formatCount } from '@/lib/text/formatText';
 import type { StackScreenProps } from '@/types/navigation';
 
 type NextStep = 'enterCode' | 'resendCode' | 'retry';
@@ -39,7 +42,7 @@ export function VerifyCodeScreen({
   const showToast = useToast();
   const [code, setCode] = useState('');
   const { remainingSeconds, restartCountdown } = useCountdown(SIGN_IN_RESEND_DELAY_SECONDS);
-  const showError = (error: Error): void => showToast(getErrorMessage(error), { tone: 'error' });
+  const showError = useErrorToast();
 
   const verification = useAsyncAction(
     (completeCode: string) => auth.signInWithCode(email, completeCode),
@@ -99,15 +102,22 @@ export function VerifyCodeScreen({
       {!verification.isPending && nextStep === 'enterCode' && (
         <Button label="Paste code" icon="clipboard" variant="secondary" onPress={paste.runAction} />
       )}
-      <Button
-        label={
-          remainingSeconds > 0 ? `Send a new code in ${remainingSeconds} s` : 'Send a new code'
-        }
-        variant={nextStep === 'resendCode' ? 'primary' : 'text'}
-        isDisabled={remainingSeconds > 0}
-        isLoading={resend.isPending}
-        onPress={resend.runAction}
-      />
+      {remainingSeconds > 0 ? (
+        <AppText color="textSecondary" align="center" style={styles.countdown}>
+          You can send a new code in {formatCount(remainingSeconds, 'second')}
+        </AppText>
+      ) : (
+        <Button
+          label="Send a new code"
+          variant={nextStep === 'resendCode' ? 'primary' : 'text'}
+          isLoading={resend.isPending}
+          onPress={resend.runAction}
+        />
+      )}
     </AuthStep>
   );
 }
+
+const styles = StyleSheet.create({
+  countdown: { paddingVertical: 15, fontSize: 14, fontVariant: ['tabular-nums'] },
+});

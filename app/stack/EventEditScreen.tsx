@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 
 import { DateField } from '@/components/events/DateField';
+import { EventDraftPreview } from '@/components/events/EventDraftPreview';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -68,6 +69,7 @@ export function EventEditScreen({
         placeholder="The venue, the room or how to find it"
         multiline
       />
+      <EventDraftPreview control={control} eventId={eventId} />
     </ScrollScreen>
   );
 }

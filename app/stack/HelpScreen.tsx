@@ -14,7 +14,7 @@ const TOPICS: { title: string; tone: Tone; gestures: ListRowProps[] }[] = [
       {
         icon: 'user-check',
         title: 'Drag a guest onto a seat',
-        subtitle: 'Open Guests on the plan to see who still needs one.',
+        subtitle: 'Open the unseated list and pull a name out sideways.',
       },
       {
         icon: 'repeat',
@@ -43,7 +43,7 @@ const TOPICS: { title: string; tone: Tone; gestures: ListRowProps[] }[] = [
     tone: 'success',
     gestures: [
       {
-        icon: 'gesture-tap',
+        icon: 'target',
         title: 'Tap an unseated guest, then a seat',
         subtitle: 'It works for a whole party and a table too.',
       },

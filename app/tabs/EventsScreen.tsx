@@ -36,7 +36,7 @@ export function EventsScreen(): ReactElement {
     <EmptyState
       icon="calendar"
       title="Create your first event"
-      message="A wedding, a dinner or a gala. Choose tables, bring in guests and drag them into seats."
+      message="A wedding, a dinner or a gala: give it a name, and find every guest a good seat."
       action={{ label: 'New event', icon: 'plus', onPress: startNewEvent }}
     >
       <Button

@@ -38,7 +38,7 @@ export function SignInIntro(): ReactElement {
         <View style={styles.steps}>
           {STEPS.map(({ icon, label }) => (
             <Card key={icon} style={styles.step}>
-              <Icon name={icon} size={22} color="primary" />
+              <Icon name={icon} size={22} color="primary" style={styles.stepIcon} />
               <AppText variant="caption" weight="semibold">
                 {label}
               </AppText>
@@ -56,4 +56,5 @@ const styles = StyleSheet.create({
   titles: { gap: 10 },
   steps: { flexDirection: 'row', gap: 8 },
   step: { flex: 1, gap: 8, paddingHorizontal: 12 },
+  stepIcon: { lineHeight: 22 },
 });

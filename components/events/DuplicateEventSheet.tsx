@@ -11,6 +11,8 @@ import { SelectionMark } from '@/components/ui/SelectionMark';
 import { Sheet } from '@/components/ui/Sheet';
 import { FREE_GUEST_LIMIT } from '@/constants/limits';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useErrorToast } from '@/hooks/useErrorToast';
 import { useEventActions } from '@/hooks/useEventActions';
 import { useOpenEvent } from '@/hooks/useOpenEvent';
 import { useSeatingPlan } from '@/hooks/useSeatingPlan';
@@ -47,6 +49,7 @@ export function DuplicateEventSheet({ event, onClose }: DuplicateEventSheetProps
   const { createId } = useServices();
   const { profile } = useSession();
   const { createEvent } = useEventActions();
+  const showError = useErrorToast();
   const loadStatus = useOpenEvent(event.id);
   const seatingPlan = useSeatingPlan(event.id);
   const [scope, setScope] = useState<CopyScope>('layout');
@@ -63,17 +66,20 @@ export function DuplicateEventSheet({ event, onClose }: DuplicateEventSheetProps
   const exceedsFreeLimit =
     scope === 'everything' && profile?.plan !== 'pro' && guestCount > FREE_GUEST_LIMIT;
 
-  const duplicateEvent = handleSubmit((details) => {
-    const eventId = createEvent(details, copySeatingPlan(seatingPlan, scope, createId));
-    if (!eventId) return;
-    onClose();
-    navigation.navigate('Plan', { eventId });
-  });
+  const duplication = useAsyncAction(
+    handleSubmit((details) => {
+      const eventId = createEvent(details, copySeatingPlan(seatingPlan, scope, createId));
+      if (!eventId) return;
+      onClose();
+      navigation.navigate('Plan', { eventId });
+    }),
+    showError,
+  );
 
   return (
     <Sheet
       title="Duplicate event"
-      subtitle="The copy is yours alone until you share it."
+      subtitle="The copy is private until you share it."
       hasUnsavedChanges={formState.isDirty}
       onClose={onClose}
       footer={
@@ -82,9 +88,9 @@ export function DuplicateEventSheet({ event, onClose }: DuplicateEventSheetProps
         ) : (
           <Button
             label="Duplicate"
-            isLoading={loadStatus === 'loading' || formState.isSubmitting}
+            isLoading={loadStatus === 'loading' || duplication.isPending}
             isDisabled={loadStatus !== 'ready'}
-            onPress={duplicateEvent}
+            onPress={duplication.runAction}
           />
         )
       }

@@ -62,6 +62,8 @@ export function EventList({
           </AppText>
         ) : (
           <EventListItem
+            // Prevents a recycled card from showing the previous event's summary.
+            key={row.event.id}
             event={row.event}
             now={now}
             isFeatured={row.type === 'featured'}

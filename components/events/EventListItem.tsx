@@ -11,21 +11,23 @@ import { useEvent } from '@/hooks/useEvent';
 import { useEventSummary } from '@/hooks/useEventSummary';
 import { formatEventDate } from '@/lib/events/eventDates';
 import { getSeatingProgress } from '@/lib/events/seatingProgress';
-import type { MemberRole, SeatingEvent } from '@/types/event';
+import type { EventDetails, MemberRole, SeatingEvent } from '@/types/event';
 import type { EventSummary } from '@/types/eventSummary';
 
 import { CompactEvent } from './CompactEvent';
 import { FeaturedEvent } from './FeaturedEvent';
 
 export interface EventPreviewProps {
-  event: SeatingEvent;
+  event: EventDetails;
   role: MemberRole;
   /** Null while loading. */
   summary: EventSummary | null;
   now: Date;
 }
 
-interface EventListItemProps extends Pick<EventPreviewProps, 'event' | 'now'> {
+interface EventListItemProps {
+  event: SeatingEvent;
+  now: Date;
   isFeatured: boolean;
   onOpenMenu: (eventId: string) => void;
 }

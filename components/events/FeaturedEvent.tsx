@@ -14,11 +14,13 @@ import type { EventPreviewProps } from './EventListItem';
 
 const THUMBNAIL_WIDTH_RATIO = 0.29;
 const MAX_THUMBNAIL_SIZE = 160;
+const MIN_WIDTH_FOR_LONG_DATE = 360;
 
 /** The countdown card of the next event. */
 export function FeaturedEvent({ event, role, summary, now }: EventPreviewProps): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   const { name, date, venueNote } = event;
+  const dateLength = width / fontScale < MIN_WIDTH_FOR_LONG_DATE ? 'short' : 'long';
   const progress = summary && getSeatingProgress(summary);
   return (
     <BrandCard>
@@ -38,7 +40,7 @@ export function FeaturedEvent({ event, role, summary, now }: EventPreviewProps):
           </BrandText>
           <BrandDetail
             icon="calendar"
-            label={date ? formatEventDate(date, 'long', now) : 'No date yet'}
+            label={date ? formatEventDate(date, dateLength, now) : 'No date yet'}
           />
           {venueNote ? <BrandDetail icon="map-pin" label={venueNote} /> : null}
         </View>

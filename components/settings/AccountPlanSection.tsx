@@ -9,9 +9,9 @@ import { ListRow } from '@/components/ui/ListRow';
 import { FREE_EVENT_LIMIT, FREE_GUEST_LIMIT, MAX_GUEST_COUNT } from '@/constants/limits';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useErrorToast } from '@/hooks/useErrorToast';
 import { useServices } from '@/hooks/useServices';
 import { useToast } from '@/hooks/useToast';
-import { getErrorMessage } from '@/lib/errors';
 import { formatCount } from '@/lib/text/formatText';
 import type { AccountPlan } from '@/types/account';
 
@@ -30,13 +30,11 @@ export function AccountPlanSection({
   const navigation = useAppNavigation();
   const { entitlements } = useServices();
   const showToast = useToast();
-  const restore = useAsyncAction(
-    async () => {
-      const isPro = (await entitlements.restore()) === 'pro';
-      showToast(isPro ? 'Pro is restored.' : 'Nothing to restore. We found no Pro purchase.');
-    },
-    (error) => showToast(getErrorMessage(error), { tone: 'error' }),
-  );
+  const showError = useErrorToast();
+  const restore = useAsyncAction(async () => {
+    const isPro = (await entitlements.restore()) === 'pro';
+    showToast(isPro ? 'Pro is restored.' : 'Nothing to restore. We found no Pro purchase.');
+  }, showError);
 
   if (accountPlan === 'pro') {
     return (

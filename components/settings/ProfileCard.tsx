@@ -18,7 +18,7 @@ export function ProfileCard({ profile }: { profile: UserProfile }): ReactElement
       <Avatar initials={getNameInitials(profile.displayName)} size={56} />
       <View style={styles.text}>
         <AppText variant="section">{profile.displayName}</AppText>
-        <AppText variant="caption" color="textSecondary">
+        <AppText variant="caption" color="textSecondary" numberOfLines={1} ellipsizeMode="middle">
           {profile.email}
         </AppText>
       </View>

@@ -38,5 +38,5 @@ export function StatisticTile({ icon, tone, value, label }: StatisticTileProps):
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, minWidth: '30%', padding: 12, borderWidth: 1, borderRadius: RADIUS.card },
-  icon: { marginBottom: 8 },
+  icon: { marginBottom: 8, lineHeight: 20 },
 });

@@ -56,7 +56,7 @@ function ComparisonRow({ label, values, isHeader }: ComparisonRowProps): ReactEl
       <View style={[styles.cell, styles.freeCell]}>
         {renderValue(values?.[0], 'textSecondary')}
       </View>
-      <View style={[styles.cell, { backgroundColor: colors.primaryContainer }]}>
+      <View style={[styles.cell, { backgroundColor: `${colors.primary}2b` }]}>
         {renderValue(values?.[1], 'primary')}
       </View>
     </View>

@@ -4,6 +4,7 @@ import { MAX_LENGTH } from '@/constants/limits';
 import { buildChange, buildCreateOperation, getRecordFields } from '@/lib/changes/operations';
 import { getGuestTagId } from '@/lib/seating/queries';
 import { sortByKey } from '@/lib/text/compareText';
+import { truncateText } from '@/lib/text/formatText';
 import type { Change, CreateOperation, IdFactory, RecordOperation } from '@/types/change';
 import type {
   CollectionName,
@@ -16,12 +17,10 @@ import type {
 export type CopyScope = 'layout' | 'everything';
 
 const COPY_SUFFIX = ' (copy)';
-const TRAILING_HIGH_SURROGATE = /[\ud800-\udbff]$/;
 
 /** Returns "Gala (copy)", shortening `name` so that the result is a valid event name. */
 export function buildCopyName(name: string): string {
-  const prefix = name.slice(0, MAX_LENGTH.eventName - COPY_SUFFIX.length);
-  return prefix.replace(TRAILING_HIGH_SURROGATE, '') + COPY_SUFFIX;
+  return truncateText(name, MAX_LENGTH.eventName - COPY_SUFFIX.length) + COPY_SUFFIX;
 }
 
 /** Returns the Change that recreates `seatingPlan` in an empty event, with new ids and no check-ins. */

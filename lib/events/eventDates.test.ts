@@ -20,6 +20,7 @@ describe('formatEventDate', () => {
 
 describe('formatCountdown', () => {
   it.each([
+    ['2027-05-19', '1 day ago'],
     ['2027-05-20', 'Today'],
     ['2027-05-21', 'Tomorrow'],
     ['2027-06-12', 'In 23 days'],

@@ -22,8 +22,9 @@ export function formatFullDate(day: string): string {
   return format(parseISO(day), `${PATTERN_BY_LENGTH.long}, yyyy`);
 }
 
-/** Returns "Today", "Tomorrow" or "In 23 days" for a `day` that is not before `now`. */
+/** Returns "Today", "Tomorrow", "In 23 days" or "2 days ago". */
 export function formatCountdown(day: string, now: Date): string {
   const dayCount = differenceInCalendarDays(parseISO(day), now);
+  if (dayCount < 0) return `${formatCount(-dayCount, 'day')} ago`;
   return ['Today', 'Tomorrow'][dayCount] ?? `In ${formatCount(dayCount, 'day')}`;
 }

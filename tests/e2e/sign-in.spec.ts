@@ -1,12 +1,13 @@
+import type { Page } from '@playwright/test';
+
 import { getEmulatorAdmin } from '@/dev/backend/emulatorAdmin';
 import { takeSignInCode } from '@/dev/backend/inbox';
 import { getSignInCodeRef } from '@/functions/src/documents';
 import { createAccount, createUniqueEmail } from '@/tests/support/accounts';
-import type { Page } from '@playwright/test';
 
 import { openTab, setFakeSetting, submitDisplayName } from './support/account';
 import { expect, test } from './support/fixtures';
-import { getButton, submitSignInCode } from './support/session';
+import { getButton, signIn, submitSignInCode } from './support/session';
 
 async function requestCode(page: Page, email: string): Promise<void> {
   await page.getByRole('textbox', { name: 'Email' }).fill(email);
@@ -17,7 +18,7 @@ async function enterCode(page: Page, code: string): Promise<void> {
   await page.getByRole('textbox', { name: 'Sign-in code' }).pressSequentially(code);
 }
 
-test('a new user is asked their name only once', async ({ page }) => {
+test('a new user is asked their name only once', async ({ page, openSecondDevice }) => {
   const email = createUniqueEmail();
   const profileQuery = getEmulatorAdmin().firestore.collection('users').where('email', '==', email);
   await page.goto('/');
@@ -27,11 +28,10 @@ test('a new user is asked their name only once', async ({ page }) => {
     .poll(async () => (await profileQuery.get()).docs[0]?.get('displayName'))
     .toBe('Noor Haver');
 
-  await openTab(page, 'Settings');
-  await getButton(page, 'Sign out').tap();
-  await submitSignInCode(page, email);
+  const secondPage = await openSecondDevice();
+  await signIn(secondPage, email);
 
-  await expect(page.getByRole('heading', { name: 'Noor' })).toBeVisible();
+  await expect(secondPage.getByRole('heading', { name: 'Noor' })).toBeVisible();
 });
 
 test('a wrong code is refused and the right one still works', async ({ page }) => {
@@ -78,11 +78,17 @@ test('an unreachable service offers a retry', async ({ page, context }) => {
   await expect(page.getByText('Check your email')).toBeVisible();
 });
 
-test('a new Google user gets their name from the provider', async ({ page }) => {
+test('a new Google user keeps the provider’s name when they later sign in by code', async ({
+  page,
+}) => {
+  const email = `noor.${createUniqueEmail()}`;
   await page.goto('/');
-  await setFakeSetting(page, 'providerEmail', `noor.${createUniqueEmail()}`);
+  await setFakeSetting(page, 'providerEmail', email);
 
   await getButton(page, 'Continue with Google').tap();
+  await openTab(page, 'Settings');
+  await getButton(page, 'Sign out').tap();
+  await submitSignInCode(page, email);
 
   await expect(page.getByRole('heading', { name: 'Noor' })).toBeVisible();
 });

@@ -18,6 +18,8 @@ import { createAccount, createUniqueEmail } from '@/tests/support/accounts';
 
 import { captureState } from './captureState';
 
+const LONG_EVENT_NAME = 'The Worshipful Company of Clockmakers’ Annual Livery Banquet';
+
 function getDayFromToday(dayCount: number): string {
   return formatCalendarDay(addDays(new Date(), dayCount));
 }
@@ -53,6 +55,15 @@ test('sign-in', async ({ page, context }) => {
 
   await getButton(page, 'New event').tap();
   await captureState(page, 'events-new');
+
+  await page.getByRole('textbox', { name: 'Event name' }).fill(LONG_EVENT_NAME);
+  await getButton(page, 'Create event').tap();
+  await expect(page.getByTestId('plan-canvas')).toBeVisible();
+  await getButton(page, 'Back').tap();
+  await captureState(page, 'events-first');
+
+  await getButton(page, 'New event').tap();
+  await captureState(page, 'events-limit');
 });
 
 test('profile loading', async ({ page }) => {
@@ -95,7 +106,7 @@ test('events', async ({ page, context }) => {
   await writeEvent({
     owner: planner,
     viewers: [owner],
-    name: 'The Worshipful Company of Clockmakers’ Annual Livery Banquet',
+    name: LONG_EVENT_NAME,
     date: getDayFromToday(-30),
   });
   await signIn(page, owner.email);

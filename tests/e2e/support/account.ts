@@ -40,3 +40,9 @@ export async function chooseEventOption(
   await getButton(page, `Options for ${eventName}`).tap();
   await getButton(page, option).tap();
 }
+
+/** Submits one guest in the open form for typing guests. */
+export async function submitGuestName(page: Page, firstName: string): Promise<void> {
+  await page.getByRole('textbox', { name: 'First name' }).fill(firstName);
+  await getButton(page, 'Add and next').tap();
+}
