@@ -138,6 +138,14 @@ describe('a selection', () => {
     ).toBeOnTheScreen();
   });
 
+  it('cannot be seated when every guest declined', async () => {
+    await renderGuests();
+
+    await selectGuests('Kit Moss');
+
+    expect(screen.getByLabelText('Seat')).toBeDisabled();
+  });
+
   it('gets a seating constraint', async () => {
     const { getSeatingPlan } = await renderGuests();
     await selectGuests('Ann Lind', 'Dev Rao');

@@ -50,6 +50,7 @@ export function BulkActions({ eventId, guestIds, onComplete }: BulkActionsProps)
   const { unseatGuests } = useSeatMoves(eventId, { shouldAnnounce: true });
   const [openSheetName, setOpenSheetName] = useState<SheetName | null>(null);
   const guests = getGuestsByIds(seatingPlan, guestIds);
+  const canSeatAnyGuest = guests.some((guest) => guest.rsvpStatus !== 'declined');
   const selectionName = formatGuestSelection(guests);
 
   function closeSheet(): void {
@@ -105,7 +106,7 @@ export function BulkActions({ eventId, guestIds, onComplete }: BulkActionsProps)
       <ActionBar
         items={BAR_ITEMS.map(({ sheetName, ...item }) => ({
           ...item,
-          isDisabled: guests.length === 0,
+          isDisabled: sheetName === 'seat' ? !canSeatAnyGuest : guests.length === 0,
           onPress: () => setOpenSheetName(sheetName),
         }))}
       />

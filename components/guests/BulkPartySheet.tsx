@@ -1,11 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { uniq } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
-import { resolvePartyName, suggestParties } from '@/lib/guests/parties';
+import { resolvePartyName } from '@/lib/guests/parties';
 import { formatGuestSelection } from '@/lib/seating/names';
 import { partySchema } from '@/schemas/guest';
 import type { Guest, SeatingPlan } from '@/types/seatingPlan';
@@ -45,18 +45,12 @@ export function BulkPartySheet({
       footer={<Button label="Save" onPress={submitParty} />}
       onClose={onClose}
     >
-      <Controller
+      <PartyField
         control={control}
         name="party"
-        render={({ field, fieldState }) => (
-          <PartyField
-            value={field.value}
-            onChangeText={field.onChange}
-            error={fieldState.error?.message}
-            suggestions={suggestParties(seatingPlan, field.value, { lastName })}
-            onSubmitEditing={() => submitParty()}
-          />
-        )}
+        seatingPlan={seatingPlan}
+        hints={{ lastName }}
+        onSubmit={submitParty}
       />
       {parties.some(Boolean) && (
         <Button

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
@@ -52,11 +52,6 @@ export function GuestFilterBar({
     );
   }
 
-  function openSheet(): void {
-    Keyboard.dismiss();
-    setIsSheetOpen(true);
-  }
-
   return (
     <View style={styles.bar}>
       <View style={styles.searchRow}>
@@ -71,7 +66,7 @@ export function GuestFilterBar({
           label="Filters"
           size={48}
           color={isFiltered ? 'onPrimary' : 'primary'}
-          onPress={openSheet}
+          onPress={() => setIsSheetOpen(true)}
           style={[
             styles.filterButton,
             { backgroundColor: isFiltered ? colors.primary : colors.primaryContainer },

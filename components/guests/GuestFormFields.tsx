@@ -9,7 +9,6 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { MAX_LENGTH } from '@/constants/limits';
 import { useSeatingPlan } from '@/hooks/useSeatingPlan';
 import { findDuplicateGuest } from '@/lib/guests/nameKey';
-import { suggestParties } from '@/lib/guests/parties';
 import { RSVP_OPTIONS } from '@/lib/guests/rsvp';
 import { formatGuestName, formatTableName } from '@/lib/seating/names';
 import { getGuestTable } from '@/lib/seating/queries';
@@ -88,19 +87,12 @@ export function GuestFormFields({
         )}
         {nameFooter}
       </View>
-      <Controller
+      <PartyField
         control={control}
         name="party"
-        render={({ field, fieldState }) => (
-          <PartyField
-            value={field.value}
-            onChangeText={field.onChange}
-            error={fieldState.error?.message}
-            suggestions={suggestParties(seatingPlan, field.value, { lastName, recentParty })}
-            submitBehavior="submit"
-            onSubmitEditing={() => onSubmit()}
-          />
-        )}
+        seatingPlan={seatingPlan}
+        hints={{ lastName, recentParty }}
+        onSubmit={onSubmit}
       />
       <TagsField eventId={eventId} control={control} />
       <Controller

@@ -7,7 +7,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { useSeatingPlan } from '@/hooks/useSeatingPlan';
 import { useSeatMoves } from '@/hooks/useSeatMoves';
 import { formatSeatStatus } from '@/lib/seating/names';
-import { getGuestTable, needsSeat } from '@/lib/seating/queries';
+import { getGuestTable } from '@/lib/seating/queries';
 import type { Guest } from '@/types/seatingPlan';
 
 import { ChipGroup } from './ChipLayouts';
@@ -24,24 +24,24 @@ export function GuestSeatCard({ eventId, guest, onShowOnPlan }: GuestSeatCardPro
   const table = getGuestTable(useSeatingPlan(eventId), guest);
   const { unseatGuests } = useSeatMoves(eventId, { shouldAnnounce: true });
   const [isMoving, setIsMoving] = useState(false);
+  const hasDeclined = guest.rsvpStatus === 'declined';
 
   return (
     <Card style={styles.card}>
       <ListRow
         icon="seat-outline"
         title={formatSeatStatus(guest, table)}
-        subtitle={
-          guest.rsvpStatus === 'declined' ? 'To seat them, change their RSVP and save.' : undefined
-        }
+        subtitle={hasDeclined ? 'To seat them, change their RSVP and save.' : undefined}
         trailing={
-          needsSeat(guest) && <Chip icon="move" label="Seat" onPress={() => setIsMoving(true)} />
+          !hasDeclined && (
+            <Chip icon="move" label={table ? 'Move' : 'Seat'} onPress={() => setIsMoving(true)} />
+          )
         }
       />
       {table && (
         <View style={styles.actions}>
           <ChipGroup>
             <Chip icon="map-pin" label="Show on plan" onPress={onShowOnPlan} />
-            <Chip label="Move" onPress={() => setIsMoving(true)} />
             <Chip label="Unseat" onPress={() => unseatGuests([guest.id])} />
           </ChipGroup>
         </View>

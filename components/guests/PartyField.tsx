@@ -1,30 +1,55 @@
 import type { ReactElement } from 'react';
+import {
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+  useController,
+} from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
-import { TextField, type TextFieldProps } from '@/components/ui/TextField';
+import { TextField } from '@/components/ui/TextField';
 import { MAX_LENGTH } from '@/constants/limits';
+import { type PartyHints, suggestParties } from '@/lib/guests/parties';
+import type { SeatingPlan } from '@/types/seatingPlan';
 
 import { ChipRow } from './ChipLayouts';
 
-interface PartyFieldProps extends Omit<TextFieldProps, 'label'> {
-  value: string;
-  onChangeText: (party: string) => void;
-  suggestions: readonly string[];
+interface PartyFieldProps<Input extends FieldValues, Output> {
+  control: Control<Input, unknown, Output>;
+  name: FieldPathByValue<Input, string>;
+  seatingPlan: SeatingPlan;
+  hints: PartyHints;
+  /** Called by the return key, which keeps the keyboard open. */
+  onSubmit: () => void;
 }
 
 /** A party's name, typed or chosen from the existing ones. */
-export function PartyField({ suggestions, ...textFieldProps }: PartyFieldProps): ReactElement {
-  const { value, onChangeText } = textFieldProps;
+export function PartyField<Input extends FieldValues, Output>({
+  control,
+  name,
+  seatingPlan,
+  hints,
+  onSubmit,
+}: PartyFieldProps<Input, Output>): ReactElement {
+  const {
+    field: { value, onChange },
+    fieldState,
+  } = useController({ control, name });
+  const suggestions = suggestParties(seatingPlan, value, hints);
   return (
     <View style={styles.container}>
       <TextField
         label="Party"
         placeholder="Family or group"
+        value={value}
+        error={fieldState.error?.message}
         maxLength={MAX_LENGTH.party}
         autoCorrect={false}
         enterKeyHint="done"
-        {...textFieldProps}
+        submitBehavior="submit"
+        onChangeText={onChange}
+        onSubmitEditing={() => onSubmit()}
       />
       {suggestions.length > 0 && (
         <ChipRow>
@@ -33,7 +58,7 @@ export function PartyField({ suggestions, ...textFieldProps }: PartyFieldProps):
               key={party}
               label={party}
               isSelected={party === value}
-              onPress={() => onChangeText(party === value ? '' : party)}
+              onPress={() => onChange(party === value ? '' : party)}
             />
           ))}
         </ChipRow>

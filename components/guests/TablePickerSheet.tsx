@@ -46,7 +46,9 @@ export function TablePickerSheet({
   const [query, setQuery] = useState('');
   const [openTableId, setOpenTableId] = useState<string | null>(null);
   const [isAddingTables, setIsAddingTables] = useState(false);
-  const guests = getGuestsByIds(seatingPlan, guestIds);
+  const guests = getGuestsByIds(seatingPlan, guestIds).filter(
+    (guest) => guest.rsvpStatus !== 'declined',
+  );
   const warningByTableId = getMoveWarnings(seatingPlan, guestIds);
   const singleGuest = guests.length === 1 ? guests[0] : undefined;
   const openTable = openTableId === null ? undefined : seatingPlan.tables[openTableId];
