@@ -134,6 +134,7 @@ describe('DayOfActions', () => {
     await pressControl(/^Change format/);
     await pressControl(formatName, 'radio');
     await pressControl('Back');
+    await pressControl('Close');
 
     await pressControl('Send update');
 
