@@ -107,6 +107,15 @@ it('cancels a table drag when a second finger starts a pinch', async () => {
   expect(getSeatingPlan().tables['table-3']).toMatchObject(CENTER_OF_TABLE_3);
 });
 
+it('detects a worklet that calls a plain function', () => {
+  const callPlainFunction = () => {
+    'worklet';
+    return getViewport();
+  };
+
+  expect(findNonWorkletCalls(callPlainFunction)).toEqual(['getViewport']);
+});
+
 it('calls only worklets from the gesture callbacks of the canvas and the drawer', async () => {
   await renderApp({ route: 'Plan', seatingPlan: buildThreeTablePlan() });
   fireEvent.press(screen.getByRole('button', { name: '4 unseated' }));

@@ -21,6 +21,7 @@ interface Step {
 }
 
 const STEP_NUMBER_SIZE = 32;
+const MIN_CANVAS_HEIGHT_FOR_HINT = 420;
 
 function useSteps({ eventId, counts, setSheet }: PlanState): Step[] {
   const navigation = useAppNavigation();
@@ -29,7 +30,7 @@ function useSteps({ eventId, counts, setSheet }: PlanState): Step[] {
     {
       number: 1,
       title: 'Choose tables',
-      message: 'How many, what shape and how many seats.',
+      message: 'Pick their number, shape and seats.',
       isComplete: counts.tableCount > 0,
       buttons: [
         { label: 'Add tables', icon: 'plus', onPress: () => setSheet({ type: 'addTables' }) },
@@ -40,7 +41,7 @@ function useSteps({ eventId, counts, setSheet }: PlanState): Step[] {
       title: 'Bring in guests',
       message: hasGuests
         ? `${formatCount(counts.guestCount, 'guest')} on your list.`
-        : 'From your contacts, a spreadsheet or one by one.',
+        : 'From contacts, a spreadsheet or by hand.',
       isComplete: hasGuests,
       buttons: [
         { label: 'Import guests', onPress: () => navigation.navigate('Import', { eventId }) },
@@ -54,7 +55,7 @@ function useSteps({ eventId, counts, setSheet }: PlanState): Step[] {
     {
       number: 3,
       title: 'Seat them',
-      message: 'Drag a guest or a whole party from the unseated list onto a table.',
+      message: 'Open the unseated list and drag guests onto tables.',
       isComplete: counts.seatedCount > 0,
       buttons: [],
     },
@@ -104,7 +105,8 @@ function StepRow({ step, isCurrent }: { step: Step; isCurrent: boolean }): React
 export function NextStepCard({ state }: { state: PlanState }): ReactElement | null {
   const { floatingShadow } = useTheme();
   const step = useSteps(state).find(({ isComplete }) => !isComplete);
-  if (!step || state.isPlanEmpty) return null;
+  const hasSpaceForHint = state.layout.visibleArea.height >= MIN_CANVAS_HEIGHT_FOR_HINT;
+  if (!step || state.isPlanEmpty || (step.buttons.length === 0 && !hasSpaceForHint)) return null;
   return (
     <Card style={[styles.nextStep, { boxShadow: floatingShadow }]}>
       <StepRow step={step} isCurrent />

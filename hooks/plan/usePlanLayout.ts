@@ -26,9 +26,9 @@ export const CONTROL_GAP = 12;
 const MIN_TABLET_WIDTH = 700;
 const DOCKED_DRAWER_WIDTH = 260;
 const DEFAULT_HEADER_HEIGHT = 59;
-const MIN_FIT_HEIGHT = 80;
-/** Exceeds one line of text, so a status line that wraps while saving does not move the plan. */
-const HEADER_HEIGHT_TOLERANCE = 26;
+const MIN_FIT_HEIGHT = 130;
+/** Exceeds one line of text, so the plan does not move whenever the subtitle gets shorter. */
+const HEADER_SHRINK_TOLERANCE = 26;
 
 export function usePlanLayout(hasDrawer: boolean, isDayOfMode: boolean): PlanLayout {
   const { width, height } = useSafeAreaFrame();
@@ -71,8 +71,8 @@ export function usePlanLayout(hasDrawer: boolean, isDayOfMode: boolean): PlanLay
     visibleArea,
     fitArea,
     reportHeaderHeight(measuredHeight) {
-      const hasChanged = Math.abs(measuredHeight - headerHeight) > HEADER_HEIGHT_TOLERANCE;
-      if (hasChanged) setHeaderHeight(measuredHeight);
+      const decrease = headerHeight - measuredHeight;
+      if (decrease < 0 || decrease > HEADER_SHRINK_TOLERANCE) setHeaderHeight(measuredHeight);
     },
     reportDockHeight: setDockHeight,
   };

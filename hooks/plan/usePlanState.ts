@@ -80,10 +80,11 @@ export function usePlanState(eventId: string): PlanState {
   const layout = usePlanLayout(hasDrawer, isDayOfMode);
   const isDrawerOverCanvas =
     hasDrawer && isDrawerRequested && !layout.isDrawerDocked && !autoSeat.isActive;
-  const viewport = useViewport(scene, layout, isDrawerOverCanvas ? layout.drawerWidth : 0);
+  const hasSelection = selection.guestIds.length > 0;
+  const isCanvasCovered = isDrawerOverCanvas && (!hasSelection || selection.isMultiSelect);
+  const viewport = useViewport(scene, layout, isCanvasCovered ? layout.drawerWidth : 0);
 
   const isFocused = useIsFocused();
-  const hasSelection = selection.guestIds.length > 0;
   useBackButton(isFocused && sheet === null && (hasSelection || isDrawerOverCanvas), () =>
     hasSelection ? selection.clearSelection() : setIsDrawerOpen(false),
   );
@@ -105,8 +106,7 @@ export function usePlanState(eventId: string): PlanState {
     hasDrawer,
     isDrawerOpen: layout.isDrawerDocked || isDrawerOverCanvas,
     isDrawerOverCanvas,
-    isDrawerVisible:
-      layout.isDrawerDocked || (isDrawerOverCanvas && (!hasSelection || selection.isMultiSelect)),
+    isDrawerVisible: layout.isDrawerDocked || isCanvasCovered,
     setIsDrawerOpen,
     sheet,
     setSheet,

@@ -30,6 +30,8 @@ export interface ViewportController {
 
 /** Below this zoom tables are too small to hit, so the plan extends under the drawer instead. */
 const MIN_ZOOM_BESIDE_DRAWER = 0.2;
+/** A plan that keeps this fraction of its zoom beside the drawer is always fitted there. */
+const ACCEPTED_ZOOM_RATIO = 0.75;
 const MIN_FOCUS_ZOOM = 0.75;
 
 /** `coveredWidth` is the width of `layout.fitArea` that the drawer covers. */
@@ -43,10 +45,10 @@ export function useViewport(
 
   function getPlanViewport(): Viewport {
     const uncoveredArea = { ...fitArea, width: fitArea.width - coveredWidth };
-    const viewport = getFitViewport(scene.bounds, uncoveredArea);
-    return viewport.zoom >= MIN_ZOOM_BESIDE_DRAWER
-      ? viewport
-      : getFitViewport(scene.bounds, fitArea);
+    const narrowViewport = getFitViewport(scene.bounds, uncoveredArea);
+    const fullViewport = getFitViewport(scene.bounds, fitArea);
+    const minZoom = Math.min(MIN_ZOOM_BESIDE_DRAWER, fullViewport.zoom * ACCEPTED_ZOOM_RATIO);
+    return narrowViewport.zoom >= minZoom ? narrowViewport : fullViewport;
   }
 
   const [initialViewport] = useState(getPlanViewport);

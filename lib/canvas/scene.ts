@@ -16,8 +16,10 @@ import {
   translatePoint,
 } from '@/lib/geometry/primitives';
 import { getTableLayout } from '@/lib/geometry/tableLayout';
-import { getSeatOccupants, getSortedTables } from '@/lib/seating/queries';
+import { getSortedTables } from '@/lib/seating/queries';
 import type { FloorObject, SeatingPlan, Table } from '@/types/seatingPlan';
+
+import { getStableOccupants, type Occupants } from './stableOccupants';
 
 export interface SceneItem extends Point {
   id: string;
@@ -41,13 +43,12 @@ export interface Scene {
 const EMPTY_BOUNDS = buildCenteredBox(ORIGIN, { width: 600, height: 600 });
 
 // Unchanged items keep their identity, so the worklet runtime reuses their serialized copies.
-const buildSceneTable = weakMapMemoize(
-  (table: Table, ...guestIds: (string | null)[]): SceneTable => {
-    const { id, x, y } = table;
-    const { outline, seats } = getTableLayout(table);
-    return { id, x, y, outline, seats, guestIds, bounds: getTableBounds(table) };
-  },
-);
+const buildSceneTable = weakMapMemoize((table: Table, occupants: Occupants): SceneTable => {
+  const { id, x, y } = table;
+  const { outline, seats } = getTableLayout(table);
+  const guestIds = occupants.map((guest) => guest?.id ?? null);
+  return { id, x, y, outline, seats, guestIds, bounds: getTableBounds(table) };
+});
 
 const buildSceneFloorObject = weakMapMemoize((floorObject: FloorObject): SceneItem => {
   const { id, x, y } = floorObject;
@@ -57,10 +58,7 @@ const buildSceneFloorObject = weakMapMemoize((floorObject: FloorObject): SceneIt
 
 export function buildScene(seatingPlan: SeatingPlan): Scene {
   const tables = getSortedTables(seatingPlan).map((table) =>
-    buildSceneTable(
-      table,
-      ...getSeatOccupants(seatingPlan, table).map((guest) => guest?.id ?? null),
-    ),
+    buildSceneTable(table, getStableOccupants(seatingPlan, table)),
   );
   const floorObjects = Object.values(seatingPlan.floorObjects).map((floorObject) =>
     buildSceneFloorObject(floorObject),

@@ -1,9 +1,11 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
-import { getGuestTags, getSeatOccupants } from '@/lib/seating/queries';
-import type { Guest, SeatingPlan, Table, Tag } from '@/types/seatingPlan';
+import { EMPTY_SEATING_PLAN } from '@/lib/seating/emptySeatingPlan';
+import { getGuestTags } from '@/lib/seating/queries';
+import type { SeatingPlan, Table, Tag } from '@/types/seatingPlan';
 
 import { getTableCapacity, type TableCapacity } from './dropPreview';
+import { getStableOccupants, type Occupants } from './stableOccupants';
 
 export interface GuestEmphasis {
   selectedIds: ReadonlySet<string>;
@@ -17,7 +19,7 @@ export interface GuestEmphasis {
 /** What one table shows. Equal arrays are identical, so a shallow comparison detects a change. */
 export interface TableView {
   table: Table;
-  occupants: readonly (Guest | null)[];
+  occupants: Occupants;
   occupantTags: readonly (readonly Tag[] | undefined)[];
   selectedSeatIndexes: readonly number[];
   highlightedSeatIndexes: readonly number[];
@@ -32,8 +34,15 @@ const internArray: <Item>(...items: Item[]) => readonly Item[] = weakMapMemoize(
 
 const NO_SEAT_INDEXES = internArray<number>();
 
+const getOccupantTags = weakMapMemoize(
+  (tags: SeatingPlan['tags'], guestTags: SeatingPlan['guestTags'], occupants: Occupants) => {
+    const seatingPlan = { ...EMPTY_SEATING_PLAN, tags, guestTags };
+    return occupants.map((guest) => (guest ? getGuestTags(seatingPlan, guest.id) : undefined));
+  },
+);
+
 function findSeatIndexes(
-  occupants: readonly (Guest | null)[],
+  occupants: Occupants,
   predicate: (guestId: string) => boolean,
 ): readonly number[] {
   return internArray(
@@ -46,15 +55,13 @@ export function buildTableView(
   table: Table,
   { selectedIds, highlightedIds, undimmedIds, movingIds }: GuestEmphasis,
 ): TableView {
-  const occupants = internArray(...getSeatOccupants(seatingPlan, table));
+  const occupants = getStableOccupants(seatingPlan, table);
   const findSeatsOf = (guestIds: ReadonlySet<string>): readonly number[] =>
     guestIds.size === 0 ? NO_SEAT_INDEXES : findSeatIndexes(occupants, (id) => guestIds.has(id));
   return {
     table,
     occupants,
-    occupantTags: internArray(
-      ...occupants.map((guest) => (guest ? getGuestTags(seatingPlan, guest.id) : undefined)),
-    ),
+    occupantTags: getOccupantTags(seatingPlan.tags, seatingPlan.guestTags, occupants),
     selectedSeatIndexes: findSeatsOf(selectedIds),
     highlightedSeatIndexes: findSeatsOf(highlightedIds),
     dimmedSeatIndexes: undimmedIds

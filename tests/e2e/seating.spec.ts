@@ -70,6 +70,7 @@ test.describe('zoomed in', () => {
   test('tapping a guest in the drawer, then a seat, seats them', async ({ page }) => {
     await openDrawer(page);
     await getDrawerRow(page, 'Ivan Kole').tap();
+    await expect(getDrawer(page)).not.toBeInViewport();
     await getSeat(page, 'Table 1', 5).tap();
 
     await expect(getSeat(page, 'Table 1', 5)).toHaveAccessibleName(/Ivan Kole/);

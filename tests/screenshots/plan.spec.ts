@@ -76,8 +76,10 @@ test('menu, tag highlight, day-of mode and offline', async ({ page, context }) =
   await captureState(page, 'plan-menu');
   await page.getByRole('switch', { name: 'Day-of mode' }).tap();
   await context.setOffline(true);
-  await expect(page.getByText(/offline/)).toBeVisible();
+  await expect(page.getByRole('status').getByText(/offline/)).toBeVisible();
   await captureState(page, 'plan-day-of-offline');
+  await openDrawer(page);
+  await captureState(page, 'plan-day-of-drawer');
 });
 
 test('the three steps', async ({ page }) => {
