@@ -12,7 +12,7 @@ export type SessionStatus =
   { type: 'loading' } | { type: 'storageFailed' } | { type: 'ready'; store: AppStore };
 
 /** The signed-in user. Firebase Auth can take a minute to report them on an offline start. */
-export const USER_ID_KEY = 'sitwell/userId';
+const USER_ID_KEY = 'sitwell/userId';
 
 /** Owns the current user's store: opens it from storage, syncs it, and swaps it with the user. */
 export class SessionManager {

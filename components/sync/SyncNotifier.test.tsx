@@ -18,7 +18,7 @@ describe('SyncNotifier', () => {
       database.updateServerState({ planByEventId: { [TEST_EVENT_ID]: serverPlan } });
     });
 
-    expect(await screen.findByText(/^Seat taken.*Cy Lind is now unseated/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^Seat taken.*Cy Lind was unseated/)).toBeOnTheScreen();
   });
 
   it('closes a removed event’s screen with an explanation', async () => {

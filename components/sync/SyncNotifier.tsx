@@ -1,28 +1,17 @@
 import { StackActions } from '@react-navigation/native';
-import { uniq } from 'es-toolkit';
 import { useEffect, useRef } from 'react';
 
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useConfirmation } from '@/hooks/useConfirmation';
 import { useAppSelector, useAppStore } from '@/hooks/useStore';
 import { useToast } from '@/hooks/useToast';
-import { describeConflicts } from '@/lib/changes/syncMessages';
-import type { RootState } from '@/store/rootReducer';
+import { describeNotices } from '@/lib/changes/syncMessages';
 import { selectEventsById } from '@/store/selectors/events';
 import { selectSeatingPlan } from '@/store/selectors/plans';
 import { noticesShown } from '@/store/slices/notices';
-import type { SyncNotice } from '@/types/pendingChange';
 
 /** A toast replaces the previous one, so the next notices wait this long. */
 const NOTICE_DURATION_MS = 7000;
-const MAX_NOTICES_PER_TOAST = 2;
-
-function describeNotice(state: RootState, notice: SyncNotice): string[] {
-  if (notice.type === 'eventRemoved') return [];
-  if (notice.type === 'failure') return [`“${notice.description}” couldn’t be saved.`];
-  const seatingPlan = selectSeatingPlan(state, notice.eventId ?? '');
-  return describeConflicts(notice.description, notice.conflicts, seatingPlan);
-}
 
 /** Returns to the tabs when an event that has an open screen disappears. */
 function useRemovedEventExit(): void {
@@ -34,16 +23,17 @@ function useRemovedEventExit(): void {
     const removedIds = Object.keys(previousEventsRef.current).filter((id) => !(id in eventsById));
     previousEventsRef.current = eventsById;
     if (removedIds.length === 0) return;
+    // Outside the navigator, the state is undefined until the first navigation.
     const isOpen = navigation
       .getState()
-      .routes.some(
+      ?.routes.some(
         ({ params }) => params && 'eventId' in params && removedIds.includes(params.eventId ?? ''),
       );
     if (isOpen) navigation.dispatch(StackActions.popToTop());
   }, [eventsById, navigation]);
 }
 
-/** Shows each stored notice once, in order. */
+/** Shows each stored notice once. */
 function useNoticeDelivery(): void {
   const store = useAppStore();
   const requestConfirmation = useConfirmation();
@@ -54,8 +44,8 @@ function useNoticeDelivery(): void {
 
     function showNotices(): void {
       const state = store.getState();
-      const notices = state.notices.slice(0, MAX_NOTICES_PER_TOAST);
-      const message = uniq(notices.flatMap((notice) => describeNotice(state, notice))).join(' ');
+      const { notices } = state;
+      const message = describeNotices(notices, (eventId) => selectSeatingPlan(state, eventId));
       timer = notices.length > 0 ? setTimeout(showNotices, message ? NOTICE_DURATION_MS : 0) : null;
       if (message) showToast(message, { tone: 'error', durationMs: NOTICE_DURATION_MS });
       for (const notice of notices) {
@@ -68,7 +58,7 @@ function useNoticeDelivery(): void {
           cancelLabel: null,
         });
       }
-      if (notices.length > 0) store.dispatch(noticesShown(notices.length));
+      if (notices.length > 0) store.dispatch(noticesShown());
     }
 
     function scheduleNotices(): void {

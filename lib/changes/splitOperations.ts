@@ -6,10 +6,10 @@ import type { RecordOperation } from '@/types/change';
 
 import { getClaimedSeat, getSeatKey, getVacatedSeat } from './inspectOperation';
 
-export const MAX_COMMIT_OPERATION_COUNT = 150;
+const MAX_COMMIT_OPERATION_COUNT = 150;
 
 /** The rules look up each table at which a commit seats a guest, and get 20 lookups a commit. */
-export const MAX_COMMIT_TARGET_TABLE_COUNT = 10;
+const MAX_COMMIT_TARGET_TABLE_COUNT = 10;
 
 /** Seats are added in phase 0 and removed in phase 2, so that phase 1 can move guests. */
 function getPhase(operation: RecordOperation): number {

@@ -1,8 +1,10 @@
 /** The text that users see for refused changes and conflicts. */
+import { compact, uniq } from 'es-toolkit';
+
 import { FREE_GUEST_LIMIT, MAX_GUEST_COUNT, MAX_TABLE_COUNT } from '@/constants/limits';
 import { formatGuestName } from '@/lib/seating/names';
 import { formatList, formatNumber } from '@/lib/text/formatText';
-import type { Conflict, ConflictReason, FailureReason } from '@/types/pendingChange';
+import type { ConflictReason, FailureReason, SyncNotice } from '@/types/pendingChange';
 import type { SeatingPlan } from '@/types/seatingPlan';
 
 export interface FailureExplanation {
@@ -52,25 +54,44 @@ export function explainFailure(reason: FailureReason, isOwner: boolean): Failure
   return { ...TEXT_BY_FAILURE_REASON[reason], isUpgradable };
 }
 
-/** Returns one sentence for each kind of conflict that the change called `description` had. */
-export function describeConflicts(
-  description: string,
-  conflicts: Conflict[],
-  { guests }: SeatingPlan,
-): string[] {
-  function describeUnseated(reason: ConflictReason): string {
-    const names = conflicts
+function describeChanges(changes: { description: string }[], outcome: string): string {
+  const labels = uniq(changes.map(({ description }) => `“${description}”`));
+  return labels.length > 0 ? `${formatList(labels, 2)} ${outcome}.` : '';
+}
+
+/** Returns one sentence for each kind of failure or conflict among `notices`, as one message. */
+export function describeNotices(
+  notices: SyncNotice[],
+  getSeatingPlan: (eventId: string) => SeatingPlan,
+): string {
+  const conflicts = notices.flatMap((notice) =>
+    notice.type === 'conflict' ? notice.conflicts.map((conflict) => ({ ...conflict, notice })) : [],
+  );
+
+  /** Leaves out a guest who has been deleted since. */
+  function describeUnseated(reason: ConflictReason, cause: string): string {
+    const guests = conflicts
       .filter((conflict) => conflict.reason === reason)
-      .map(({ id }) => guests[id])
-      .map((guest) => (guest ? formatGuestName(guest) : 'a guest'));
-    return `${formatList(names)} ${names.length === 1 ? 'is' : 'are'} now unseated.`;
+      .flatMap(({ notice, id }) => getSeatingPlan(notice.eventId ?? '').guests[id] ?? []);
+    const names = uniq(guests).map(formatGuestName);
+    if (names.length === 0) return '';
+    return `${cause}, so ${formatList(names)} ${names.length === 1 ? 'was' : 'were'} unseated.`;
   }
 
-  const sentenceByReason: Record<ConflictReason, string> = {
-    seatTaken: `Seat taken: someone else got there first, so ${describeUnseated('seatTaken')}`,
-    seatRemoved: `Someone removed that seat, so ${describeUnseated('seatRemoved')}`,
-    superseded: `“${description}” clashed with a newer edit, so the newer one was kept.`,
-    deleted: `“${description}” involves something that has since been deleted.`,
-  };
-  return [...new Set(conflicts.map(({ reason }) => sentenceByReason[reason]))];
+  function describeDropped(reason: ConflictReason, outcome: string): string {
+    const matchingConflicts = conflicts.filter((conflict) => conflict.reason === reason);
+    return describeChanges(
+      matchingConflicts.map(({ notice }) => notice),
+      outcome,
+    );
+  }
+
+  const failures = notices.filter((notice) => notice.type === 'failure');
+  return compact([
+    describeChanges(failures, 'couldn’t be saved'),
+    describeUnseated('seatTaken', 'Seat taken: someone else got there first'),
+    describeUnseated('seatRemoved', 'Someone removed that seat'),
+    describeDropped('superseded', 'clashed with a newer edit, so the newer one was kept'),
+    describeDropped('deleted', 'involved something that has since been deleted'),
+  ]).join(' ');
 }

@@ -11,12 +11,9 @@ export const noticesSlice = createSlice({
   initialState,
   reducers: {
     eventRemovalNoticed(state, { payload: eventName }: PayloadAction<string>) {
-      // First, since the event's screens close at once.
-      state.unshift({ type: 'eventRemoved', eventName });
+      state.push({ type: 'eventRemoved', eventName });
     },
-    noticesShown(state, { payload: shownCount }: PayloadAction<number>) {
-      state.splice(0, shownCount);
-    },
+    noticesShown: () => initialState,
   },
   extraReducers: (builder) =>
     builder
@@ -27,9 +24,7 @@ export const noticesSlice = createSlice({
       })
       .addCase(changesFailed, (state, { payload }) => {
         const [change] = payload.changes;
-        // One notice at a time is enough, since the banner lists every failed change.
-        if (!change || state.some(({ type }) => type === 'failure')) return;
-        state.push({ type: 'failure', description: change.description });
+        if (change) state.push({ type: 'failure', description: change.description });
       }),
 });
 

@@ -9,6 +9,11 @@ import { queuePlanEdit } from './planEdits';
 import { queueChanges } from './queueChanges';
 import { purgeUnlistedEvents } from './serverUpdates';
 
+interface Refusal {
+  eventId: string | null;
+  reason: FailureReason;
+}
+
 export function dismissFailedChanges(changes: PendingChange[]): AppThunk {
   return (dispatch, getState) => {
     dispatch(changesDiscarded(changes.map(({ id }) => id)));
@@ -37,14 +42,11 @@ function requeueAction(changes: FailedAction): AppThunk<FailureReason | null> {
 
 /**
  * Queues the failed changes again, in order. One that a role or limit still prevents stays failed,
- * with the later ones of its event. Returns the first such change and its reason, or null.
+ * with the later ones of its event. Returns the first such refusal, or null.
  */
-export function retryFailedChanges(): AppThunk<{
-  eventId: string | null;
-  reason: FailureReason;
-} | null> {
+export function retryFailedChanges(): AppThunk<Refusal | null> {
   return (dispatch, getState) => {
-    const refusals: { eventId: string | null; reason: FailureReason }[] = [];
+    const refusals: Refusal[] = [];
     for (const changes of selectFailedActions(getState())) {
       const { eventId } = changes[0].payload;
       if (refusals.some((refusal) => refusal.eventId === eventId)) continue;

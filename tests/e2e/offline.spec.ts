@@ -121,7 +121,7 @@ test('the second person to take a seat is told, and their guest is unseated', as
 
   await page.context().setOffline(false);
 
-  await expect(page.getByText(/Seat taken.*Ann Lind is now unseated/)).toBeVisible();
+  await expect(page.getByText(/Seat taken.*Ann Lind was unseated/)).toBeVisible();
   await expect(getSeat(page, 'Table 1', 1)).toHaveAccessibleName(/Bo Lind/);
   await expect(getDrawerRow(page, 'Ann Lind')).toBeVisible();
 });

@@ -1,6 +1,6 @@
 import type { InitialState } from '@react-navigation/native';
 import { act, render } from '@testing-library/react-native';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 
 import { RootNavigator } from '@/app/navigation/RootNavigator';
 import { NavigationProviders } from '@/app/NavigationProviders';
@@ -83,14 +83,15 @@ export async function renderApp(options: RenderAppOptions = {}): Promise<Rendere
       (state) =>
         services.database !== database ||
         state.session.userId === null ||
-        (stores[0] ?? store) !== store ||
         (event ? selectIsPlanStored(state, eventId) : state.events.isLoaded),
     );
     useEffect(() => {
       stores.push(store);
       if (event) store.dispatch(currentEventChanged(eventId));
     }, [store]);
-    if (!isLoaded) return null;
+    const [wasLoaded, setWasLoaded] = useState(false);
+    if (isLoaded && !wasLoaded) setWasLoaded(true);
+    if (!wasLoaded) return null;
     return (
       <NavigationProviders initialState={initialState}>
         <RootNavigator />
