@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -19,6 +19,8 @@ interface ShiftBarProps {
   hasGuests: boolean;
   /** Absent for a viewer. */
   onShift?: (offset: number) => void;
+  /** Replaces the hint between the buttons. */
+  children?: ReactNode;
 }
 
 /** The close-up's toolbar while a guest is selected. */
@@ -32,7 +34,9 @@ export function SelectedGuestBar({
   return (
     <View style={styles.bar}>
       <View aria-live="polite" style={styles.text}>
-        <AppText weight="semibold">{formatGuestName(guest)}</AppText>
+        <AppText weight="semibold" numberOfLines={onUnseat ? 1 : undefined}>
+          {formatGuestName(guest)}
+        </AppText>
         <AppText variant="small" color="textSecondary">
           {[instruction, ...tags.map(({ name }) => name)].join(' · ')}
         </AppText>
@@ -48,7 +52,7 @@ function getHint(hasGuests: boolean, canEdit: boolean): string {
 }
 
 /** The close-up's toolbar while no guest is selected. */
-export function ShiftBar({ hasGuests, onShift }: ShiftBarProps): ReactElement {
+export function ShiftBar({ hasGuests, onShift, children }: ShiftBarProps): ReactElement {
   const canShift = hasGuests && onShift !== undefined;
   return (
     <View style={styles.bar}>
@@ -60,9 +64,13 @@ export function ShiftBar({ hasGuests, onShift }: ShiftBarProps): ReactElement {
           onPress={() => onShift(-1)}
         />
       )}
-      <AppText variant="small" color="textSecondary" align="center" style={styles.text}>
-        {getHint(hasGuests, onShift !== undefined)}
-      </AppText>
+      <View style={styles.text}>
+        {children ?? (
+          <AppText variant="small" color="textSecondary" align="center">
+            {getHint(hasGuests, onShift !== undefined)}
+          </AppText>
+        )}
+      </View>
       {canShift && (
         <IconButton
           icon="rotate-cw"

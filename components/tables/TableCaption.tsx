@@ -21,11 +21,11 @@ interface TableCaptionProps {
 }
 
 const NUMBER_FONT_SIZES: Record<DetailLevel, CaptionFontSizes> = {
-  overview: { maxTitleSize: 36, minTitleSize: 22, maxSubtitleSize: 26 },
+  overview: { maxTitleSize: 39, minTitleSize: 22, maxSubtitleSize: 29 },
   detail: { maxTitleSize: 24, minTitleSize: 11, maxSubtitleSize: 14 },
 };
 const NAME_FONT_SIZES: Record<DetailLevel, CaptionFontSizes> = {
-  overview: { ...NUMBER_FONT_SIZES.overview, maxTitleSize: 31 },
+  overview: { ...NUMBER_FONT_SIZES.overview, maxTitleSize: 33 },
   detail: { ...NUMBER_FONT_SIZES.detail, maxTitleSize: 18 },
 };
 

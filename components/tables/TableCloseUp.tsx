@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
-import { IconButton } from '@/components/ui/IconButton';
+import { Button } from '@/components/ui/Button';
 import { MIN_TOUCH_TARGET } from '@/constants/theme';
 import { usePreviewSize } from '@/hooks/tables/usePreviewSize';
 import { useBackButton } from '@/hooks/useBackButton';
@@ -30,7 +30,7 @@ interface TableCloseUpProps {
   actions?: CloseUpActions;
 }
 
-const HEIGHT_FRACTION = { editor: 0.305, viewer: 0.42 };
+const HEIGHT_FRACTION = { editor: 0.29, viewer: 0.36 };
 
 /** One table with its guests. A table that is too large to touch can be zoomed and scrolled. */
 export function TableCloseUp({
@@ -69,7 +69,7 @@ export function TableCloseUp({
   }
 
   return (
-    <PreviewPanel>
+    <PreviewPanel style={[styles.panel, isZoomed && styles.zoomedPanel]}>
       <ScrollView horizontal scrollEnabled={isZoomed} keyboardShouldPersistTaps="handled">
         <CloseUpTable
           table={table}
@@ -84,15 +84,6 @@ export function TableCloseUp({
           onDrop={moveGuest}
         />
       </ScrollView>
-      {canZoom && (
-        <IconButton
-          icon={isZoomed ? 'zoom-out' : 'zoom-in'}
-          label={isZoomed ? 'Show the whole table' : 'Zoom in on the seats'}
-          isFloating
-          onPress={() => setIsZoomRequested(!isZoomed)}
-          style={styles.zoomButton}
-        />
-      )}
       {selectedGuest ? (
         <SelectedGuestBar
           guest={selectedGuest}
@@ -101,12 +92,24 @@ export function TableCloseUp({
           onUnseat={actions && (() => unseatGuest(selectedGuest.id))}
         />
       ) : (
-        <ShiftBar hasGuests={occupants.some(Boolean)} onShift={actions?.shiftGuests} />
+        <ShiftBar hasGuests={occupants.some(Boolean)} onShift={actions?.shiftGuests}>
+          {canZoom ? (
+            <Button
+              label={isZoomed ? 'Zoom out' : 'Zoom in'}
+              icon={isZoomed ? 'zoom-out' : 'zoom-in'}
+              variant="text"
+              size="small"
+              onPress={() => setIsZoomRequested(!isZoomed)}
+            />
+          ) : null}
+        </ShiftBar>
       )}
     </PreviewPanel>
   );
 }
 
 const styles = StyleSheet.create({
-  zoomButton: { position: 'absolute', top: 8, right: 8 },
+  panel: { paddingTop: 6 },
+  // The toolbar moves above a zoomed table, which can be taller than the screen.
+  zoomedPanel: { flexDirection: 'column-reverse' },
 });

@@ -54,7 +54,10 @@ export function useTableActions(
     if (!(await draft.form.trigger(undefined, { shouldFocus: true }))) return false;
     if (!(await confirmOverflow(draft.overflowGuests, 'Unseat and save'))) return false;
     const details = tableDetailsSchema.parse(draft.form.getValues());
-    return submitChange(updateTable(getSeatingPlan(), table.id, details, draft.seatRequests));
+    const change = updateTable(getSeatingPlan(), table.id, details, draft.seatRequests);
+    if (!submitChange(change)) return false;
+    draft.resetDraft(details);
+    return true;
   }
 
   async function saveAndClose(): Promise<void> {

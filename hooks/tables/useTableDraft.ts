@@ -23,6 +23,7 @@ export interface TableDraft extends SeatArrangement {
   hasUnsavedChanges: boolean;
   /** Adds the seat moves that `buildChange` returns for the draft's plan to the draft. */
   moveGuests: (buildChange: (draftPlan: SeatingPlan) => Change) => void;
+  resetDraft: (savedDetails: TableDetails) => void;
 }
 
 /** Holds the unsaved edits to `table`. Fields and guests that were not edited follow the plan. */
@@ -46,6 +47,11 @@ export function useTableDraft(seatingPlan: SeatingPlan, table: Table): TableDraf
     setSeatRequests({ ...seatRequests, ...Object.fromEntries(relocations), ...newMoves });
   }
 
+  function resetDraft(savedDetails: TableDetails): void {
+    form.reset(savedDetails, { keepDirtyValues: false });
+    setSeatRequests({});
+  }
+
   return {
     ...arrangeSeats(seatingPlan, table, seatCount, seatRequests),
     form,
@@ -53,5 +59,6 @@ export function useTableDraft(seatingPlan: SeatingPlan, table: Table): TableDraf
     seatRequests,
     hasUnsavedChanges: Object.keys({ ...form.formState.dirtyFields, ...unsavedMoves }).length > 0,
     moveGuests,
+    resetDraft,
   };
 }

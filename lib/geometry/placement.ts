@@ -93,9 +93,9 @@ export function positionOnGrid<Geometry extends TableGeometry>(
     height: Math.round(Math.max(...footprints.map(({ height }) => height))),
   };
   const tableObstacles = getTableObstacles(seatingPlan);
-  const lowestTable = maxBy(tableObstacles, ({ y }) => y);
+  const lowestTable = maxBy(tableObstacles, ({ y, height }) => y + height);
   const firstCell = buildCenteredBox(ORIGIN, cellSize);
-  const top = (lowestTable ?? firstCell).y;
+  const top = lowestTable ? lowestTable.y + lowestTable.height - cellSize.height : firstCell.y;
   const { x: left, width } = lowestTable ? mergeBoxes(tableObstacles) : firstCell;
   const columnCount = Math.max(
     lowestTable ? 2 : 1,

@@ -41,8 +41,6 @@ test('Table Edit', async ({ page }) => {
   await captureState(page, 'tables-edit');
   await getButton(sheet, /^Seat 1,/).tap();
   await captureState(page, 'tables-edit-selected');
-  await getButton(sheet, /^Clear table/).scrollIntoViewIfNeeded();
-  await captureState(page, 'tables-edit-actions');
   await getButton(sheet, /^Swap guests/).tap();
   await captureState(page, 'tables-swap');
 });
@@ -74,9 +72,8 @@ test('a rotated 30-seat table with long and non-Latin names', async ({ page }) =
   );
   await openSeededEvent(page, { seatingPlan: buildSeatingPlan({ tables: [table], guests }) });
   const sheet = await openItemSheet(page, table.label);
-  await getButton(sheet, /^Seat 1,/).tap();
   await captureState(page, 'tables-large');
-  await getButton(sheet, 'Zoom in on the seats').tap();
+  await getButton(sheet, 'Zoom in').tap();
   await captureState(page, 'tables-large-zoomed');
 });
 

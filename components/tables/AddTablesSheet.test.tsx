@@ -1,0 +1,27 @@
+import { screen } from '@testing-library/react-native';
+
+import { getSortedTables } from '@/lib/seating/queries';
+import { fillField, pressControls } from '@/tests/support/planSheets';
+import { renderApp } from '@/tests/support/renderApp';
+
+it('summarizes the tables as the fields change', async () => {
+  await renderApp({ route: 'Plan' });
+
+  await pressControls('Add many', '15 tables', 'Increase seats per table');
+
+  expect(screen.getByText('Tables 1–15 · 135 seats')).toBeVisible();
+});
+
+it('adds tables with the chosen style and first number', async () => {
+  const { getSeatingPlan } = await renderApp({ route: 'Plan' });
+  await pressControls('Add many', 'Rectangle', /^Seats on one side/);
+
+  await fillField('Tables', '2');
+  await fillField('First table number', '21');
+  await pressControls('Add 2 tables');
+
+  expect(getSortedTables(getSeatingPlan())).toMatchObject([
+    { label: '21', shape: 'rectangle', isOneSided: true },
+    { label: '22', shape: 'rectangle', isOneSided: true },
+  ]);
+});
