@@ -48,10 +48,10 @@ export function GuestDrawer({ state, actions, guestDrag }: GuestDrawerProps): Re
   useEffect(() => {
     hiddenFraction.set(
       withTiming(isVisible ? 0 : 1, SLIDE_CONFIG, (isFinished) => {
-        if (isFinished && !isDrawerOpen) scheduleOnRN(setIsMounted, false);
+        if (isFinished && !isDrawerOpen && !isDragging) scheduleOnRN(setIsMounted, false);
       }),
     );
-  }, [hiddenFraction, isDrawerOpen, isVisible]);
+  }, [hiddenFraction, isDragging, isDrawerOpen, isVisible]);
   const slideStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: hiddenFraction.get() * (drawerWidth + SHADOW_EXTENT) }],
   }));

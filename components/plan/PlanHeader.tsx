@@ -107,11 +107,9 @@ export function PlanHeader({ state }: { state: PlanState }): ReactElement {
   return (
     <View
       onLayout={({ nativeEvent }) => state.layout.reportHeaderHeight(nativeEvent.layout.height)}
-      style={[
-        styles.header,
-        { paddingTop: insets.top, backgroundColor: colors.surface, borderColor: colors.divider },
-      ]}
+      style={[styles.header, { backgroundColor: colors.surface, borderColor: colors.divider }]}
     >
+      <View style={{ height: insets.top }} />
       {state.selection.guestIds.length > 0 ? (
         <SelectionHeader state={state} />
       ) : (

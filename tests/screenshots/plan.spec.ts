@@ -14,6 +14,7 @@ import {
 import { getButton, openEvent, openSeededEvent, signIn } from '@/tests/e2e/support/session';
 import { longPress, startTouch } from '@/tests/e2e/support/touch';
 import { createAccount } from '@/tests/support/accounts';
+import { buildConstraint } from '@/tests/support/builders';
 
 import { captureState } from './captureState';
 
@@ -62,6 +63,19 @@ test('drags', async ({ page }) => {
   const guestTouch = await startTouch(page, getSeat(page, 'Table 6', 4));
   await guestTouch.moveTo(getSeat(page, 'Table 6', 1));
   await page.screenshot({ path: getDragScreenshotPath('swap-drag') });
+});
+
+test('constraint warning', async ({ page }) => {
+  const guestIds = Object.values(WEDDING_SEED.seatingPlan.guests)
+    .filter(({ firstName }) => ['Li', 'Kenji'].includes(firstName))
+    .map(({ id }) => id);
+  const constraint = buildConstraint({ type: 'differentTable', guestIds });
+  const seatingPlan = { ...WEDDING_SEED.seatingPlan, constraints: { [constraint.id]: constraint } };
+  await openSeededEvent(page, { ...WEDDING_SEED, seatingPlan });
+  await openDrawer(page);
+  const touch = await startDrawerDrag(page, 'Chen family');
+  await touch.moveTo(getTable(page, 'Table 6'));
+  await page.screenshot({ path: getDragScreenshotPath('constraint-warning') });
 });
 
 test('menu, tag highlight, day-of mode and offline', async ({ page, context }) => {
