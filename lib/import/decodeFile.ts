@@ -1,5 +1,7 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
-import { countBy, partition } from 'es-toolkit';
+import { countBy } from 'es-toolkit';
+
+import { sortByKey } from '@/lib/text/compareText';
 
 import { ImportError, MAX_FILE_BYTES, REFUSALS } from './importError';
 
@@ -60,15 +62,14 @@ export function listEncodingOptions(bytes: Uint8Array): EncodingOption[] {
       ? []
       : [{ ...option, words: listNonAsciiWords(text) }];
   });
-  // Encodings share many letters, so the words that only one of them produces come first.
+  // Encodings share many letters, so distinguishing words come first, and single symbols last.
   const optionCountByWord = countBy(
     options.flatMap(({ words }) => words),
     (word) => word,
   );
   return options.map(({ words, ...option }) => ({
     ...option,
-    sample: partition(words, (word) => optionCountByWord[word] === 1)
-      .flat()
+    sample: sortByKey(words, (word) => `${Number(word.length === 1)}${optionCountByWord[word]}`)
       .slice(0, SAMPLE_WORD_COUNT)
       .join(', '),
   }));
