@@ -56,6 +56,14 @@ describe('the list', () => {
     expect(screen.queryByText('Other events')).toBeNull();
   });
 
+  it('opens the guest list from the only event’s shortcut', async () => {
+    await renderApp({ seatingPlan });
+
+    await pressButton(/^Guest list/);
+
+    expect(screen.getAllByText('Ann Lind')).toHaveLength(2);
+  });
+
   it('offers Pro instead of a second free event', async () => {
     await renderApp({ profile: { plan: 'free' } });
 

@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 
+import { EventListSkeleton } from '@/components/events/EventListSkeleton';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -42,18 +42,21 @@ export function ProfileLoader(): ReactElement {
           <Button label="Sign out" variant="text" onPress={signOut} />
         </EmptyState>
       ) : (
-        <View style={styles.loading}>
-          <BrandMark size={72} />
-          <AppText role="status" variant="bodyLarge" color="textSecondary" align="center">
-            Getting your account ready…
-          </AppText>
-          <ActivityIndicator aria-label="Loading" />
-        </View>
+        <>
+          <View style={styles.header}>
+            <BrandMark size={44} />
+            <AppText role="status" variant="bodyLarge" color="textSecondary" style={styles.status}>
+              Getting your account ready…
+            </AppText>
+          </View>
+          <EventListSkeleton />
+        </>
       )}
     </ScrollScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  loading: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 20 },
+  header: { flexDirection: 'row', alignItems: 'center', gap: 12, marginTop: 8, marginBottom: 4 },
+  status: { flex: 1 },
 });

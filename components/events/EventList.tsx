@@ -10,6 +10,7 @@ import { groupEvents } from '@/lib/events/groupEvents';
 import type { SeatingEvent } from '@/types/event';
 
 import { EventListItem } from './EventListItem';
+import { EventShortcuts } from './EventShortcuts';
 
 type Row =
   { type: 'heading'; title: string } | { type: 'featured' | 'compact'; event: SeatingEvent };
@@ -45,6 +46,7 @@ export function EventList({
   onOpenMenu,
 }: EventListProps): ReactElement {
   const rows = useMemo(() => buildRows(events, now), [events, now]);
+  const onlyEvent = events.length === 1 ? events[0] : undefined;
   return (
     <FlashList
       data={rows}
@@ -53,6 +55,8 @@ export function EventList({
       // An event restored or added at the top must scroll into view.
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={ReceivedInvites}
+      ListFooterComponent={onlyEvent && <EventShortcuts eventId={onlyEvent.id} />}
+      ListFooterComponentStyle={styles.footer}
       ListEmptyComponent={placeholder}
       contentContainerStyle={[styles.content, { paddingBottom: bottomInset }]}
       renderItem={({ item: row }) =>
@@ -77,5 +81,6 @@ export function EventList({
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: GUTTER, paddingTop: 10 },
-  heading: { paddingTop: 12, paddingBottom: 12 },
+  heading: { paddingVertical: 12 },
+  footer: { paddingVertical: 8 },
 });

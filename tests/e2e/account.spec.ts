@@ -16,17 +16,11 @@ import { buildGuest, buildSeatingPlan } from '@/tests/support/builders';
 import { buildNameCsv } from '@/tests/support/importFiles';
 import { readServerPlan } from '@/tests/support/readServerPlan';
 
-import {
-  createEvent,
-  openTab,
-  setFakeSetting,
-  submitDisplayName,
-  submitGuestName,
-} from './support/account';
+import { createEvent, openTab, setFakeSetting, signUp, submitGuestName } from './support/account';
 import { expect, test } from './support/fixtures';
 import { getTextbox, openGuestsTab } from './support/guests';
 import { chooseCsvFile } from './support/import';
-import { getButton, openSeededEvent, signIn, submitSignInCode } from './support/session';
+import { getButton, openSeededEvent, signIn } from './support/session';
 
 /** Opens the Guests tab of a free account's event, and returns the event's id. */
 async function openFreeEvent(page: Page, guestCount: number): Promise<string> {
@@ -148,9 +142,7 @@ test('the same address reaches the same account by provider and by code', async 
   openSecondDevice,
 }) => {
   const email = createUniqueEmail();
-  await page.goto('/');
-  await submitSignInCode(page, email);
-  await submitDisplayName(page, 'Noor Haver');
+  await signUp(page, email, 'Noor Haver');
   await createEvent(page, 'Spring Dinner');
 
   const secondPage = await openSecondDevice();

@@ -15,13 +15,13 @@ import {
   chooseEventOption,
   createEvent,
   openTab,
-  submitDisplayName,
+  signUp,
   submitGuestName,
 } from './support/account';
 import { expect, test } from './support/fixtures';
 import { getTextbox } from './support/guests';
 import { dragFromDrawer, getSeat, getTable, openDrawer, zoomToTable } from './support/plan';
-import { getButton, openEvent, signIn, submitSignInCode } from './support/session';
+import { getButton, openEvent, signIn } from './support/session';
 
 function buildNamedPlan(label: string, firstName: string): SeatingPlan {
   return buildSeatingPlan({
@@ -66,9 +66,7 @@ test('a new user’s plan survives a reload and appears on a second device', asy
   openSecondDevice,
 }) => {
   const email = createUniqueEmail();
-  await page.goto('/');
-  await submitSignInCode(page, email);
-  await submitDisplayName(page, 'Noor Haver');
+  await signUp(page, email, 'Noor Haver');
   await createEvent(page, 'Spring Dinner');
 
   await getButton(page, 'Add tables').tap();

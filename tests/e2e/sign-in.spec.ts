@@ -5,7 +5,7 @@ import { takeSignInCode } from '@/dev/backend/inbox';
 import { getSignInCodeRef } from '@/functions/src/documents';
 import { createAccount, createUniqueEmail } from '@/tests/support/accounts';
 
-import { openTab, setFakeSetting, submitDisplayName } from './support/account';
+import { openTab, setFakeSetting, signUp } from './support/account';
 import { expect, test } from './support/fixtures';
 import { getButton, signIn, submitSignInCode } from './support/session';
 
@@ -21,9 +21,7 @@ async function enterCode(page: Page, code: string): Promise<void> {
 test('a new user is asked their name only once', async ({ page, openSecondDevice }) => {
   const email = createUniqueEmail();
   const profileQuery = getEmulatorAdmin().firestore.collection('users').where('email', '==', email);
-  await page.goto('/');
-  await submitSignInCode(page, email);
-  await submitDisplayName(page, 'Noor Haver');
+  await signUp(page, email, 'Noor Haver');
   await expect
     .poll(async () => (await profileQuery.get()).docs[0]?.get('displayName'))
     .toBe('Noor Haver');

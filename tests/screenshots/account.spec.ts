@@ -140,6 +140,25 @@ test('events', async ({ page, context }) => {
   await captureState(page, 'settings-sign-out');
 });
 
+test('duplicating beyond the free limit', async ({ page }) => {
+  const collaborator = await createAccount({ plan: 'free' });
+  await writeEvent({
+    owner: await createAccount(),
+    collaborators: [collaborator],
+    name: 'Maya & Jonas',
+    date: getDayFromToday(23),
+    venueNote: 'The Orangery',
+    seatingPlan: buildSamplePlan(WEDDING),
+  });
+  await signIn(page, collaborator.email);
+  await captureState(page, 'events-single');
+
+  await chooseEventOption(page, 'Maya & Jonas', 'Duplicate');
+  await page.getByRole('radio', { name: 'Layout and guests' }).tap();
+  await expect(getButton(page, 'Upgrade to Pro')).toBeVisible();
+  await captureState(page, 'events-duplicate-limit');
+});
+
 test('settings', async ({ page, context }) => {
   const owner = await createAccount({ plan: 'free' });
   const partner = await createAccount({ displayName: 'Jonas Weber' });

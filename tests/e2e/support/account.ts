@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import type { FakeSettings } from '@/dev/fakes/fakeSettings';
 
-import { getButton } from './session';
+import { getButton, submitSignInCode } from './session';
 
 /** Chooses the result of the sign-in or billing fake on a loaded page. */
 export async function setFakeSetting<Name extends keyof FakeSettings>(
@@ -22,6 +22,13 @@ export async function openTab(page: Page, name: 'Events' | 'Guests' | 'Settings'
 export async function submitDisplayName(page: Page, displayName: string): Promise<void> {
   await page.getByRole('textbox', { name: 'Your name' }).fill(displayName);
   await getButton(page, 'Continue').tap();
+}
+
+/** Loads the app and creates an account for the unused address `email`. */
+export async function signUp(page: Page, email: string, displayName: string): Promise<void> {
+  await page.goto('/');
+  await submitSignInCode(page, email);
+  await submitDisplayName(page, displayName);
 }
 
 /** Creates an event from the Events tab and waits for its Plan. */
