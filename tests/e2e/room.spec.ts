@@ -5,8 +5,8 @@ import type { FloorObject } from '@/types/seatingPlan';
 import { expect, test } from './support/fixtures';
 import { getTable } from './support/plan';
 import { getButton, openSeededEvent } from './support/session';
-import { getField, openItemSheet, openRoomSheet } from './support/tables';
-import { dragTo, getCenter } from './support/touch';
+import { dragWithoutFling, getField, openItemSheet, openRoomSheet } from './support/tables';
+import { getCenter } from './support/touch';
 
 const danceFloor = buildFloorObject({ y: 400, width: 320, height: 320 });
 const seatingPlan = buildSeatingPlan({ tables: [buildTable()], floorObjects: [danceFloor] });
@@ -32,7 +32,7 @@ test('renames, resizes and rotates a floor object', async ({ page }) => {
   const sheet = await openItemSheet(page, 'Dance floor');
 
   const corner = await getCenter(sheet.getByTestId('resize-handle'));
-  await dragTo(page, corner, { x: corner.x + 42, y: corner.y - 21 });
+  await dragWithoutFling(page, corner, { x: corner.x + 42, y: corner.y - 21 });
   await getField(sheet, 'Name').fill('Ceilidh');
   await getButton(sheet, 'Decrease rotation').tap();
   await getButton(sheet, 'Save').tap();

@@ -5,11 +5,7 @@ import { buildSeatedGuests, getSeatedNames } from '@/tests/support/seatedGuests'
 import { expect, test } from './support/fixtures';
 import { getTable } from './support/plan';
 import { getButton, openSeededEvent } from './support/session';
-import { getField, openItemSheet } from './support/tables';
-import { startTouch } from './support/touch';
-
-/** Chromium treats an earlier release as a fling, and ignores the tap that follows one. */
-const FLING_TIMEOUT_MS = 200;
+import { dragWithoutFling, getField, openItemSheet } from './support/tables';
 
 const table = buildTable({ seatCount: 6 });
 const initialNames = ['Ann', 'Bo', null, 'Cy', null, 'Di'];
@@ -76,10 +72,11 @@ test('a drag in the close-up swaps two guests', async ({ page }) => {
   const { eventId } = await openSeededEvent(page, { seatingPlan });
   const sheet = await openItemSheet(page, 'Table 1');
 
-  const touch = await startTouch(page, getButton(sheet, 'Seat 1, Ann Lind'));
-  await touch.moveTo(getButton(sheet, 'Seat 4, Cy Lind'));
-  await page.waitForTimeout(FLING_TIMEOUT_MS);
-  await touch.release();
+  await dragWithoutFling(
+    page,
+    getButton(sheet, 'Seat 1, Ann Lind'),
+    getButton(sheet, 'Seat 4, Cy Lind'),
+  );
   await expect(getButton(sheet, 'Seat 4, Ann Lind')).toBeVisible();
   await getButton(sheet, 'Save').tap();
 
