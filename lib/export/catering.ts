@@ -1,8 +1,9 @@
-import { chunk, countBy } from 'es-toolkit';
+import { chunk } from 'es-toolkit';
 
 import { type Html, html } from '@/lib/html';
 import { formatTableName } from '@/lib/seating/names';
 import {
+  countGuestsByTagId,
   getGuestTags,
   getSeatedGuests,
   getSortedTables,
@@ -39,11 +40,10 @@ function buildCountRow(
   guests: readonly Guest[],
   isTotal = false,
 ): CountRow {
-  const tags = guests.flatMap((guest) => getGuestTags(seatingPlan, guest.id));
   return {
     label,
     guestCount: guests.length,
-    countByTagId: countBy(tags, (tag) => tag.id),
+    countByTagId: countGuestsByTagId(seatingPlan, guests),
     isTotal,
   };
 }
