@@ -29,6 +29,7 @@ function FloatingTabBar({ state, descriptors, navigation }: BottomTabBarProps): 
   const tabBarStyle = StyleSheet.flatten(
     descriptors[focusedRouteKey]?.options.tabBarStyle as ViewStyle,
   );
+  const isVisible = tabBarStyle?.display !== 'none';
   const items = state.routes.map((route) => ({
     icon: ICON_BY_TAB[route.name as keyof TabParamList],
     label: route.name,
@@ -36,8 +37,8 @@ function FloatingTabBar({ state, descriptors, navigation }: BottomTabBarProps): 
     onPress: () => navigation.navigate(route.name),
   }));
   return (
-    <BottomDock onHeightChange={reportHeight}>
-      {tabBarStyle?.display !== 'none' && <ActionBar role="tablist" items={items} />}
+    <BottomDock hasBackdrop={isVisible} onHeightChange={reportHeight}>
+      {isVisible && <ActionBar role="tablist" items={items} />}
     </BottomDock>
   );
 }

@@ -11,8 +11,10 @@ import { useToastPosition } from '@/hooks/useToastPosition';
 
 interface BottomDockProps {
   children?: ReactNode;
-  /** Adds a backdrop and follows the keyboard. */
+  /** Follows the keyboard. */
   isFormFooter?: boolean;
+  /** Fades out the content that scrolls behind the dock. Defaults to `isFormFooter`. */
+  hasBackdrop?: boolean;
   /** Receives the distance from the screen's bottom edge to the dock's top, for content padding. */
   onHeightChange?: (height: number) => void;
 }
@@ -23,6 +25,7 @@ const GAP = 12;
 export function BottomDock({
   children,
   isFormFooter = false,
+  hasBackdrop = isFormFooter,
   onHeightChange,
 }: BottomDockProps): ReactElement {
   const { gradient } = useTheme();
@@ -44,10 +47,11 @@ export function BottomDock({
         enabled={isFormFooter}
         offset={{ opened: paddingBottom - GAP }}
       >
-        {isFormFooter && (
+        {hasBackdrop && (
           <LinearGradient
             colors={[`${gradient[2]}00`, gradient[2]]}
             locations={[0, 0.4]}
+            pointerEvents="none"
             style={StyleSheet.absoluteFill}
           />
         )}

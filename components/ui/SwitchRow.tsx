@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Switch } from 'react-native-paper';
+
+import { useTheme } from '@/hooks/useTheme';
 
 import { ListRow, type ListRowProps } from './ListRow';
 
@@ -14,6 +15,7 @@ interface SwitchRowProps extends Pick<
 
 /** A row whose whole area toggles its switch. */
 export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): ReactElement {
+  const { colors } = useTheme();
   return (
     <ListRow
       {...rowProps}
@@ -21,8 +23,21 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): Rea
       aria-checked={value}
       onPress={() => onChange(!value)}
       trailing={
-        <View aria-hidden style={styles.indicator}>
-          <Switch value={value} />
+        <View
+          style={[
+            styles.track,
+            value
+              ? {
+                  alignItems: 'flex-end',
+                  backgroundColor: colors.primary,
+                  borderColor: colors.primary,
+                }
+              : { borderColor: colors.outline },
+          ]}
+        >
+          <View
+            style={[styles.thumb, { backgroundColor: value ? colors.onPrimary : colors.outline }]}
+          />
         </View>
       }
     />
@@ -30,5 +45,13 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): Rea
 }
 
 const styles = StyleSheet.create({
-  indicator: { pointerEvents: 'none' },
+  track: {
+    width: 48,
+    height: 28,
+    justifyContent: 'center',
+    paddingHorizontal: 3,
+    borderWidth: 1.5,
+    borderRadius: 14,
+  },
+  thumb: { width: 20, height: 20, borderRadius: 10 },
 });
