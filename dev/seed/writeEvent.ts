@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { retry } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
 
 import { EMPTY_SEATING_PLAN } from '@/lib/seating/emptySeatingPlan';
@@ -9,6 +10,8 @@ import type { EventDetails, MemberRole } from '@/types/event';
 import type { SeatingPlan } from '@/types/seatingPlan';
 
 import { getEmulatorAdmin } from '../backend/emulatorAdmin';
+
+const COMMIT_RETRY_COUNT = 2;
 
 export interface EventSeed extends Partial<EventDetails> {
   owner: UserProfile;
@@ -83,6 +86,7 @@ export async function writeEvent({
     }
   }
 
-  await batch.commit();
+  // The emulator fails a commit when another client's listener closes during it.
+  await retry(() => batch.commit(), COMMIT_RETRY_COUNT);
   return eventId;
 }
