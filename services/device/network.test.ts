@@ -1,19 +1,11 @@
-import { DeviceEventEmitter } from 'react-native';
+import { DeviceEventEmitter, NativeModules } from 'react-native';
 
 import { waitUntil } from '@/tests/support/waitUntil';
 
 import { createNetworkService } from './network';
 
-// NetInfo's JavaScript runs for real, on a mock of its native module.
-jest.mock('@react-native-community/netinfo/src/internal/nativeModule', () => ({
-  __esModule: true,
-  default: {
-    configure: jest.fn(),
-    addListener: jest.fn(),
-    removeListeners: jest.fn(),
-    getCurrentState: async () => ({ type: 'wifi', isConnected: true, details: {} }),
-  },
-}));
+// NetInfo's JavaScript runs for real, on jest-expo's mock of its native module.
+NativeModules.RNCNetInfo.getCurrentState.mockResolvedValue({ type: 'wifi', isConnected: true });
 
 describe('createNetworkService', () => {
   const listener = jest.fn();

@@ -4,8 +4,8 @@ import { updateGuest } from '@/lib/guests/guestEdits';
 import { launchMockDevice, type MockDevice } from '@/tests/support/launchMockDevice';
 import { createMockStorage } from '@/tests/support/mocks/storage';
 
-import { createEvent } from '../thunks/eventEdits';
 import { SEND_TIMEOUT_MS } from './startReplay';
+import { createEvent } from '../thunks/eventEdits';
 
 const HOUR_MS = 3_600_000;
 

@@ -2,9 +2,9 @@ import { buildEvent, TEST_EVENT_ID, TEST_USER_ID } from '@/tests/support/builder
 import { buildAddGuestsChange } from '@/tests/support/changes';
 import { launchMockDevice } from '@/tests/support/launchMockDevice';
 
-import { selectEvent } from '../selectors/events';
 import { createEvent, deleteEvent, restoreEvent, updateEvent } from './eventEdits';
 import { dismissFailedChanges } from './failedChanges';
+import { selectEvent } from '../selectors/events';
 
 const DETAILS = { name: 'Gala', date: null, venueNote: null };
 

@@ -10,9 +10,9 @@ import {
 } from '@/tests/support/changes';
 import { launchMockDevice } from '@/tests/support/launchMockDevice';
 
-import { selectLatestExport } from '../selectors/plans';
 import { retryFailedChanges } from './failedChanges';
 import { recordExport, stepHistory } from './planEdits';
+import { selectLatestExport } from '../selectors/plans';
 
 const VIEWED_EVENT = { ownerId: 'owner', memberIds: ['owner', TEST_USER_ID] };
 const SEAT_CY = assignSeat(SMALL_PLAN, 'cy', FREE_SEAT);

@@ -97,7 +97,7 @@ export function createMockDatabase({ events = [], ...seed }: MockDatabaseSeed = 
         cursorByClientId[clientId] = cursor;
         notifySubscribers();
       }
-      return { status: 'committed', conflicts: cursor.conflicts };
+      return { status: 'committed' as const, conflicts: cursor.conflicts };
     }),
     fetchEventSummary: jest.fn(async (eventId) => summarizePlan(getPlan(eventId))),
     fetchServerTime: jest.fn(async () => Date.now()),
