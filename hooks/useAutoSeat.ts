@@ -4,9 +4,9 @@ import {
   type AutoSeatSummary,
   buildAutoSeatChange,
   summarizeAutoSeat,
-} from '@/lib/auto-seat/autoSeatResult';
-import { runSolver } from '@/lib/auto-seat/runSolver';
-import type { SeatByGuestId } from '@/lib/auto-seat/solveAutoSeat';
+} from '@/lib/autoSeat/autoSeatResult';
+import { runSolver } from '@/lib/autoSeat/runSolver';
+import type { SeatByGuestId } from '@/lib/autoSeat/solveAutoSeat';
 import { applyChange } from '@/lib/changes/applyChange';
 import { getSeatingCounts } from '@/lib/seating/queries';
 import { formatCount } from '@/lib/text/formatText';

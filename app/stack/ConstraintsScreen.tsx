@@ -2,10 +2,10 @@ import { type ReactElement, useState } from 'react';
 
 import { ConstraintRow } from '@/components/constraints/ConstraintRow';
 import { NewConstraintButtons } from '@/components/constraints/NewConstraintButtons';
-import { CardList } from '@/components/guests/CardList';
 import { EventGate } from '@/components/sync/EventGate';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { BottomDock } from '@/components/ui/BottomDock';
+import { CardList } from '@/components/ui/CardList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CardList } from '@/components/guests/CardList';
 import { AppText } from '@/components/ui/AppText';
+import { CardList } from '@/components/ui/CardList';
 import { Chip } from '@/components/ui/Chip';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { Sheet } from '@/components/ui/Sheet';

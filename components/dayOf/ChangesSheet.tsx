@@ -1,8 +1,8 @@
 import { type ReactElement, useMemo } from 'react';
 
-import { CardList } from '@/components/guests/CardList';
 import { AppText } from '@/components/ui/AppText';
 import { Button, type ButtonProps } from '@/components/ui/Button';
+import { CardList } from '@/components/ui/CardList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow, type ListRowProps } from '@/components/ui/ListRow';

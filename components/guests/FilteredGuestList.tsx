@@ -4,6 +4,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button, type ButtonProps } from '@/components/ui/Button';
+import { CardList } from '@/components/ui/CardList';
 import { Notice } from '@/components/ui/Notice';
 import { MIN_TOUCH_TARGET } from '@/constants/theme';
 import { useGuestSearch } from '@/hooks/guests/useGuestSearch';
@@ -14,7 +15,6 @@ import { formatListSummary } from '@/lib/guests/listSummary';
 import { getGuestTable, getGuestTags, getSeatingCounts } from '@/lib/seating/queries';
 import type { SeatingPlan } from '@/types/seatingPlan';
 
-import { CardList } from './CardList';
 import { GuestFilterBar } from './GuestFilterBar';
 import { GuestRow } from './GuestRow';
 

@@ -2,6 +2,7 @@ import { partition } from 'es-toolkit';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { CardList } from '@/components/ui/CardList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SearchField } from '@/components/ui/SearchField';
 import { Sheet } from '@/components/ui/Sheet';
@@ -13,7 +14,6 @@ import { useSeatingPlan } from '@/hooks/useSeatingPlan';
 import { getGuestTable, getGuestTags, needsSeat } from '@/lib/seating/queries';
 import type { Guest } from '@/types/seatingPlan';
 
-import { CardList } from './CardList';
 import { GuestRow } from './GuestRow';
 
 interface GuestPickerSheetProps {

@@ -2,12 +2,11 @@ import type { ReactElement } from 'react';
 
 import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
+import { CardList } from '@/components/ui/CardList';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { ListRow } from '@/components/ui/ListRow';
 import { formatGuestName, formatInitials, formatSeatName } from '@/lib/seating/names';
 import type { Guest } from '@/types/seatingPlan';
-
-import { CardList } from './CardList';
 
 interface SeatListProps {
   movingGuest: Guest;

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { AddTablesSheet } from '@/components/tables/AddTablesSheet';
 import { Button } from '@/components/ui/Button';
+import { CardList } from '@/components/ui/CardList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SearchField } from '@/components/ui/SearchField';
 import { Sheet } from '@/components/ui/Sheet';
@@ -20,7 +21,6 @@ import {
 } from '@/lib/seating/queries';
 import type { Table } from '@/types/seatingPlan';
 
-import { CardList } from './CardList';
 import { SeatList } from './SeatList';
 import { TableOptionRow } from './TableOptionRow';
 

@@ -1,13 +1,12 @@
 import { memo, type ReactElement } from 'react';
 
 import { Avatar } from '@/components/ui/Avatar';
+import { CardSegment } from '@/components/ui/CardSegment';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { ListRow } from '@/components/ui/ListRow';
 import { SelectionMark } from '@/components/ui/SelectionMark';
 import type { ContactOption } from '@/lib/import/contacts';
 import { formatGuestName, formatInitials } from '@/lib/seating/names';
-
-import { CardSegment } from './CardSegment';
 
 interface ContactRowProps {
   option: ContactOption;

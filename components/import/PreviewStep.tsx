@@ -4,6 +4,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { BottomDock } from '@/components/ui/BottomDock';
 import { Button } from '@/components/ui/Button';
+import { CardSegment } from '@/components/ui/CardSegment';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
@@ -18,7 +19,6 @@ import {
 import { TEXT_BY_SKIP_REASON } from '@/lib/import/previewText';
 import { formatCount, formatNumber } from '@/lib/text/formatText';
 
-import { CardSegment } from './CardSegment';
 import { PreviewEntryRow } from './PreviewEntryRow';
 import { PreviewSummary } from './PreviewSummary';
 import { SectionHeading } from './SectionHeading';

@@ -1,9 +1,8 @@
 /** Usage: npm run -s dev:auto-seat -- FILE [--seed NUMBER] */
 import { parseArgs } from 'node:util';
 
-import { runSolver } from '@/lib/auto-seat/runSolver';
-
-import { readAutoSeatCase } from '../auto-seat/readAutoSeatCase';
+import { readAutoSeatCase } from '@/dev/autoSeat/readAutoSeatCase';
+import { runSolver } from '@/lib/autoSeat/runSolver';
 
 async function printSolution(): Promise<void> {
   const { positionals, values } = parseArgs({

@@ -1,6 +1,6 @@
 import { mapValues, range, uniq } from 'es-toolkit';
 
-import { runSolver } from '@/lib/auto-seat/runSolver';
+import { runSolver } from '@/lib/autoSeat/runSolver';
 import type { Guest, SeatingPlan } from '@/types/seatingPlan';
 
 import { buildGuest } from './builders';

@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 
-import { AUTO_SEAT_CASE_KINDS, generateAutoSeatCase } from '@/dev/auto-seat/generateAutoSeatCase';
-import { readAutoSeatCase } from '@/dev/auto-seat/readAutoSeatCase';
+import { AUTO_SEAT_CASE_KINDS, generateAutoSeatCase } from '@/dev/autoSeat/generateAutoSeatCase';
+import { readAutoSeatCase } from '@/dev/autoSeat/readAutoSeatCase';
 import { getViolations } from '@/lib/constraints/violations';
 import { getSeatedGuests, getSeatingCounts } from '@/lib/seating/queries';
 import { buildParty, getTableIds, solvePlan } from '@/tests/support/autoSeat';
@@ -27,7 +27,7 @@ function getGuestCounts(seatingPlan: SeatingPlan): number[] {
 
 describe.each(Object.entries(AUTO_SEAT_CASE_KINDS))('solveAutoSeat on a %s plan', (name, kind) => {
   it('leaves no violation in the fixture', async () => {
-    const seatingPlan = readAutoSeatCase(`tests/fixtures/auto-seat/${name}.json`);
+    const seatingPlan = readAutoSeatCase(`tests/fixtures/autoSeat/${name}.json`);
 
     expect(countViolations(await solvePlan(seatingPlan))).toBe(0);
   });

@@ -28,7 +28,7 @@ export function CardSegment({ isFirst, isLast, children }: CardSegmentProps): Re
 }
 
 const styles = StyleSheet.create({
-  segment: { borderWidth: 1, borderTopWidth: 0 },
+  segment: { borderWidth: 1, borderTopWidth: 0, overflow: 'hidden' },
   first: { borderTopWidth: 1, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
   last: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
 });

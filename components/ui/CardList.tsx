@@ -1,9 +1,10 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useRef } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard } from 'react-native';
 
-import { GUTTER, RADIUS } from '@/constants/theme';
-import { useTheme } from '@/hooks/useTheme';
+import { GUTTER } from '@/constants/theme';
+
+import { CardSegment } from './CardSegment';
 
 interface CardListProps<Item> {
   items: readonly Item[];
@@ -26,7 +27,6 @@ export function CardList<Item extends { id: string }>({
   emptyState,
   bottomInset = 0,
 }: CardListProps<Item>): ReactElement {
-  const { colors } = useTheme();
   const listRef = useRef<FlashListRef<Item>>(null);
 
   useEffect(() => {
@@ -39,16 +39,9 @@ export function CardList<Item extends { id: string }>({
       data={items}
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => (
-        <View
-          style={[
-            styles.row,
-            { backgroundColor: colors.surface, borderColor: colors.divider },
-            index === 0 && styles.firstRow,
-            index === items.length - 1 && styles.lastRow,
-          ]}
-        >
+        <CardSegment isFirst={index === 0} isLast={index === items.length - 1}>
           {renderRow(item)}
-        </View>
+        </CardSegment>
       )}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
@@ -60,13 +53,3 @@ export function CardList<Item extends { id: string }>({
     />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { borderWidth: 1, borderTopWidth: 0, overflow: 'hidden' },
-  firstRow: {
-    borderTopWidth: 1,
-    borderTopLeftRadius: RADIUS.card,
-    borderTopRightRadius: RADIUS.card,
-  },
-  lastRow: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
-});

@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
 
-import { createRandomIndexSource, shuffleItems } from '@/lib/auto-seat/random';
+import { createRandomIndexSource, shuffleItems } from '@/lib/autoSeat/random';
 import { NO_SEAT } from '@/lib/seating/seatMoves';
 import {
   buildConstraint,
@@ -21,7 +21,7 @@ export interface AutoSeatCaseKind {
   differentTableCount: number;
 }
 
-/** The proportions of the plans in tests/fixtures/auto-seat. */
+/** The proportions of the plans in tests/fixtures/autoSeat. */
 export const AUTO_SEAT_CASE_KINDS = {
   dinner: {
     tableCount: 4,
