@@ -13,6 +13,7 @@ import { CONTROL_GAP } from '@/hooks/plan/usePlanLayout';
 import type { PlanState } from '@/hooks/plan/usePlanState';
 import { useTheme } from '@/hooks/useTheme';
 import { formatUnseatedCount } from '@/lib/canvas/planStatus';
+import { formatNumber } from '@/lib/text/formatText';
 
 import { DrawerContent } from './DrawerContent';
 
@@ -32,7 +33,7 @@ const SHADOW_EXTENT = 24;
 export function GuestDrawer({ state, actions, guestDrag }: GuestDrawerProps): ReactElement | null {
   const { colors, floatingShadow } = useTheme();
   const insets = useSafeAreaInsets();
-  const { layout, selection, isDrawerOpen, canMoveGuests } = state;
+  const { counts, layout, selection, isDrawerOpen, canMoveGuests } = state;
   const { isDrawerDocked, drawerWidth, touchTargetSize } = layout;
   const isDragging = guestDrag.activeDrag !== null;
   const isVisible = isDrawerDocked || (state.isDrawerVisible && !isDragging);
@@ -83,15 +84,18 @@ export function GuestDrawer({ state, actions, guestDrag }: GuestDrawerProps): Re
       ]}
     >
       <View style={styles.header}>
-        <AppText
-          role="heading"
-          weight="bold"
-          numberOfLines={2}
-          maxFontSizeMultiplier={1.2}
-          style={styles.title}
-        >
-          {formatUnseatedCount(state.counts)}
-        </AppText>
+        <View style={styles.title}>
+          <AppText role="heading" weight="bold" numberOfLines={2} maxFontSizeMultiplier={1.2}>
+            {formatUnseatedCount(counts)}
+          </AppText>
+          {counts.declinedCount > 0 && (
+            <AppText
+              variant="small"
+              color="textSecondary"
+              maxFontSizeMultiplier={1.2}
+            >{`${formatNumber(counts.declinedCount)} declined`}</AppText>
+          )}
+        </View>
         {!isDrawerDocked && (
           <IconButton
             icon="chevron-right"
@@ -123,5 +127,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   header: { flexDirection: 'row', alignItems: 'center', minHeight: 46, paddingLeft: 12 },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: 8 },
 });

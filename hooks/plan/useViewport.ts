@@ -28,8 +28,8 @@ export interface ViewportController {
   getPlanCenter: () => Point;
 }
 
-/** Below this zoom tables are too small to hit, so the plan extends under the drawer instead. */
-const MIN_ZOOM_BESIDE_DRAWER = 0.2;
+/** Below this zoom table labels are illegible, so the plan extends under the drawer instead. */
+const MIN_ZOOM_BESIDE_DRAWER = 0.35;
 /** A plan that keeps this fraction of its zoom beside the drawer is always fitted there. */
 const ACCEPTED_ZOOM_RATIO = 0.75;
 const MIN_FOCUS_ZOOM = 0.75;

@@ -20,7 +20,7 @@ it.each([
 ])('formats the save state %j as %s', (overrides, expected) => {
   const saveState = { canEdit: true, isOnline: true, unsentCount: 0, failedCount: 0, ...overrides };
 
-  expect(formatSeatingStatus(counts, saveState)).toBe(`0 of 6 seated\n1 declined · ${expected}`);
+  expect(formatSeatingStatus(counts, saveState)).toBe(`0 of 6 seated · ${expected}`);
 });
 
 it('does not count a declined guest as missing a seat', () => {

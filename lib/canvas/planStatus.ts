@@ -17,15 +17,14 @@ function formatSaveState({ canEdit, isOnline, unsentCount, failedCount }: SaveSt
   return isOnline ? 'Saving…' : 'Will sync';
 }
 
-/** Returns "72 of 84 seated · Saved". With declined guests, "3 declined · Saved" is a second line. */
+/** Returns "72 of 84 seated · Saved". */
 export function formatSeatingStatus(counts: SeatingCounts, saveState: SaveState): string {
-  const { seatedCount, guestCount, declinedCount } = counts;
+  const { seatedCount, guestCount } = counts;
   const seatedText =
     guestCount === 0
       ? 'No guests yet'
       : `${formatNumber(seatedCount)} of ${formatNumber(guestCount)} seated`;
-  const declinedText = declinedCount > 0 ? `\n${formatNumber(declinedCount)} declined` : '';
-  return `${seatedText}${declinedText} · ${formatSaveState(saveState)}`;
+  return `${seatedText} · ${formatSaveState(saveState)}`;
 }
 
 /** Returns "12 unseated" or "All seated". */
