@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 
 import { formatPartialMove } from '@/lib/seating/moveMessages';
-import { formatGuestSelection, formatTableName } from '@/lib/seating/names';
-import { getGuestsByIds, getSeatOccupants, isSeated } from '@/lib/seating/queries';
+import { formatGuestName, formatGuestSelection, formatTableName } from '@/lib/seating/names';
+import { getGuestsByIds, getSeatOccupants, isSeated, needsSeat } from '@/lib/seating/queries';
 import { assignSeat, moveGuestsToTable, unseatGuests } from '@/lib/seating/seatMoves';
 import type { Change } from '@/types/change';
 import type { Seat } from '@/types/seatingPlan';
@@ -13,7 +13,7 @@ import { useUndoableChange } from './useUndoableChange';
 
 /** Each function returns whether any guest moved. */
 export interface SeatMoves {
-  /** Swaps with the occupant of `seat`. */
+  /** Swaps with the occupant of `seat`, and names them in a toast when that unseats them. */
   moveToSeat: (guestId: string, seat: Seat) => boolean;
   /** Fills free seats in order, and names the guests who stayed in a toast. */
   moveToTable: (guestIds: readonly string[], tableId: string) => boolean;
@@ -30,9 +30,13 @@ export function useSeatMoves(eventId: string, { shouldAnnounce = false } = {}): 
   const showToast = useToast();
 
   return useMemo(() => {
-    function submitMove(change: Change, message: string): boolean {
-      if (change.operations.length === 0) return false;
-      return shouldAnnounce ? submitWithUndo(change, message) : submitChange(change);
+    /** `warning` names the guests left without the expected seat, and is shown on every screen. */
+    function submitMove(change: Change, message: string, warning?: string | null): boolean {
+      const hasMoves = change.operations.length > 0;
+      if (hasMoves && shouldAnnounce) return submitWithUndo(change, warning ?? message);
+      if (!submitChange(change)) return false;
+      if (warning) showToast(warning);
+      return hasMoves;
     }
 
     return {
@@ -47,8 +51,10 @@ export function useSeatMoves(eventId: string, { shouldAnnounce = false } = {}): 
         const occupant = getSeatOccupants(seatingPlan, table)[seat.seatIndex];
         const message = occupant
           ? `${guest.firstName} and ${occupant.firstName} swapped`
-          : `${formatGuestSelection([guest])} seated at ${formatTableName(table)}`;
-        return submitMove(assignSeat(seatingPlan, guestId, seat), message);
+          : `${formatGuestName(guest)} seated at ${formatTableName(table)}`;
+        const warning =
+          occupant && needsSeat(guest) ? `${formatGuestName(occupant)} now needs a seat.` : null;
+        return submitMove(assignSeat(seatingPlan, guestId, seat), message, warning);
       },
 
       moveToTable(guestIds, tableId) {
@@ -57,13 +63,11 @@ export function useSeatMoves(eventId: string, { shouldAnnounce = false } = {}): 
         if (!table) return false;
         const move = moveGuestsToTable(seatingPlan, guestIds, tableId);
         const movedGuests = move.assignments.map(({ guest }) => guest);
-        const hasMoved = submitMove(
+        return submitMove(
           move.change,
           `${formatGuestSelection(movedGuests)} seated at ${formatTableName(table)}`,
+          formatPartialMove(seatingPlan, table, move),
         );
-        const partialMoveMessage = formatPartialMove(seatingPlan, table, move);
-        if (partialMoveMessage) showToast(partialMoveMessage);
-        return hasMoved;
       },
 
       unseatGuests(guestIds) {

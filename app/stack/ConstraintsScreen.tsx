@@ -22,7 +22,7 @@ export function ConstraintsScreen({ route }: StackScreenProps<'Constraints'>): R
   );
 
   return (
-    <EventGate eventId={eventId}>
+    <EventGate eventId={eventId} title="Seating rules">
       <Screen>
         <ScreenHeader title="Seating rules" subtitle={event?.name} />
         <SyncBanner />

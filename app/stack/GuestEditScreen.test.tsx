@@ -1,18 +1,19 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { FREE_GUEST_LIMIT } from '@/constants/limits';
 import { deleteGuests, updateGuest } from '@/lib/guests/guestEdits';
 import { getGuestTags, getSortedGuests } from '@/lib/seating/queries';
+import { applyRemoteChange } from '@/tests/support/applyRemoteChange';
 import {
   buildGuest,
   buildSeatingPlan,
   TEST_EVENT_ID,
   TEST_USER_ID,
 } from '@/tests/support/builders';
-import { applyToGuestListPlan, GUEST_LIST_PLAN } from '@/tests/support/guestListPlan';
-import { renderApp, type RenderAppOptions, type RenderedApp } from '@/tests/support/renderApp';
+import { doublePressButton } from '@/tests/support/doublePressButton';
+import { GUEST_LIST_PLAN } from '@/tests/support/guestListPlan';
+import { renderApp, type RenderAppOptions } from '@/tests/support/renderApp';
 import { enterText, pressButton, pressControl } from '@/tests/support/userActions';
-import type { Change } from '@/types/change';
 
 describe('adding guests', () => {
   it('clears the form after each guest and suggests the previous party', async () => {
@@ -30,6 +31,15 @@ describe('adding guests', () => {
       { firstName: 'Ann', party: 'Choir', notes: 'Soprano' },
       { firstName: 'Bo', party: 'Choir', notes: null },
     ]);
+  });
+
+  it('adds one guest on a double tap', async () => {
+    const { getSeatingPlan } = await renderApp({ route: 'GuestEdit' });
+    await enterText('First name', 'Ann');
+
+    await doublePressButton('Add and next');
+
+    expect(getSortedGuests(getSeatingPlan())).toHaveLength(1);
   });
 
   it('requires a first name', async () => {
@@ -95,11 +105,6 @@ describe('editing a guest', () => {
     return renderApp({ route: 'GuestEdit', params, seatingPlan: GUEST_LIST_PLAN, ...options });
   }
 
-  async function applyRemoteChange({ database }: RenderedApp, change: Change): Promise<void> {
-    const planByEventId = { [TEST_EVENT_ID]: applyToGuestListPlan(change) };
-    await act(async () => database.updateServerState({ planByEventId }));
-  }
-
   it('keeps a concurrent edit to another field', async () => {
     const app = await renderGuestEdit();
     await enterText('First name', 'Anna');
@@ -111,6 +116,47 @@ describe('editing a guest', () => {
       firstName: 'Anna',
       notes: 'Arrives late',
     });
+  });
+
+  it('shows a concurrent edit to an unedited field', async () => {
+    const app = await renderGuestEdit();
+
+    await applyRemoteChange(app, updateGuest(GUEST_LIST_PLAN, 'ann', { notes: 'Arrives late' }));
+
+    expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Arrives late');
+  });
+
+  it('merges a removed tag with a concurrent edit that adds another', async () => {
+    const app = await renderGuestEdit();
+    await pressControl('checkbox', 'Vegan');
+    await applyRemoteChange(
+      app,
+      updateGuest(GUEST_LIST_PLAN, 'ann', { notes: null, addedTagIds: ['child'] }),
+    );
+
+    await pressButton('Save');
+
+    expect(getGuestTags(app.getSeatingPlan(), 'ann')).toMatchObject([{ name: 'Child' }]);
+  });
+
+  it('has no unsaved changes after a tag is toggled twice', async () => {
+    await renderGuestEdit();
+    await pressControl('checkbox', 'Vegan');
+    await pressControl('checkbox', 'Vegan');
+
+    await pressButton('Back');
+
+    expect(screen.queryByText('Discard your changes?')).toBeNull();
+  });
+
+  it('asks before discarding input that preceded a concurrent edit', async () => {
+    const app = await renderGuestEdit();
+    await enterText('First name', 'Anna');
+    await applyRemoteChange(app, updateGuest(GUEST_LIST_PLAN, 'ann', { notes: 'Arrives late' }));
+
+    await pressButton('Back');
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
 
   it('saves a tag that was typed but not added', async () => {
@@ -147,6 +193,16 @@ describe('editing a guest', () => {
       ann: { tableId: 'table16', seatIndex: 1 },
       dev: { tableId: 'table6', seatIndex: 0 },
     });
+  });
+
+  it('names the occupant whom an unseated guest displaces', async () => {
+    await renderGuestEdit({ params: { eventId: TEST_EVENT_ID, guestId: 'ivan' } });
+
+    await pressButton(/^Seat$/);
+    await pressButton(/^Table 16, Full/);
+    await pressButton('Seat 2, Take the seat of Dev Rao');
+
+    expect(screen.getByText('Dev Rao now needs a seat.')).toBeOnTheScreen();
   });
 
   it('saves the host, then opens a new plus-one', async () => {

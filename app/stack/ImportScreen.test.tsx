@@ -229,6 +229,15 @@ describe('pasted list', () => {
     expect(screen.getByLabelText('Guest list')).toHaveDisplayValue('Ann & Bo Lind');
   });
 
+  it('reports an unreadable clipboard', async () => {
+    const { services } = await renderImport('paste');
+    jest.mocked(services.links.readClipboardText).mockRejectedValue(new Error('Access denied'));
+
+    await pressControl('Paste from clipboard');
+
+    expect(screen.getByText(/^We couldn’t read what you copied/)).toBeVisible();
+  });
+
   it('asks before discarding the text', async () => {
     await renderImport('paste');
     fireEvent.changeText(screen.getByLabelText('Guest list'), 'Ann Lind');

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { TEST_USER_ID } from '@/tests/support/builders';
+import { doublePressButton } from '@/tests/support/doublePressButton';
 import { GUEST_LIST_PLAN } from '@/tests/support/guestListPlan';
 import { renderApp, type RenderAppOptions } from '@/tests/support/renderApp';
 import { enterText, pressButton, pressControl } from '@/tests/support/userActions';
@@ -16,6 +17,14 @@ it('moves a suggestion to the list with one press', async () => {
 
   expect(screen.getByLabelText('Wheelchair, 0 guests')).toBeOnTheScreen();
   expect(screen.queryByLabelText('Add tag Wheelchair')).toBeNull();
+});
+
+it('adds a suggestion once on a double tap', async () => {
+  await renderTags();
+
+  await doublePressButton('Add tag Wheelchair');
+
+  expect(screen.getAllByLabelText('Wheelchair, 0 guests')).toHaveLength(1);
 });
 
 it('renames and recolours a tag', async () => {

@@ -138,6 +138,17 @@ describe('a selection', () => {
     ).toBeOnTheScreen();
   });
 
+  it('is returned by the Undo action after a partial move', async () => {
+    const { getSeatingPlan } = await renderGuests();
+    await selectGuests('Zoë Åberg', 'Ivan Kole', 'Dev Rao');
+    await pressButton('Seat');
+    await pressButton(/^Table 6, Only 2 free/);
+
+    await pressButton('Undo');
+
+    expect(getSeatingPlan().guests).toMatchObject({ zoe: NO_SEAT, ivan: NO_SEAT });
+  });
+
   it('cannot be seated when every guest declined', async () => {
     await renderGuests();
 

@@ -25,6 +25,7 @@ export function ViolationsBadge({
   const seatingPlan = useSeatingPlan(eventId);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const violations = getViolations(seatingPlan);
+  if (isSheetOpen && violations.length === 0) setIsSheetOpen(false);
   if (violations.length === 0) return null;
 
   return (

@@ -13,6 +13,7 @@ import { useResolveTagIds } from '@/hooks/guests/useResolveTagIds';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { usePlanEditor } from '@/hooks/usePlanEditor';
+import { useSeatingPlan } from '@/hooks/useSeatingPlan';
 import { useToast } from '@/hooks/useToast';
 import { useUndoableChange } from '@/hooks/useUndoableChange';
 import { addPlusOne, updateGuest } from '@/lib/guests/guestEdits';
@@ -37,9 +38,16 @@ export function EditGuestForm({ eventId, guest }: EditGuestFormProps): ReactElem
   const submitWithUndo = useUndoableChange(eventId);
   const confirmAndDelete = useDeleteGuests(eventId);
   const resolveTagIds = useResolveTagIds(eventId);
-  const [savedInput, setSavedInput] = useState(() => buildGuestInput(getSeatingPlan(), guest));
-  const form = useForm({ resolver: zodResolver(guestSchema), values: savedInput });
-  const releaseGuard = useDiscardGuard(form.formState.isDirty);
+  const currentInput = buildGuestInput(useSeatingPlan(eventId), guest);
+  // Unedited fields follow the plan. Tags are saved as a difference, so their baseline is fixed.
+  const [baselineTagIds, setBaselineTagIds] = useState(currentInput.tagIds);
+  const savedInput = { ...currentInput, tagIds: baselineTagIds };
+  const form = useForm({
+    resolver: zodResolver(guestSchema),
+    values: savedInput,
+    resetOptions: { keepDirtyValues: true },
+  });
+  const releaseGuard = useDiscardGuard(Object.keys(form.formState.dirtyFields).length > 0);
 
   /** Returns a handler that validates and saves the form, then calls `onSaved`. */
   function createSaveHandler(onSaved: () => void): () => void {
@@ -48,7 +56,8 @@ export function EditGuestForm({ eventId, guest }: EditGuestFormProps): ReactElem
       const update = buildGuestUpdate(getSeatingPlan(), savedInput, { ...values, tagIds });
       const change = updateGuest(getSeatingPlan(), guest.id, update);
       if (!submitWithUndo(change, `${formatGuestName(values)} saved`)) return;
-      setSavedInput({ ...form.getValues(), tagIds, newTagName: '' });
+      setBaselineTagIds(tagIds);
+      form.reset({ ...form.getValues(), tagIds, newTagName: '' }, { keepDirtyValues: false });
       onSaved();
     });
   }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -19,6 +20,7 @@ const MIN_LONG_IMPORT_GUEST_COUNT = 300;
 /** Shows the upload progress of a long import, then closes the screen with the result toast. */
 export function ImportProgress({ result }: { result: ImportResult }): ReactElement {
   const navigation = useAppNavigation();
+  const isFocused = useIsFocused();
   const showToast = useToast();
   const { isOnline } = useSyncStatus();
   const commitCount = useAppSelector((state) => selectQueuedChanges(state).length);
@@ -32,8 +34,8 @@ export function ImportProgress({ result }: { result: ImportResult }): ReactEleme
     [navigation, result.message, showToast],
   );
   useEffect(() => {
-    if (!isUploading && navigation.isFocused()) navigation.goBack();
-  }, [isUploading, navigation]);
+    if (!isUploading && isFocused) navigation.goBack();
+  }, [isFocused, isUploading, navigation]);
 
   if (!isUploading) {
     return (

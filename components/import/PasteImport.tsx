@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { TextField } from '@/components/ui/TextField';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useServices } from '@/hooks/useServices';
 import { catchImportError, ImportError } from '@/lib/import/importError';
 import { readBatch } from '@/lib/import/readBatch';
@@ -41,11 +42,14 @@ export function PasteImport({ onBack }: { onBack: () => void }): ReactElement {
     else setSheet(result);
   }
 
-  async function pasteText(): Promise<void> {
-    const clipboardText = await links.readClipboardText();
-    changeText(clipboardText);
-    if (clipboardText.trim() === '') setError('There’s nothing to paste. Copy your list first.');
-  }
+  const { runAction: pasteText } = useAsyncAction(
+    async () => {
+      const clipboardText = await links.readClipboardText();
+      changeText(clipboardText);
+      if (clipboardText.trim() === '') setError('There’s nothing to paste. Copy your list first.');
+    },
+    () => setError('We couldn’t read what you copied. Press and hold in the box to paste it.'),
+  );
 
   const stepProps = { sourceName: SOURCE_NAME, onBack: () => setSheet(null) };
   if (nameBatch) return <PreviewStep batch={nameBatch} {...stepProps} />;

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { getSortedTables } from '@/lib/seating/queries';
+import { doublePressButton } from '@/tests/support/doublePressButton';
 import { fillField, pressControls } from '@/tests/support/planSheets';
 import { renderApp } from '@/tests/support/renderApp';
 
@@ -24,4 +25,13 @@ it('adds tables with the chosen style and first number', async () => {
     { label: '21', shape: 'rectangle', isOneSided: true },
     { label: '22', shape: 'rectangle', isOneSided: true },
   ]);
+});
+
+it('adds the tables once on a double tap', async () => {
+  const { getSeatingPlan } = await renderApp({ route: 'Plan' });
+  await pressControls('Add many', '5 tables');
+
+  await doublePressButton('Add 5 tables');
+
+  expect(getSortedTables(getSeatingPlan())).toHaveLength(5);
 });

@@ -37,6 +37,10 @@ export function TableEditSheet({ seatingPlan, ...options }: TableEditSheetProps)
     chooseGuest: setPickerSeatIndex,
   };
 
+  // Another member can remove the seat while its picker is open.
+  if (pickerSeatIndex !== null && pickerSeatIndex >= draft.table.seatCount)
+    setPickerSeatIndex(null);
+
   if (pickerSeatIndex !== null) {
     return (
       <GuestPickerSheet

@@ -1,14 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { applyChange } from '@/lib/changes/applyChange';
 import { deleteTable, updateTable } from '@/lib/tables/tableEdits';
-import {
-  buildGuest,
-  buildSeatingPlan,
-  buildTable,
-  TEST_EVENT_ID,
-  TEST_USER_ID,
-} from '@/tests/support/builders';
+import { applyRemoteChange } from '@/tests/support/applyRemoteChange';
+import { buildGuest, buildSeatingPlan, buildTable, TEST_USER_ID } from '@/tests/support/builders';
 import {
   activatePlanItem,
   fillField,
@@ -17,7 +11,6 @@ import {
 } from '@/tests/support/planSheets';
 import { renderApp, type RenderAppOptions, type RenderedApp } from '@/tests/support/renderApp';
 import { buildSeatedGuests, getSeatedNames } from '@/tests/support/seatedGuests';
-import type { Change } from '@/types/change';
 
 const table = buildTable({ seatCount: 4 });
 const otherTable = buildTable({ label: '2', number: 2, seatCount: 1, y: 300 });
@@ -34,11 +27,6 @@ async function renderSheet(options: RenderAppOptions = {}): Promise<RenderedApp>
   const app = await renderApp({ route: 'Plan', seatingPlan, ...options });
   activatePlanItem(/^Table 1,/);
   return app;
-}
-
-async function applyRemoteChange({ database }: RenderedApp, change: Change): Promise<void> {
-  const planByEventId = { [TEST_EVENT_ID]: applyChange(seatingPlan, change) };
-  await act(async () => database.updateServerState({ planByEventId }));
 }
 
 it('saves every field', async () => {
@@ -161,6 +149,15 @@ it('merges a remote edit to another field', async () => {
   await pressControls('Save');
 
   expect(app.getSeatingPlan().tables[table.id]).toMatchObject({ label: 'Family', seatCount: 6 });
+});
+
+it('closes the guest picker when a remote edit removes its seat', async () => {
+  const app = await renderSheet();
+  await pressControls('Seat 3, free');
+
+  await applyRemoteChange(app, updateTable(seatingPlan, table.id, { seatCount: 2 }));
+
+  expect(screen.queryByText('Who sits here?')).toBeNull();
 });
 
 it('reports a remote deletion', async () => {
