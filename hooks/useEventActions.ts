@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { selectCanAddEvent, selectEvent } from '@/store/selectors/events';
-import { eventLeaveStarted } from '@/store/slices/session';
+import { eventLeaveFailed, eventLeaveStarted } from '@/store/slices/session';
 import { createEvent, deleteEvent, restoreEvent, updateEvent } from '@/store/thunks/eventEdits';
 import type { Change } from '@/types/change';
 import type { EventDetails, SeatingEvent } from '@/types/event';
@@ -19,8 +19,8 @@ export interface EventActions {
   deleteEvent: (eventId: string) => void;
   /** Returns whether the account has room for another event, and offers Pro when it has not. */
   checkEventAllowance: () => boolean;
-  /** Call before leaving an event, so that its removal is not reported to the user. */
-  suppressRemovalNotice: (eventId: string) => void;
+  /** Runs `sendRequest`, which removes the user from `eventIds`, without reporting the removal. */
+  leaveEvents: (eventIds: string[], sendRequest: () => Promise<unknown>) => Promise<void>;
 }
 
 const UNDO_DURATION_MS = 10_000;
@@ -59,7 +59,15 @@ export function useEventActions(): EventActions {
         if (!canAddEvent) void showRefusal('eventLimit', null);
         return canAddEvent;
       },
-      suppressRemovalNotice: (eventId) => dispatch(eventLeaveStarted(eventId)),
+      async leaveEvents(eventIds, sendRequest) {
+        for (const eventId of eventIds) dispatch(eventLeaveStarted(eventId));
+        try {
+          await sendRequest();
+        } catch (error) {
+          for (const eventId of eventIds) dispatch(eventLeaveFailed(eventId));
+          throw error;
+        }
+      },
     };
   }, [createId, dispatch, getState, showRefusal, showToast]);
 }

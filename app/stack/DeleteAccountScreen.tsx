@@ -25,7 +25,7 @@ export function DeleteAccountScreen(): ReactElement {
   const { auth, socialSignIn } = useServices();
   const { userId, profile } = useSession();
   const { events } = useEventList();
-  const { suppressRemovalNotice } = useEventActions();
+  const { leaveEvents } = useEventActions();
   const { signOutAndWipe } = useAccountActions();
   const showToast = useToast();
   const [ownedEvents, sharedEvents] = partition(events, ({ ownerId }) => ownerId === userId);
@@ -40,8 +40,10 @@ export function DeleteAccountScreen(): ReactElement {
       socialSignIn.providers.includes('apple') && (await auth.isLinkedToApple());
     const credential = needsAppleCode ? await socialSignIn.requestCredential('apple') : null;
     if (needsAppleCode && !credential) return;
-    for (const { id } of events) suppressRemovalNotice(id);
-    await auth.deleteAccount(credential?.authorizationCode ?? null);
+    await leaveEvents(
+      events.map(({ id }) => id),
+      () => auth.deleteAccount(credential?.authorizationCode ?? null),
+    );
     await signOutAndWipe();
     showToast('Your account has been deleted.');
   });

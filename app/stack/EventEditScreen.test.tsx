@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { TEST_EVENT_ID } from '@/tests/support/builders';
+import { buildEvent, TEST_EVENT_ID } from '@/tests/support/builders';
 import { doublePressButton } from '@/tests/support/doublePressButton';
 import { createMockDatePicker } from '@/tests/support/mocks/datePicker';
 import { renderApp, type RenderAppOptions } from '@/tests/support/renderApp';
@@ -72,6 +72,31 @@ describe('an existing event', () => {
     await pressButton(/^Date/);
 
     expect(screen.getByLabelText('Date, Wednesday, June 12, 2030')).toBeOnTheScreen();
+  });
+
+  it('keeps another device’s concurrent edit to another field', async () => {
+    const { database } = await renderApp(options);
+    await pressButton('Remove date');
+    const renamedEvent = buildEvent({ ...options.event, name: 'Gala' });
+    await act(async () =>
+      database.updateServerState({ eventsById: { [TEST_EVENT_ID]: renamedEvent } }),
+    );
+
+    await pressButton('Save');
+
+    expect(database.getServerState().eventsById[TEST_EVENT_ID]).toMatchObject({
+      name: 'Gala',
+      date: null,
+    });
+  });
+
+  it('closes without a discard question when another device deletes it', async () => {
+    const { database } = await renderApp(options);
+    await pressButton('Remove date');
+
+    await act(async () => database.updateServerState({ eventsById: {} }));
+
+    expect(await screen.findByText('Spring Dinner is no longer available')).toBeOnTheScreen();
   });
 
   it('can have its date removed', async () => {

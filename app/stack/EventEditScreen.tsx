@@ -23,17 +23,19 @@ export function EventEditScreen({
   const { createEvent, updateEvent } = useEventActions();
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(eventDetailsSchema),
-    defaultValues: {
+    values: {
       name: event?.name ?? '',
       date: event?.date ?? null,
       venueNote: event?.venueNote ?? '',
     },
+    resetOptions: { keepDirtyValues: true },
   });
-  const releaseDiscardGuard = useDiscardGuard(formState.isDirty);
+  const isDeleted = eventId !== undefined && !event;
+  const releaseDiscardGuard = useDiscardGuard(
+    Object.keys(formState.dirtyFields).length > 0 && !isDeleted,
+  );
 
   const saveEvent = handleSubmit((details) => {
-    // A second tap can arrive after the first has navigated, and must not create another event.
-    if (!navigation.isFocused()) return;
     if (eventId) updateEvent(eventId, details);
     const savedEventId = eventId ?? createEvent(details);
     if (!savedEventId) return;

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { ServiceError } from '@/lib/errors';
 import type { SharingService } from '@/services/interfaces/sharing';
@@ -168,6 +168,16 @@ describe('for a collaborator', () => {
     await pressButton('Leave');
 
     expect(services.sharing.removeMember).toHaveBeenCalledWith(TEST_EVENT_ID, TEST_USER_ID);
+  });
+
+  it('explains a removal that follows a failure to leave', async () => {
+    const { database } = await renderShare({ removeMember: createUnreachableMock() }, SHARED_EVENT);
+    await pressButton('Leave event');
+    await pressButton('Leave');
+
+    act(() => database.updateServerState({ eventsById: {} }));
+
+    expect(await screen.findByText('Spring Dinner is no longer available')).toBeOnTheScreen();
   });
 
   it('reports a failure to leave', async () => {

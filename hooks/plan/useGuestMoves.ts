@@ -3,12 +3,11 @@ import { AccessibilityInfo } from 'react-native';
 
 import { useSeatMoves } from '@/hooks/useSeatMoves';
 import { useServices } from '@/hooks/useServices';
-import { useToast } from '@/hooks/useToast';
 import { type DropPreview, previewDrop } from '@/lib/canvas/dropPreview';
 import type { DropTarget } from '@/lib/canvas/hitTesting';
 import { convertToPlanPoint } from '@/lib/canvas/viewport';
 import type { Point } from '@/lib/geometry/primitives';
-import { formatGuestName, formatGuestSelection, formatTableName } from '@/lib/seating/names';
+import { formatGuestSelection, formatTableName } from '@/lib/seating/names';
 
 import { readViewport } from './canvasValues';
 import type { PlanState } from './usePlanState';
@@ -35,7 +34,6 @@ export function useGuestMoves({
   viewport,
 }: PlanState): GuestMoves {
   const { haptics } = useServices();
-  const showToast = useToast();
   const { moveToSeat, moveToTable, unseatGuests } = useSeatMoves(eventId);
   const [completedDrop, setCompletedDrop] = useState<CompletedDrop | null>(null);
 
@@ -46,12 +44,7 @@ export function useGuestMoves({
     if (target.type === 'unseatZone') return unseatGuests(guestIds);
     if (target.type === 'table') return moveToTable(guestIds, target.tableId);
 
-    const hasMoved = moveToSeat(guestId, target);
-    const occupant = target.guestId === null ? undefined : seatingPlan.guests[target.guestId];
-    if (hasMoved && occupant && seatingPlan.guests[guestId]?.tableId === null) {
-      showToast(`${formatGuestName(occupant)} now needs a seat.`);
-    }
-    return hasMoved;
+    return moveToSeat(guestId, target);
   }
 
   function moveGuests(guestIds: readonly string[], target: DropTarget, screenPoint?: Point): void {

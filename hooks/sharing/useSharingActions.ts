@@ -23,7 +23,7 @@ export interface SharingActions {
 /** Returns the member and invite actions. Each confirms when needed and toasts its outcome. */
 export function useSharingActions(event: SeatingEvent): SharingActions {
   const { sharing } = useServices();
-  const { suppressRemovalNotice } = useEventActions();
+  const { leaveEvents } = useEventActions();
   const navigation = useAppNavigation();
   const requestConfirmation = useConfirmation();
   const showToast = useToast();
@@ -74,8 +74,7 @@ export function useSharingActions(event: SeatingEvent): SharingActions {
       });
       if (!isConfirmed) return;
       await runRequest(userId, `You left ${event.name}.`, async () => {
-        suppressRemovalNotice(event.id);
-        await sharing.removeMember(event.id, userId);
+        await leaveEvents([event.id], () => sharing.removeMember(event.id, userId));
         navigation.popTo('Tabs', { screen: 'Events' });
       });
     },

@@ -28,6 +28,13 @@ const initialState: SessionState = {
   leavingEventIds: [],
 };
 
+function removeLeavingEventId(
+  state: SessionState,
+  { payload: eventId }: PayloadAction<string>,
+): void {
+  state.leavingEventIds = state.leavingEventIds.filter((id) => id !== eventId);
+}
+
 /** State that lasts for one launch and one user. */
 export const sessionSlice = createSlice({
   name: 'session',
@@ -49,15 +56,14 @@ export const sessionSlice = createSlice({
     eventLeaveStarted(state, { payload: eventId }: PayloadAction<string>) {
       state.leavingEventIds.push(eventId);
     },
+    eventLeaveFailed: removeLeavingEventId,
   },
   extraReducers: (builder) =>
     builder
       .addCase(changesQueued, (state, { payload: changes }) => {
         state.lastSequenceNumber += changes.length;
       })
-      .addCase(eventPurged, (state, { payload: eventId }) => {
-        state.leavingEventIds = state.leavingEventIds.filter((id) => id !== eventId);
-      })
+      .addCase(eventPurged, removeLeavingEventId)
       .addMatcher(
         (action) => changeCommitted.match(action) || changesFailed.match(action),
         (state) => {
@@ -72,4 +78,5 @@ export const {
   sendInterrupted,
   storageWriteSettled,
   eventLeaveStarted,
+  eventLeaveFailed,
 } = sessionSlice.actions;
