@@ -5,16 +5,10 @@ import { applyChange } from '@/lib/changes/applyChange';
 import { invertChange } from '@/lib/changes/invertChange';
 import { formatGuestName } from '@/lib/seating/names';
 import { getSeatingCounts } from '@/lib/seating/queries';
-import {
-  buildGuest,
-  buildSeatingPlan,
-  buildTable,
-  buildTag,
-  createTestId,
-} from '@/tests/support/builders';
+import { buildGuest, buildSeatingPlan, buildTable, buildTag } from '@/tests/support/builders';
+import { buildCsvImportChange, previewCsv } from '@/tests/support/importFiles';
 
-import { buildImportChange } from './buildImportChange';
-import { buildPreview, type ImportPreview, type PreviewOptions } from './buildPreview';
+import type { ImportPreview } from './buildPreview';
 import { catchImportError, ImportError } from './importError';
 import { readBatch } from './readBatch';
 import { readSheet } from './readSheet';
@@ -23,16 +17,8 @@ import { suggestMapping } from './suggestMapping';
 const emptyPlan = buildSeatingPlan();
 const planWithAnn = buildSeatingPlan({ guests: [buildGuest()] });
 
-function previewCsv(text: string, seatingPlan = emptyPlan, options?: PreviewOptions) {
-  const sheet = readSheet(text);
-  return buildPreview(readBatch(sheet, suggestMapping(sheet)), seatingPlan, options);
-}
-
 function importCsv(text: string, seatingPlan = emptyPlan) {
-  return applyChange(
-    seatingPlan,
-    buildImportChange(seatingPlan, previewCsv(text, seatingPlan), createTestId),
-  );
+  return applyChange(seatingPlan, buildCsvImportChange(text, seatingPlan));
 }
 
 function getAddedNames({ addedEntries }: ImportPreview) {
@@ -64,6 +50,22 @@ describe('duplicates', () => {
 
     expect(preview.addedEntries).toHaveLength(4);
   });
+});
+
+describe('a plus-one column', () => {
+  it.each(['Sem Jansen', 'Sin Yee'])('adds %s, whose first name is also a negation', (name) => {
+    expect(getAddedNames(previewCsv(`Name,Plus one\nAnn Lind,${name}`))).toEqual([
+      'Ann Lind',
+      name,
+    ]);
+  });
+
+  it.each(['Sem acompanhante', 'Sin pareja', 'keine Begleitung'])(
+    'adds nobody for %j',
+    (answer) => {
+      expect(getAddedNames(previewCsv(`Name,Plus one\nAnn Lind,${answer}`))).toEqual(['Ann Lind']);
+    },
+  );
 });
 
 describe('guest limit', () => {
@@ -156,11 +158,7 @@ describe('the resulting Change', () => {
   });
 
   it('is reverted by its inverse', () => {
-    const change = buildImportChange(
-      emptyPlan,
-      previewCsv('Name,Meal,Table\nAnn Lind,Fish,1'),
-      createTestId,
-    );
+    const change = buildCsvImportChange('Name,Meal,Table\nAnn Lind,Fish,1');
 
     expect(applyChange(applyChange(emptyPlan, change), invertChange(change))).toEqual(emptyPlan);
   });

@@ -19,12 +19,19 @@ export function isYes(cell: string): boolean {
   return VALUE_TERMS.yes.equals(buildTermKey(cell));
 }
 
-/** Returns whether `cell` is empty, a no, or a placeholder such as "None", "-" or "No response". */
+/** Returns whether `termKey` is empty, a no, or an answer such as "none" or "no response". */
+function isEmptyAnswer(termKey: string): boolean {
+  const { no, placeholder, pending } = VALUE_TERMS;
+  return (
+    termKey === '' || no.equals(termKey) || placeholder.equals(termKey) || pending.equals(termKey)
+  );
+}
+
+/** Returns whether `cell` stands for an empty cell: "None", "-" or "kein Tisch". */
 export function isPlaceholder(cell: string): boolean {
   if (cell === '') return true;
   const key = buildTermKey(cell);
-  const { no, placeholder, pending } = VALUE_TERMS;
-  return key === '' || no.equals(key) || placeholder.equals(key) || pending.equals(key);
+  return isEmptyAnswer(key) || VALUE_TERMS.negatedNoun.equals(key);
 }
 
 /** Returns the integer in "2", "+2", "2.0" or "2 people", or null. */
@@ -36,8 +43,8 @@ export function parseCount(cell: string): number | null {
 /** Returns null for an answer that the vocabulary does not cover. */
 export function parseRsvp(cell: string): RsvpStatus | null {
   const key = buildTermKey(cell);
-  const { yes, no, placeholder, pending, eager, declined, attending } = VALUE_TERMS;
-  if (key === '' || placeholder.equals(key)) return 'pending';
+  const { yes, no, placeholder, negatedNoun, pending, eager, declined, attending } = VALUE_TERMS;
+  if (key === '' || placeholder.equals(key) || negatedNoun.equals(key)) return 'pending';
   if (/^\d\d?$/.test(key)) return Number(key) > 0 ? 'attending' : 'declined';
   // One-character answers such as "x" and "1" also start unrelated text.
   const startsWithWord = key[1] !== ' ';
@@ -47,11 +54,22 @@ export function parseRsvp(cell: string): RsvpStatus | null {
   return attending.occursIn(key) ? 'attending' : null;
 }
 
+function canBeTag(text: string): boolean {
+  const key = buildTermKey(text);
+  const { yes, absent } = VALUE_TERMS;
+  return !(
+    isEmptyAnswer(key) ||
+    yes.equals(key) ||
+    absent.equals(key) ||
+    GOOGLE_SYSTEM_LABEL.test(text)
+  );
+}
+
 /** Splits a list of tags. A yes stands for the tag that `header` names. */
 export function parseTags(cell: string, header: string): string[] {
   if (isYes(cell) && header !== '')
     return [collapseWhitespace(header.replace(/^is[ _]|[¿?:_]/gi, ' '))];
-  if (isPlaceholder(cell)) return [];
+  if (isEmptyAnswer(buildTermKey(cell))) return [];
   return cell
     .split(TAG_SEPARATOR)
     .map((tag) =>
@@ -59,8 +77,7 @@ export function parseTags(cell: string, header: string): string[] {
         .replace(/^\* /, '')
         .replace(/^"(.*)"$/, '$1'),
     )
-    .filter((tag) => !isPlaceholder(tag) && !isYes(tag) && !GOOGLE_SYSTEM_LABEL.test(tag))
-    .filter((tag) => !VALUE_TERMS.absent.equals(buildTermKey(tag)));
+    .filter(canBeTag);
 }
 
 /** Returns "3" for "Table 3", "Tisch Nr. 03", "#3" or "3.0", and null for any other text. */

@@ -44,6 +44,12 @@ describe('readSheet', () => {
     expect(readSheet(buildNameCsv(2000) + '\n,'.repeat(500)).rows).toHaveLength(2000);
   });
 
+  it('ignores the empty columns that Excel writes for a row formatted to its end', () => {
+    const text = buildNameCsv(2).replace(/$/gm, ','.repeat(16_382));
+
+    expect(readSheet(text).columns.length).toBe(2);
+  });
+
   it('refuses 2,001 rows', () => {
     expect(() => readSheet(buildNameCsv(2001))).toThrow('more than 2,000 rows');
   });

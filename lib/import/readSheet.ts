@@ -36,7 +36,8 @@ function collectSamples(rows: readonly SheetRow[], columnIndex: number, header: 
 function buildSheet(allRows: SheetRow[], titleRowCount: number, hasHeader: boolean): GuestSheet {
   const headerRow = hasHeader ? (allRows[titleRowCount] ?? null) : null;
   const rows = allRows.slice(titleRowCount + Number(hasHeader));
-  const columnCount = Math.max(0, ...allRows.map(({ cells }) => cells.length));
+  // Excel pads every row with empty cells up to the last formatted column, at most 16,384.
+  const columnCount = Math.max(0, ...allRows.map(({ cells }) => cells.findLastIndex(Boolean) + 1));
   const columns = range(columnCount).map((index) => {
     const header = headerRow?.cells[index] ?? '';
     return { header, samples: collectSamples(rows, index, header) };

@@ -21,10 +21,21 @@ export const VALUE_TERMS = {
   placeholder: createVocabulary({
     en: `none( that .+| known| at all)?, n a, na, nil, null, nothing, not applicable, unassigned, unseated, not (yet )?(seated|assigned|selected|specified),
       (no|none) (thanks|thank you), no (known |food |special )?(dietary )?(restrictions?|requirements?|allergies|preferences?|needs|meal|menu|selection|table)`,
-    de: 'keine?( \\w+)?, keins, nichts, k a, ohne( tisch)?',
-    fr: 'aucune?( \\w+)?, rien, neant, ras, r a s, sans( objet| table)?, pas d allergies?',
-    es: 'ningun[oa]?( \\w+)?, nada, no (aplica|tengo), sin (restricciones|alergias|mesa|asignar)',
-    pt: 'nenhuma?( \\w+)?, nao (tenho|se aplica|possuo), sem (restric(ao|oes)|alergias|mesa)',
+    de: `keine?( (allergien?|unvertraglich\\w+|einschrankung\\w*|besonder\\w+|angaben?|auswahl|essen|menu))?,
+      keins, nichts, k a, ohne( tisch)?`,
+    fr: `aucune?( (allergie|intolerance|restriction|regime|preference|choix|repas|menu)s?)?,
+      rien, neant, ras, r a s, sans( objet| table)?, pas d allergies?`,
+    es: `ningun[oa]?( (alergia|intolerancia|restriccion|dieta|preferencia|menu))?,
+      nada, no (aplica|tengo), sin (restricciones|alergias|mesa|asignar)`,
+    pt: `nenhuma?( (alergia|intolerancia|restricao|dieta|preferencia|menu))?,
+      nao (tenho|se aplica|possuo), sem (restric(ao|oes)|alergias|mesa)`,
+  }),
+  /** A placeholder in any column but tags, where "keine Nüsse" is a dietary restriction. */
+  negatedNoun: createVocabulary({
+    de: 'keine? \\w+',
+    fr: 'aucune? \\w+',
+    es: 'ningun[oa]? \\w+',
+    pt: 'nenhuma? \\w+',
   }),
   pending: createVocabulary({
     en: `pending, maybe, perhaps, probably, tentative, unsure, undecided, unknown, unconfirmed, tb[acd], awaiting, waiting, waitlist(ed)?,
@@ -57,8 +68,8 @@ export const VALUE_TERMS = {
     en: 'just me, alone, ^solo$, ^no, ^not, declined',
     de: 'alleine?, ^ohne',
     fr: 'seule?, ^sans',
-    es: '^sola$, ^sin',
-    pt: 'sozinh[oa], ^sem',
+    es: '^sola$, ^sin$, ^sin (acompanantes?|pareja|invitad[oa]s?|hij[oa]s|nin[oa]s|nadie)',
+    pt: 'sozinh[oa], ^sem$, ^sem (acompanhantes?|companhia|par|filh[oa]s|criancas|ninguem)',
   }),
   namedTable: createVocabulary({
     en: '(head|top|sweetheart|kids|family) table',

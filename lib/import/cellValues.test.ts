@@ -1,0 +1,36 @@
+import { parseRsvp, parseTags } from './cellValues';
+
+describe('parseTags', () => {
+  it.each([
+    'No nuts',
+    'keine Nüsse',
+    'kein Fleisch',
+    'aucun porc',
+    'ningún marisco',
+    'nenhuma carne',
+  ])('keeps the dietary restriction %j', (cell) => {
+    expect(parseTags(cell, 'Diet')).toEqual([cell]);
+  });
+
+  it.each([
+    'None',
+    'No allergies',
+    'keine',
+    'Keine Unverträglichkeiten',
+    'keine Angabe',
+    'aucune allergie',
+    'Ninguna restricción',
+    'Nenhuma restrição',
+  ])('omits the placeholder %j', (cell) => {
+    expect(parseTags(cell, 'Diet')).toEqual([]);
+  });
+});
+
+describe('parseRsvp', () => {
+  it.each(['keine Zusage', 'aucune confirmation'])(
+    'reads the negated acceptance %j as pending',
+    (cell) => {
+      expect(parseRsvp(cell)).toBe('pending');
+    },
+  );
+});
