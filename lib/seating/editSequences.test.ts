@@ -3,18 +3,24 @@ import fc from 'fast-check';
 
 import { applyChange } from '@/lib/changes/applyChange';
 import { invertChange } from '@/lib/changes/invertChange';
+import { mergeOperations } from '@/lib/changes/mergeOperations';
+import { PlanDraft } from '@/lib/changes/PlanDraft';
+import { revertChange } from '@/lib/changes/revertChange';
+import { splitOperations } from '@/lib/changes/splitOperations';
+import { copySeatingPlan } from '@/lib/events/copySeatingPlan';
 import {
   type Edit,
   EDIT_BY_NAME,
   editArbitrary,
   resolveArguments,
 } from '@/tests/support/arbitraryEdits';
-import { createTestId } from '@/tests/support/builders';
+import { createTestId, TEST_USER_ID } from '@/tests/support/builders';
 import { GUEST_LIST_PLAN } from '@/tests/support/guestListPlan';
 import type { Change } from '@/types/change';
 import type { Guest, SeatingPlan, WriteMetadata } from '@/types/seatingPlan';
 
-import { isSeated } from './queries';
+import { EMPTY_SEATING_PLAN } from './emptySeatingPlan';
+import { getSeatingCounts, isSeated } from './queries';
 
 interface Step {
   before: SeatingPlan;
@@ -62,11 +68,21 @@ function omitMetadata(plan: SeatingPlan): object {
   );
 }
 
+/** Applies `change` as the store and the server do: split into commits, which are merged in order. */
+function commitChange(plan: SeatingPlan, change: Change, isRevert: boolean): SeatingPlan {
+  const draft = new PlanDraft(plan);
+  for (const operations of splitOperations(change.operations, 'free')) {
+    mergeOperations(draft, { operations, isRevert }, { updatedAt: 2000, updatedBy: TEST_USER_ID });
+  }
+  return draft.seatingPlan;
+}
+
+function commitReversal(plan: SeatingPlan, change: Change): SeatingPlan {
+  return commitChange(plan, revertChange(plan, change).change, true);
+}
+
 function undoSteps(steps: Step[]): SeatingPlan {
-  return steps.reduceRight(
-    (plan, { change }) => applyChange(plan, invertChange(change)),
-    steps.at(-1)!.after,
-  );
+  return steps.reduceRight((plan, { change }) => commitReversal(plan, change), steps.at(-1)!.after);
 }
 
 describe('a random sequence of edits', () => {
@@ -122,6 +138,24 @@ describe('a random sequence of edits', () => {
     });
   });
 
+  it('reaches the same plan when each change is split into commits', () => {
+    checkEveryStep(({ before, change, after }) => {
+      expect(omitMetadata(commitChange(before, change, false))).toEqual(omitMetadata(after));
+    });
+  });
+
+  it('leaves a plan whose duplicate has the same counts', () => {
+    checkEverySequence((steps) => {
+      const { after } = steps.at(-1)!;
+      const change = copySeatingPlan(after, 'everything', createTestId);
+
+      expect(getSeatingCounts(commitChange(EMPTY_SEATING_PLAN, change, false))).toEqual({
+        ...getSeatingCounts(after),
+        checkedInCount: 0,
+      });
+    });
+  });
+
   it('restores the initial plan when every edit is undone', () => {
     checkEverySequence((steps) => {
       expect(omitMetadata(undoSteps(steps))).toEqual(omitMetadata(GUEST_LIST_PLAN));
@@ -131,7 +165,7 @@ describe('a random sequence of edits', () => {
   it('restores the final plan when every edit is undone and redone', () => {
     checkEverySequence((steps) => {
       const result = steps.reduce(
-        (plan, { change }) => applyChange(plan, change),
+        (plan, { change }) => commitReversal(plan, invertChange(change)),
         undoSteps(steps),
       );
 

@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 
 import { MAX_SEAT_COUNT } from '@/constants/limits';
+import { buildAutoSeatChange } from '@/lib/autoSeat/autoSeatResult';
+import { solveAutoSeat } from '@/lib/autoSeat/solveAutoSeat';
 import { buildChange } from '@/lib/changes/operations';
 import {
   addConstraint,
@@ -41,6 +43,8 @@ import {
 import { createTag, deleteTag, setGuestsTagged, updateTag } from '@/lib/tags/tagEdits';
 import type { Change, IdFactory } from '@/types/change';
 import type { SeatingPlan } from '@/types/seatingPlan';
+
+import { buildCsvImportChange } from './importFiles';
 
 const EMPTY_CHANGE = buildChange('No edit', []);
 
@@ -160,6 +164,22 @@ export const EDIT_BY_NAME = {
   moveFloorObject: (plan, { floorObjectId, index, offset }) =>
     moveFloorObject(plan, floorObjectId, { x: index, y: offset }),
   deleteFloorObject: (plan, { floorObjectId }) => deleteFloorObject(plan, floorObjectId),
+
+  importGuests: (plan, { index, text, rsvpStatus, tableId, secondIndex }) => {
+    const tableLabel = plan.tables[tableId]?.label ?? index;
+    const rows = [
+      'Name,Party size,Meal,RSVP,Table,Seat',
+      `Noor Haddad${index},3,${text},attending,${tableLabel},${1 + (secondIndex % 4)}`,
+      `Elio Santi${secondIndex},1,Vegan,${rsvpStatus},${text},`,
+    ];
+    return buildCsvImportChange(rows.join('\n'), plan);
+  },
+  autoSeat: (plan, { index: seed }) => {
+    const solver = solveAutoSeat(plan, seed);
+    let step = solver.next();
+    while (!step.done) step = solver.next();
+    return buildAutoSeatChange(plan, step.value);
+  },
 } satisfies Record<string, (plan: SeatingPlan, editArguments: EditArguments) => Change>;
 
 export interface Edit {
