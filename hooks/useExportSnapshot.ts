@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 
 import { selectLatestExport } from '@/store/selectors/plans';
-import { recordExport } from '@/store/thunks/planEdits';
+import { recordExport } from '@/store/thunks/recordExport';
 import type { ExportSnapshot } from '@/types/event';
 
 import { useAppDispatch, useAppSelector } from './useStore';

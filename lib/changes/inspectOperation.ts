@@ -3,6 +3,8 @@ import { isEqual } from 'es-toolkit';
 import type { RecordOperation } from '@/types/change';
 import type { CollectionName, Guest, Seat } from '@/types/seatingPlan';
 
+import type { SeatMap } from './PlanDraft';
+
 export interface RecordReference {
   collection: CollectionName;
   id: string;
@@ -48,6 +50,33 @@ export function getVacatedSeat(operation: RecordOperation): Seat | null {
 export function getResizedSeatCount(operation: RecordOperation): number | null {
   if (operation.collection !== 'tables' || operation.type === 'create') return null;
   return operation.type === 'delete' ? 0 : (operation.after.seatCount ?? null);
+}
+
+/** Returns the ids of the guests in `seatMap` whose seats the table `operation` removes. */
+export function getDisplacedGuestIds(operation: RecordOperation, seatMap: SeatMap): string[] {
+  const seatCount = getResizedSeatCount(operation) ?? Infinity;
+  return Object.entries(seatMap)
+    .filter(([seatIndex]) => Number(seatIndex) >= seatCount)
+    .map(([, guestId]) => guestId);
+}
+
+export function isGuestDeletion({ collection, type }: RecordOperation): boolean {
+  return collection === 'guests' && type === 'delete';
+}
+
+/** Returns those of `operations` that delete a guestTag of `guestIds`, or the tag that it names. */
+export function findTagDeletions(
+  operations: RecordOperation[],
+  guestIds: string[],
+): Set<RecordOperation> {
+  const guestIdSet = new Set(guestIds);
+  const recordIds = new Set<string>();
+  for (const operation of operations) {
+    if (operation.collection !== 'guestTags' || operation.type !== 'delete') continue;
+    const { guestId, tagId } = operation.before;
+    if (guestIdSet.has(guestId)) recordIds.add(operation.id).add(tagId);
+  }
+  return new Set(operations.filter(({ type, id }) => type === 'delete' && recordIds.has(id)));
 }
 
 /** Returns the other records that must exist for `operation` to take full effect. */

@@ -1,13 +1,20 @@
 import { cloneDeep } from 'es-toolkit';
 
-import { deleteGuests, setCheckedIn, setRsvpStatus, updateGuest } from '@/lib/guests/guestEdits';
+import {
+  createGuest,
+  deleteGuests,
+  setCheckedIn,
+  setRsvpStatus,
+  updateGuest,
+} from '@/lib/guests/guestEdits';
 import { assignSeat, NO_SEAT } from '@/lib/seating/seatMoves';
-import { deleteTable } from '@/lib/tables/tableEdits';
+import { deleteTable, updateTable } from '@/lib/tables/tableEdits';
 import { deleteTag, setGuestsTagged } from '@/lib/tags/tagEdits';
 import { FREE_SEAT, SMALL_PLAN } from '@/tests/support/changes';
 import type { Change } from '@/types/change';
 
 import { applyChange } from './applyChange';
+import { invertChange } from './invertChange';
 import { mergeOperations } from './mergeOperations';
 import { buildChange } from './operations';
 import { PlanDraft } from './PlanDraft';
@@ -91,6 +98,30 @@ describe('mergeOperations', () => {
       guests: { ann: NO_SEAT },
       reasons: [reason],
     });
+  });
+
+  it.each([
+    ['deletion', deleteTable(SMALL_PLAN, 'table-1')],
+    ['shrinking', updateTable(SMALL_PLAN, 'table-1', { seatCount: 1 })],
+  ])('does not unseat a guest who left a table before its %s', (_name, change) => {
+    expect(mergeAfter(assignSeat(SMALL_PLAN, 'bo', FREE_SEAT), change)).toMatchObject({
+      guests: { bo: FREE_SEAT },
+      reasons: [],
+    });
+  });
+
+  it('keeps the tags of a guest whose deletion by a revert is skipped', () => {
+    const buildCreation = (notes: string): Change =>
+      createGuest(SMALL_PLAN, 'eve', { firstName: 'Eve', notes, tagIds: ['vegan'] });
+
+    const { guestTags } = mergeAfter(
+      buildCreation('Theirs'),
+      invertChange(buildCreation('Mine')),
+      LATER,
+      true,
+    );
+
+    expect(guestTags).toHaveProperty('eve_vegan');
   });
 
   it('does not seat a guest who has declined since', () => {

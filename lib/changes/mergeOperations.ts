@@ -1,15 +1,21 @@
 /** Conflict resolution. The replay transaction and the local plan share it, so they agree. */
+import { partition } from 'es-toolkit';
+
 import { NO_SEAT } from '@/lib/seating/seatMoves';
 import type { RecordOperation } from '@/types/change';
 import type { Conflict, ConflictReason, PlanPayload } from '@/types/pendingChange';
 import type { WriteMetadata } from '@/types/seatingPlan';
 
 import {
+  findTagDeletions,
   getClaimedSeat,
+  getDisplacedGuestIds,
   getRequiredRecords,
   getResizedSeatCount,
   getSeat,
+  getVacatedSeat,
   hasFieldConflict,
+  isGuestDeletion,
 } from './inspectOperation';
 import type { PlanDraft } from './PlanDraft';
 
@@ -17,21 +23,31 @@ interface MergeContext {
   draft: PlanDraft;
   metadata: WriteMetadata;
   isRevert: boolean;
+  /** The operations that resize or delete a table. */
+  resizeOperations: RecordOperation[];
 }
 
-/** Returns the ids of the guests in the seats that `operation` removes. */
-function getDisplacedGuestIds(draft: PlanDraft, operation: RecordOperation): string[] {
-  const seatCount = getResizedSeatCount(operation);
-  if (seatCount === null) return [];
-  return Object.entries(draft.getSeatMap(operation.id))
-    .filter(([seatIndex]) => Number(seatIndex) >= seatCount)
-    .map(([, guestId]) => guestId);
+/**
+ * Returns whether `operation` moves a guest only because their seat is removed, and that guest has
+ * left the table since.
+ */
+function isObsoleteDisplacement(
+  { draft, resizeOperations }: MergeContext,
+  operation: RecordOperation,
+): boolean {
+  const seat = operation.type === 'update' && getVacatedSeat(operation);
+  if (!seat || draft.seatingPlan.guests[operation.id]?.tableId === seat.tableId) return false;
+  return resizeOperations.some(
+    (resize) =>
+      resize.id === seat.tableId && seat.seatIndex >= (getResizedSeatCount(resize) ?? Infinity),
+  );
 }
 
 function resolveOperation(
-  { draft, metadata, isRevert }: MergeContext,
+  context: MergeContext,
   operation: RecordOperation,
 ): 'apply' | 'redundant' | ConflictReason {
+  const { draft, metadata, isRevert } = context;
   const record = draft.getRecord(operation);
   if (operation.type === 'create') {
     if (record) return 'redundant';
@@ -40,14 +56,31 @@ function resolveOperation(
       getRequiredRecords(operation).some((reference) => !draft.getRecord(reference));
     return isOrphan ? 'deleted' : 'apply';
   }
+  if (isObsoleteDisplacement(context, operation)) return 'redundant';
   if (!record) return operation.type === 'delete' ? 'redundant' : 'deleted';
-  if (isRevert && getDisplacedGuestIds(draft, operation).length > 0) return 'superseded';
+  if (isRevert && getDisplacedGuestIds(operation, draft.getSeatMap(operation.id)).length > 0) {
+    return 'superseded';
+  }
   const isSuperseded =
     operation.type === 'delete'
       ? isRevert && hasFieldConflict(record, operation.before)
       : (isRevert || record.updatedAt > metadata.updatedAt) &&
         hasFieldConflict(record, operation.before, operation.after);
   return isSuperseded ? 'superseded' : 'apply';
+}
+
+/** Returns the operations that would untag a guest whose deletion is superseded. */
+function findSupersededTagDeletions(
+  context: MergeContext,
+  operations: RecordOperation[],
+): Set<RecordOperation> {
+  const keptGuestIds = operations
+    .filter(
+      (operation) =>
+        isGuestDeletion(operation) && resolveOperation(context, operation) === 'superseded',
+    )
+    .map(({ id }) => id);
+  return findTagDeletions(operations, keptGuestIds);
 }
 
 function releaseSeat({ draft, metadata }: MergeContext, guestId: string): void {
@@ -65,8 +98,10 @@ function unseatGuest(context: MergeContext, guestId: string): void {
 
 function writeOperation(context: MergeContext, operation: RecordOperation): void {
   const { draft, metadata } = context;
-  for (const guestId of getDisplacedGuestIds(draft, operation)) unseatGuest(context, guestId);
-  if (operation.collection === 'guests') {
+  if (operation.collection === 'tables') {
+    const guestIds = getDisplacedGuestIds(operation, draft.getSeatMap(operation.id));
+    for (const guestId of guestIds) unseatGuest(context, guestId);
+  } else if (operation.collection === 'guests') {
     if (operation.type === 'delete' || 'tableId' in operation.after) {
       releaseSeat(context, operation.id);
     } else if (operation.after.rsvpStatus === 'declined') {
@@ -99,26 +134,29 @@ export function mergeOperations(
   { operations, isRevert }: Pick<PlanPayload, 'operations' | 'isRevert'>,
   metadata: WriteMetadata,
 ): Conflict[] {
-  const context = { draft, metadata, isRevert };
+  const [resizeOperations, otherOperations] = partition(
+    operations,
+    (operation) => getResizedSeatCount(operation) !== null,
+  );
+  const context = { draft, metadata, isRevert, resizeOperations };
+  const supersededOperations = isRevert ? findSupersededTagDeletions(context, operations) : null;
   const conflicts: Conflict[] = [];
-  const claimantIds: string[] = [];
+  const movedGuestIds: string[] = [];
 
   // Seats are released first, then tables are resized, then seats are claimed, so that a swap or
   // a move out of a removed seat works in any operation order.
-  const orderedOperations = [
-    ...operations.filter((operation) => getResizedSeatCount(operation) === null),
-    ...operations.filter((operation) => getResizedSeatCount(operation) !== null),
-  ];
-  for (const operation of orderedOperations) {
-    const resolution = resolveOperation(context, operation);
+  for (const operation of [...otherOperations, ...resizeOperations]) {
+    const resolution = supersededOperations?.has(operation)
+      ? 'superseded'
+      : resolveOperation(context, operation);
     if (resolution === 'apply') {
       writeOperation(context, operation);
-      if (getClaimedSeat(operation)) claimantIds.push(operation.id);
+      if (getClaimedSeat(operation)) movedGuestIds.push(operation.id);
     } else if (resolution !== 'redundant') {
       conflicts.push({ reason: resolution, collection: operation.collection, id: operation.id });
     }
   }
-  for (const guestId of claimantIds) {
+  for (const guestId of movedGuestIds) {
     const reason = claimSeat(context, guestId);
     if (reason === null) continue;
     unseatGuest(context, guestId);

@@ -9,10 +9,10 @@ import type {
 } from '@/types/change';
 import type { CollectionName, RecordByCollection, RecordFields } from '@/types/seatingPlan';
 
-const SEAT_FIELD_NAMES: readonly PropertyKey[] = ['tableId', 'seatIndex'];
+export const SEAT_FIELD_NAMES = ['tableId', 'seatIndex'] as const;
 
 function isSeatFieldName(fieldName: PropertyKey): boolean {
-  return SEAT_FIELD_NAMES.includes(fieldName);
+  return SEAT_FIELD_NAMES.some((name) => name === fieldName);
 }
 
 /** Returns `record` without its id and write metadata. */

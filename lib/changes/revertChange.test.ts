@@ -1,8 +1,10 @@
-import { createGuest, deleteGuests, updateGuest } from '@/lib/guests/guestEdits';
+import { createGuest, deleteGuests, setRsvpStatus, updateGuest } from '@/lib/guests/guestEdits';
+import { getGuestTags } from '@/lib/seating/queries';
 import { assignSeat, NO_SEAT } from '@/lib/seating/seatMoves';
 import { addTables, deleteTable } from '@/lib/tables/tableEdits';
 import { createTag, setGuestsTagged } from '@/lib/tags/tagEdits';
 import { FREE_SEAT, SMALL_PLAN } from '@/tests/support/changes';
+import { buildCsvImportChange } from '@/tests/support/importFiles';
 import type { Change } from '@/types/change';
 import type { SeatingPlan } from '@/types/seatingPlan';
 
@@ -58,6 +60,23 @@ describe('revertChange', () => {
     );
 
     expect(plan.guests).toMatchObject({ ann: NO_SEAT, cy: ANN_SEAT });
+  });
+
+  it('reverts a decline without the seat when that was taken since', () => {
+    const plan = revertAfter(setRsvpStatus(SMALL_PLAN, ['ann'], 'declined'), (current) =>
+      assignSeat(current, 'cy', ANN_SEAT),
+    );
+
+    expect(plan.guests).toMatchObject({ ann: { rsvpStatus: 'pending', ...NO_SEAT }, cy: ANN_SEAT });
+  });
+
+  it('keeps the imported tag of an imported guest who was seated since', () => {
+    const change = buildCsvImportChange('Name,Diet\nEve Marsh,Nut allergy', SMALL_PLAN);
+    const guestId = change.operations.find(({ collection }) => collection === 'guests')!.id;
+
+    const plan = revertAfter(change, (current) => assignSeat(current, guestId, FREE_SEAT));
+
+    expect(getGuestTags(plan, guestId)).toMatchObject([{ name: 'Nut allergy' }]);
   });
 
   it('keeps an added table at which a guest was seated since', () => {

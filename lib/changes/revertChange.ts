@@ -1,16 +1,21 @@
+import { difference, omit } from 'es-toolkit';
+
 import { NO_SEAT } from '@/lib/seating/seatMoves';
 import type { Change, RecordOperation } from '@/types/change';
 import type { SeatingPlan } from '@/types/seatingPlan';
 
 import { applyChange } from './applyChange';
 import {
+  findTagDeletions,
   getClaimedSeat,
   getRecordKey,
   getSeat,
   getSeatKey,
   hasFieldConflict,
+  isGuestDeletion,
 } from './inspectOperation';
 import { invertChange } from './invertChange';
+import { SEAT_FIELD_NAMES } from './operations';
 
 export interface Reversal {
   change: Change;
@@ -46,6 +51,23 @@ function findInconsistentRecordKeys({ tables, guests, tags, guestTags }: Seating
   return recordKeys;
 }
 
+/** Returns `operation` without the seat that it claims, or null if it writes no seat or only that. */
+function omitClaimedSeat(operation: RecordOperation): RecordOperation | null {
+  if (
+    operation.collection !== 'guests' ||
+    operation.type === 'delete' ||
+    !getClaimedSeat(operation)
+  ) {
+    return null;
+  }
+  if (operation.type === 'create') {
+    return { ...operation, after: { ...operation.after, ...NO_SEAT } };
+  }
+  const before = omit(operation.before, SEAT_FIELD_NAMES);
+  const after = omit(operation.after, SEAT_FIELD_NAMES);
+  return Object.keys(after).length > 0 ? { ...operation, before, after } : null;
+}
+
 /** Drops operations until the rest leave `seatingPlan` consistent. */
 function keepConsistentOperations(
   seatingPlan: SeatingPlan,
@@ -55,37 +77,23 @@ function keepConsistentOperations(
     applyChange(seatingPlan, { description: '', operations }),
   );
   if (!operations.some((operation) => recordKeys.has(getRecordKey(operation)))) return operations;
-  const remainingOperations = operations.flatMap((operation) => {
-    if (!recordKeys.has(getRecordKey(operation))) return [operation];
-    // A restored guest whose seat is unavailable returns unseated.
-    return operation.type === 'create' && getClaimedSeat(operation)
-      ? [{ ...operation, after: { ...operation.after, ...NO_SEAT } } as RecordOperation]
-      : [];
-  });
+  const remainingOperations = operations.flatMap((operation) =>
+    recordKeys.has(getRecordKey(operation)) ? (omitClaimedSeat(operation) ?? []) : operation,
+  );
   return keepConsistentOperations(seatingPlan, remainingOperations);
 }
 
 /** Returns the inverse of `change`, without the operations that would revert a later edit. */
 export function revertChange(seatingPlan: SeatingPlan, change: Change): Reversal {
   const inverseOperations = invertChange(change).operations;
-  const consistentOperations = new Set(
-    keepConsistentOperations(
-      seatingPlan,
-      inverseOperations.filter((operation) => isApplicable(seatingPlan, operation)),
-    ),
+  const consistentOperations = keepConsistentOperations(
+    seatingPlan,
+    inverseOperations.filter((operation) => isApplicable(seatingPlan, operation)),
   );
-  const skippedOperations = inverseOperations.filter(
-    (operation) => !consistentOperations.has(operation),
-  );
+  const skippedOperations = difference(inverseOperations, consistentOperations);
   // A guest whose deletion is skipped keeps their tags.
-  const keptRecordIds = new Set(
-    skippedOperations.filter(({ type }) => type === 'delete').map(({ id }) => id),
-  );
-  const operations = [...consistentOperations].filter(
-    (operation) =>
-      operation.collection !== 'guestTags' ||
-      operation.type !== 'delete' ||
-      !keptRecordIds.has(operation.before.guestId),
-  );
+  const keptGuestIds = skippedOperations.filter(isGuestDeletion).map(({ id }) => id);
+  const tagDeletions = findTagDeletions(consistentOperations, keptGuestIds);
+  const operations = consistentOperations.filter((operation) => !tagDeletions.has(operation));
   return { change: { ...change, operations }, isPartial: skippedOperations.length > 0 };
 }

@@ -1,3 +1,5 @@
+import { range } from 'es-toolkit';
+
 import { deleteGuests } from '@/lib/guests/guestEdits';
 import {
   buildAddGuestsChange,
@@ -5,6 +7,8 @@ import {
   buildRotateTablesChange,
   SMALL_PLAN,
 } from '@/tests/support/changes';
+import { getIds, GUEST_LIST_PLAN } from '@/tests/support/guestListPlan';
+import { buildCsvImportChange } from '@/tests/support/importFiles';
 
 import { applyChange } from './applyChange';
 import { getClaimedSeat } from './inspectOperation';
@@ -29,6 +33,22 @@ describe('splitOperations', () => {
     );
 
     expect(targetTableCounts).toEqual([10, 10, 5]);
+  });
+
+  it('needs one commit per 10 tables for an import that is not in table order', () => {
+    const rows = range(120).map((index) => `Ann,Lind${index},${1 + (index % 20)}`);
+    const { operations } = buildCsvImportChange(['First name,Last name,Table', ...rows].join('\n'));
+
+    expect(splitOperations(operations, 'pro').length).toBe(2);
+  });
+
+  it('puts a guest and their guestTags in one commit', () => {
+    const { operations } = deleteGuests(GUEST_LIST_PLAN, ['ann', 'zoe']);
+
+    expect(splitOperations(operations, 'free').map((commit) => getIds(commit).sort())).toEqual([
+      ['ann', 'ann_vegan'],
+      ['zoe', 'zoe_child', 'zoe_vegan'],
+    ]);
   });
 
   it('splits a cycle of moves into commits that reach the same plan', () => {

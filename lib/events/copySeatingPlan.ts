@@ -1,9 +1,8 @@
 import { memoize } from 'es-toolkit';
 
-import { MAX_LENGTH } from '@/constants/limits';
+import { MAX_LENGTH, MIN_CONSTRAINT_GUEST_COUNT } from '@/constants/limits';
 import { buildChange, buildCreateOperation, getRecordFields } from '@/lib/changes/operations';
-import { getGuestTagId } from '@/lib/seating/queries';
-import { sortByKey } from '@/lib/text/compareText';
+import { buildGuestTagOperation } from '@/lib/tags/tagEdits';
 import { truncateText } from '@/lib/text/formatText';
 import type { Change, CreateOperation, IdFactory, RecordOperation } from '@/types/change';
 import type {
@@ -48,23 +47,22 @@ export function copySeatingPlan(
   }: SeatingPlan): RecordOperation[] {
     return [
       ...Object.values(tags).map((tag) => copyRecord('tags', tag)),
-      // Ordered by table, because a commit can seat guests at only a few tables.
-      ...sortByKey(Object.values(guests), ({ tableId }) => tableId ?? '').map((guest) =>
+      ...Object.values(guests).map((guest) =>
         copyRecord('guests', guest, {
           tableId: guest.tableId && getCopyId(guest.tableId),
           isCheckedIn: false,
         }),
       ),
-      ...Object.values(guestTags).map((guestTag) => {
-        const guestId = getCopyId(guestTag.guestId);
-        const tagId = getCopyId(guestTag.tagId);
-        return buildCreateOperation('guestTags', getGuestTagId(guestId, tagId), { guestId, tagId });
-      }),
+      ...Object.values(guestTags).map(({ guestId, tagId }) =>
+        buildGuestTagOperation(getCopyId(guestId), getCopyId(tagId)),
+      ),
       ...Object.values(constraints).flatMap((constraint) => {
         const guestIds = constraint.guestIds
           .filter((id) => id in guests)
           .map((id) => getCopyId(id));
-        return guestIds.length < 2 ? [] : [copyRecord('constraints', constraint, { guestIds })];
+        return guestIds.length < MIN_CONSTRAINT_GUEST_COUNT
+          ? []
+          : [copyRecord('constraints', constraint, { guestIds })];
       }),
     ];
   }

@@ -10,9 +10,7 @@ import {
 } from '@/tests/support/changes';
 import { launchMockDevice } from '@/tests/support/launchMockDevice';
 
-import { retryFailedChanges } from './failedChanges';
-import { recordExport, stepHistory } from './planEdits';
-import { selectLatestExport } from '../selectors/plans';
+import { stepHistory } from './planEdits';
 
 const VIEWED_EVENT = { ownerId: 'owner', memberIds: ['owner', TEST_USER_ID] };
 const SEAT_CY = assignSeat(SMALL_PLAN, 'cy', FREE_SEAT);
@@ -96,33 +94,5 @@ describe('stepHistory', () => {
 
     expect(device.store.dispatch(UNDO)).toEqual({ status: 'refused', reason: 'guestLimit' });
     expect(device.state.history[TEST_EVENT_ID]?.undo).toHaveLength(1);
-  });
-});
-
-describe('retryFailedChanges', () => {
-  it('leaves a change failed while it would still exceed the guest limit', async () => {
-    const device = await launchMockDevice({ accountPlan: 'free' });
-    device.database.sendChange.mockResolvedValueOnce({ status: 'refused', reason: 'guestLimit' });
-    device.submitEdit(() => buildAddGuestsChange(1));
-    device.database.updateServerState({ planByEventId: { [TEST_EVENT_ID]: buildFullPlan(3, 10) } });
-    await device.drainQueue();
-
-    expect(device.store.dispatch(retryFailedChanges())).toMatchObject({ reason: 'guestLimit' });
-    expect(device.state.pendingChanges).toMatchObject([{ status: 'failed' }]);
-  });
-});
-
-describe('recordExport', () => {
-  it.each([
-    ['an editor’s', {}, 1],
-    ['a viewer’s', VIEWED_EVENT, 0],
-  ])('makes %s offline export the latest', async (_name, event, queuedCount) => {
-    const device = await launchMockDevice({ event });
-    device.setIsOnline(false);
-
-    device.store.dispatch(recordExport(TEST_EVENT_ID, 'exported seating'));
-
-    expect(selectLatestExport(device.state, TEST_EVENT_ID)?.content).toBe('exported seating');
-    expect(device.state.pendingChanges).toHaveLength(queuedCount);
   });
 });

@@ -7,10 +7,9 @@ import type { FailureReason, PlanPayload } from '@/types/pendingChange';
 
 import { selectOwnerPlan, selectRole } from '../selectors/events';
 import { selectSeatingPlan } from '../selectors/plans';
-import { viewerExportRecorded } from '../slices/exportSnapshots';
 import { editRecorded, type HistoryDirection, historyStepped } from '../slices/history';
 import type { AppThunk } from '../types';
-import { estimateServerTime, queueChanges } from './queueChanges';
+import { queueChanges } from './queueChanges';
 
 export type HistoryStepResult =
   | { status: 'complete' | 'partial' | 'superseded'; description: string }
@@ -87,18 +86,5 @@ export function stepHistory(
     dispatch(historyStepped({ eventId, direction, entryIndex, change }));
     if (operations.length === 0) return { status: 'superseded', description };
     return { status: isPartial ? 'partial' : 'complete', description };
-  };
-}
-
-/** Records that `content` was exported: for every member, or on this device for a viewer. */
-export function recordExport(eventId: string, content: string): AppThunk {
-  return (dispatch, getState) => {
-    const role = selectRole(getState(), eventId);
-    if (canEditSeatingPlan(role)) {
-      dispatch(queueChanges('Mark the plan as sent', [{ type: 'recordExport', eventId, content }]));
-    } else if (role === 'viewer') {
-      const snapshot = { exportedAt: dispatch(estimateServerTime()), content };
-      dispatch(viewerExportRecorded({ eventId, snapshot }));
-    }
   };
 }

@@ -1,4 +1,4 @@
-import { union } from 'es-toolkit';
+import { noop, union } from 'es-toolkit';
 import { doc, runTransaction, type Transaction } from 'firebase/firestore';
 
 import { buildEventFields, isEventUpdateSuperseded } from '@/lib/changes/eventChanges';
@@ -34,8 +34,11 @@ async function prepareChange(
       return () => writePlanChange(transaction, eventReference, records, payload, metadata);
     }
     case 'recordExport': {
+      const storedExport = await transaction.get(doc(eventReference, 'exportSnapshots', userId));
+      // The user may have exported later on another device.
+      if (storedExport.get('exportedAt') > createdAt) return noop;
       const snapshot = { exportedAt: createdAt, content: payload.content };
-      return () => void transaction.set(doc(eventReference, 'exportSnapshots', userId), snapshot);
+      return () => void transaction.set(storedExport.ref, snapshot);
     }
     case 'createEvent': {
       const quota = await transaction.get(doc(userReference, 'quotas/events'));

@@ -2,9 +2,9 @@ import { compact, mapValues } from 'es-toolkit';
 import { doc, type DocumentReference, type Transaction } from 'firebase/firestore';
 
 import {
+  getDisplacedGuestIds,
   getRecordKey,
   getRequiredRecords,
-  getResizedSeatCount,
   getVacatedSeat,
   type RecordReference,
 } from '@/lib/changes/inspectOperation';
@@ -50,10 +50,8 @@ function getActualRecords(
       operation.after.rsvpStatus === 'declined';
     return tableId && leavesSeat ? [{ collection: 'tables', id: tableId }] : [];
   }
-  const seatCount = getResizedSeatCount(operation) ?? Infinity;
-  return Object.entries(seatMapByTableId.get(operation.id) ?? {})
-    .filter(([seatIndex]) => Number(seatIndex) >= seatCount)
-    .map(([, id]) => ({ collection: 'guests', id }));
+  const guestIds = getDisplacedGuestIds(operation, seatMapByTableId.get(operation.id) ?? {});
+  return guestIds.map((id) => ({ collection: 'guests', id }));
 }
 
 /**

@@ -1,8 +1,10 @@
 import { deleteGuests, setRsvpStatus, updateGuest } from '@/lib/guests/guestEdits';
 import { assignSeat, NO_SEAT } from '@/lib/seating/seatMoves';
 import { deleteTable, updateTable } from '@/lib/tables/tableEdits';
+import { selectLatestExport } from '@/store/selectors/plans';
 import { stepHistory } from '@/store/thunks/planEdits';
 import { estimateServerTime } from '@/store/thunks/queueChanges';
+import { recordExport } from '@/store/thunks/recordExport';
 import { FREE_SEAT, SMALL_PLAN } from '@/tests/support/changes';
 import { waitUntil } from '@/tests/support/waitUntil';
 import type { Change } from '@/types/change';
@@ -72,6 +74,15 @@ describe('seats', () => {
     await editOffline(collaborator, (plan) => assignSeat(plan, 'cy', FREE_SEAT));
 
     expect((await syncDevices(collaborator, owner)).guests.cy).toMatchObject(NO_SEAT);
+  });
+
+  it('keeps the new seat of a guest who left a table before its deletion', async () => {
+    await editOffline(collaborator, (plan) => assignSeat(plan, 'ann', FREE_SEAT));
+    await editOffline(owner, (plan) => deleteTable(plan, 'table-1'));
+
+    const { guests } = await syncDevices(collaborator, owner);
+
+    expect(guests).toMatchObject({ ann: FREE_SEAT, bo: NO_SEAT });
   });
 
   it('frees the seat that a guest took before their decline is replayed', async () => {
@@ -145,5 +156,21 @@ describe('undo', () => {
     collaborator.submitEdit((plan) => assignSeat(plan, 'cy', FREE_SEAT));
 
     expect((await syncDevices(collaborator, owner)).guests.cy).toMatchObject(FREE_SEAT);
+  });
+});
+
+describe('exports', () => {
+  it('keeps a user’s later export when an earlier one arrives from their other device', async () => {
+    const { account, eventId } = owner;
+    const secondDevice = await launchDevice(account, eventId);
+    await secondDevice.openEvent();
+    secondDevice.setIsOnline(false);
+    secondDevice.store.dispatch(recordExport(eventId, 'Earlier'));
+    await editOffline(owner, (plan) => assignSeat(plan, 'cy', FREE_SEAT));
+    owner.store.dispatch(recordExport(eventId, 'Later'));
+
+    await syncDevices(owner, secondDevice);
+
+    expect(selectLatestExport(secondDevice.state, eventId)?.content).toBe('Later');
   });
 });

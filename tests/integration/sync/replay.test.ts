@@ -11,8 +11,8 @@ import { selectEvent } from '@/store/selectors/events';
 import { selectEventSummary, selectLatestExport } from '@/store/selectors/plans';
 import { createEvent, updateEvent } from '@/store/thunks/eventEdits';
 import { fetchEventSummary } from '@/store/thunks/fetchEventSummary';
-import { recordExport } from '@/store/thunks/planEdits';
 import { queueChanges } from '@/store/thunks/queueChanges';
+import { recordExport } from '@/store/thunks/recordExport';
 import { createAccount } from '@/tests/support/accounts';
 import {
   buildAddGuestsChange,

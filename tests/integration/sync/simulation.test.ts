@@ -5,12 +5,13 @@ import {
   getRecordKey,
   getResizedSeatCount,
   getSeat,
+  getVacatedSeat,
 } from '@/lib/changes/inspectOperation';
 import { countActions } from '@/lib/changes/pendingChanges';
 import { buildSeatMaps } from '@/lib/changes/PlanDraft';
 import { readServerPlan } from '@/tests/support/readServerPlan';
 import type { RecordOperation } from '@/types/change';
-import type { SeatingPlan } from '@/types/seatingPlan';
+import type { Seat, SeatingPlan } from '@/types/seatingPlan';
 
 import { stopDevices, syncDevices } from './support/devices';
 import {
@@ -35,6 +36,30 @@ function isReported({ device, description }: LoggedChange, operation: RecordOper
   );
 }
 
+function removesSeat(operation: RecordOperation, seat: Seat | null): boolean {
+  return (
+    operation.id === seat?.tableId && (getResizedSeatCount(operation) ?? Infinity) <= seat.seatIndex
+  );
+}
+
+/** A move out of a seat that `change` removes does not apply to a guest who was moved before. */
+function isObsoleteDisplacement(change: LoggedChange, operation: RecordOperation): boolean {
+  const seat = operation.type === 'update' ? getVacatedSeat(operation) : null;
+  const movesGuest = (other: RecordOperation): boolean =>
+    other.id === operation.id && (other.type === 'delete' || 'tableId' in other.after);
+  return (
+    change.payload.operations.some((other) => removesSeat(other, seat)) &&
+    simulation.changes.some(
+      (other) =>
+        other.firstSentAt <= change.lastAnsweredAt &&
+        other !== change &&
+        other.payload.operations.some(
+          (earlier) => movesGuest(earlier) || removesSeat(earlier, seat),
+        ),
+    )
+  );
+}
+
 /** Returns the operations of the other changes that can have been committed after `change`. */
 function getLaterOperations(change: LoggedChange): RecordOperation[] {
   return simulation.changes
@@ -48,9 +73,7 @@ function overwritesField(
   name: string,
 ): boolean {
   const seat = ['tableId', 'seatIndex'].includes(name) ? getClaimedSeat(operation) : null;
-  if (getRecordKey(later) !== getRecordKey(operation)) {
-    return later.id === seat?.tableId && (getResizedSeatCount(later) ?? Infinity) <= seat.seatIndex;
-  }
+  if (getRecordKey(later) !== getRecordKey(operation)) return removesSeat(later, seat);
   if (later.type === 'delete' || name in later.after) return true;
   return seat !== null && later.collection === 'guests' && later.after.rsvpStatus === 'declined';
 }
@@ -62,7 +85,10 @@ function findUnexplainedOperations(
   return simulation.changes.flatMap((change) => {
     const laterOperations = getLaterOperations(change);
     return change.payload.operations.filter(
-      (operation) => !isReported(change, operation) && !isExplained(operation, laterOperations),
+      (operation) =>
+        !isReported(change, operation) &&
+        !isObsoleteDisplacement(change, operation) &&
+        !isExplained(operation, laterOperations),
     );
   });
 }
