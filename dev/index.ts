@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { noop } from 'es-toolkit';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { browserLocalPersistence, getReactNativePersistence } from 'firebase/auth';
@@ -43,6 +44,7 @@ const services: Services = {
     documents: createFakeDocuments(),
     filePicker: createFakeFilePicker(),
     phoneContacts: createFakePhoneContacts(),
+    screenReader: { focusView: noop },
   }),
 };
 

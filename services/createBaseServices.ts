@@ -8,6 +8,7 @@ import { createHapticsService } from './device/haptics';
 import { createLinkService } from './device/links';
 import { createNetworkService } from './device/network';
 import { createPhoneContactsService } from './device/phoneContacts';
+import { createScreenReaderService } from './device/screenReader';
 import { createAuthService } from './firebase/auth';
 import type { FirebaseClient } from './firebase/client';
 import { createDatabaseService } from './firebase/database';
@@ -29,6 +30,7 @@ export function createBaseServices(client: FirebaseClient): BaseServices {
     links: createLinkService(),
     network: createNetworkService(),
     phoneContacts: createPhoneContactsService(),
+    screenReader: createScreenReaderService(),
     sharing: createSharingService(client),
     storage: AsyncStorage,
   };

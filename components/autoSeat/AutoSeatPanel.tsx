@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,6 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { RADIUS } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { AutoSeat } from '@/hooks/useAutoSeat';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useTheme } from '@/hooks/useTheme';
@@ -22,11 +24,12 @@ export function AutoSeatPanel({ autoSeat, onAddTables }: AutoSeatPanelProps): Re
   const { summary, progress, startAutoSeat, applyAutoSeat, cancelAutoSeat } = autoSeat;
   const isSolving = progress !== null;
   const warningText = summary?.warnings.join('\n');
-  useBackButton(true, cancelAutoSeat);
+  useAnnouncement(summary ? `${summary.title}\n${warningText}` : undefined);
+  useBackButton(useIsFocused(), cancelAutoSeat);
 
   return (
     <Card style={[styles.panel, { boxShadow: floatingShadow }]}>
-      <View aria-live="polite" style={styles.heading}>
+      <View style={styles.heading}>
         <IconCircle
           icon={warningText ? 'alert-triangle' : 'creation-outline'}
           tone={warningText ? 'warning' : 'primary'}

@@ -35,7 +35,7 @@ export function ContactsStatus({
       }
     >
       {isLoading ? (
-        <View role="progressbar" aria-label="Loading contacts" style={styles.skeleton}>
+        <View accessible role="progressbar" aria-label="Loading contacts" style={styles.skeleton}>
           {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
             <Skeleton key={index} height={56} />
           ))}

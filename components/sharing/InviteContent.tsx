@@ -50,7 +50,7 @@ export function InviteContent({ controller }: { controller: InviteController }):
   }
   if (!lookup) {
     return (
-      <View role="progressbar" aria-label="Loading invite" style={styles.skeleton}>
+      <View accessible role="progressbar" aria-label="Loading invite" style={styles.skeleton}>
         <Skeleton height={230} radius={RADIUS.eventCard} />
         <Skeleton height={136} radius={RADIUS.card} />
       </View>

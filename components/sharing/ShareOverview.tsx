@@ -74,7 +74,7 @@ export function ShareOverview({ event, ownMembership }: ShareOverviewProps): Rea
         actions={actions}
       />
       {isOnline && !hasFailed && !members && (
-        <View role="progressbar" aria-label="Loading people">
+        <View accessible role="progressbar" aria-label="Loading people">
           <Skeleton height={66} radius={RADIUS.card} />
         </View>
       )}

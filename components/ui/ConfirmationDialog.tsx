@@ -1,18 +1,24 @@
 import type { ReactElement } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
 import { RADIUS } from '@/constants/theme';
+import { useBackButton } from '@/hooks/useBackButton';
 import type { ConfirmationRequest } from '@/hooks/useConfirmation';
 import { useTheme } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Card } from './Card';
+import { ModalTitle } from './ModalTitle';
 
 interface ConfirmationDialogProps extends ConfirmationRequest {
   onAnswer: (isConfirmed: boolean) => void;
 }
 
+/**
+ * An overlay instead of a Modal, which iOS fails to present while a share sheet, a file picker or
+ * the previous Modal is on screen. An unanswered request would block all later ones.
+ */
 export function ConfirmationDialog({
   title,
   message,
@@ -23,39 +29,39 @@ export function ConfirmationDialog({
 }: ConfirmationDialogProps): ReactElement {
   const { colors } = useTheme();
   const cancelRequest = (): void => onAnswer(false);
+  useBackButton(true, cancelRequest);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={cancelRequest}
+    <View
+      collapsable={false}
+      onAccessibilityEscape={cancelRequest}
+      style={[styles.scrim, { backgroundColor: colors.scrim }]}
     >
-      <View style={[styles.scrim, { backgroundColor: colors.scrim }]}>
-        <Pressable aria-hidden onPress={cancelRequest} style={StyleSheet.absoluteFill} />
-        <Card role="alertdialog" aria-label={title} style={styles.dialog}>
-          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.text}>
-            <AppText role="heading" variant="sheetTitle">
-              {title}
-            </AppText>
-            <AppText color="textSecondary">{message}</AppText>
-          </ScrollView>
-          <Button
-            label={confirmLabel}
-            variant={isDestructive ? 'destructive' : 'primary'}
-            onPress={() => onAnswer(true)}
-          />
-          {cancelLabel !== null && (
-            <Button label={cancelLabel} variant="secondary" onPress={cancelRequest} />
-          )}
-        </Card>
-      </View>
-    </Modal>
+      <Pressable aria-hidden onPress={cancelRequest} style={StyleSheet.absoluteFill} />
+      <Card role="alertdialog" aria-label={title} aria-modal style={styles.dialog}>
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.text}>
+          <ModalTitle key={title}>{title}</ModalTitle>
+          <AppText color="textSecondary">{message}</AppText>
+        </ScrollView>
+        <Button
+          label={confirmLabel}
+          variant={isDestructive ? 'destructive' : 'primary'}
+          onPress={() => onAnswer(true)}
+        />
+        {cancelLabel !== null && (
+          <Button label={cancelLabel} variant="secondary" onPress={cancelRequest} />
+        )}
+      </Card>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: 24 },
+  scrim: {
+    ...StyleSheet.absoluteFill,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: 24,
+  },
   dialog: {
     width: '100%',
     maxWidth: 380,

@@ -7,6 +7,7 @@ import {
   type RequestConfirmation,
 } from '@/hooks/useConfirmation';
 
+import { BackgroundLayer } from './BackgroundLayer';
 import { ConfirmationDialog } from './ConfirmationDialog';
 
 interface PendingRequest {
@@ -33,7 +34,7 @@ export function ConfirmationProvider({ children }: { children: ReactNode }): Rea
 
   return (
     <ConfirmationContext value={requestConfirmation}>
-      {children}
+      <BackgroundLayer isCovered={current !== undefined}>{children}</BackgroundLayer>
       {current && <ConfirmationDialog {...current.request} onAnswer={answerRequest} />}
     </ConfirmationContext>
   );

@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+
 import { AppText } from './AppText';
 
 interface FieldProps {
@@ -14,6 +16,7 @@ interface FieldProps {
 
 /** Lays out a form control with its label above and its error or hint below. */
 export function Field({ children, label, error, hint, style }: FieldProps): ReactElement {
+  useAnnouncement(error);
   return (
     <View style={[styles.field, style]}>
       {label ? (
@@ -23,7 +26,7 @@ export function Field({ children, label, error, hint, style }: FieldProps): Reac
       ) : null}
       {children}
       {error ? (
-        <AppText role="alert" aria-live="polite" variant="caption" weight="medium" color="error">
+        <AppText role="alert" variant="caption" weight="medium" color="error">
           {error}
         </AppText>
       ) : null}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, type Tone } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTheme } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
@@ -33,10 +34,10 @@ export function Notice({
   action,
 }: NoticeProps): ReactElement {
   const { colors } = useTheme();
+  useAnnouncement(message ? `${title}. ${message}` : title);
   return (
     <View
       role={tone === 'error' ? 'alert' : undefined}
-      aria-live="polite"
       style={[styles.notice, { backgroundColor: colors[`${tone}Container`] }]}
     >
       <Icon name={icon} color={tone} />

@@ -24,6 +24,7 @@ export function ProgressBar({
   const percentage = max > 0 ? clamp(value / max, 0, 1) * 100 : 0;
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -15,6 +15,9 @@ interface ScrollScreenProps {
   contentStyle?: StyleProp<ViewStyle>;
 }
 
+/** Keeps a button or an error below the focused input above the keyboard too. */
+const MIN_KEYBOARD_CLEARANCE = 84;
+
 /** A Screen whose content scrolls and keeps the focused input above the keyboard and `footer`. */
 export function ScrollScreen({
   children,
@@ -27,7 +30,7 @@ export function ScrollScreen({
     <Screen>
       {header}
       <KeyboardAwareScrollView
-        bottomOffset={dockHeight + GUTTER}
+        bottomOffset={Math.max(dockHeight, MIN_KEYBOARD_CLEARANCE) + GUTTER}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
           styles.content,

@@ -9,11 +9,13 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { GUTTER, MAX_CONTENT_WIDTH, RADIUS } from '@/constants/theme';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useDiscardConfirmation } from '@/hooks/useDiscardGuard';
+import { useSheetRegistration } from '@/hooks/useSheetRegistration';
 import { useTheme } from '@/hooks/useTheme';
 import { useToastPosition } from '@/hooks/useToastPosition';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { ModalTitle } from './ModalTitle';
 import { SheetScrollView } from './SheetScrollView';
 
 interface SheetProps {
@@ -60,6 +62,7 @@ export function Sheet({
   // Blurs the covered screen's input. Portal content mounts later, so `autoFocus` in it still works.
   useLayoutEffect(() => Keyboard.dismiss(), []);
   useBackButton(isFocused, requestClose);
+  useSheetRegistration(isFocused);
   useToastPosition('top');
   if (!isFocused) return null;
 
@@ -71,6 +74,7 @@ export function Sheet({
           role="dialog"
           aria-label={title}
           aria-modal
+          collapsable={false}
           onAccessibilityEscape={requestClose}
           style={StyleSheet.absoluteFill}
         >
@@ -100,14 +104,9 @@ export function Sheet({
               >
                 <View style={styles.header}>
                   <View style={styles.titles}>
-                    <AppText
-                      role="heading"
-                      variant="sheetTitle"
-                      numberOfLines={2}
-                      maxFontSizeMultiplier={1.4}
-                    >
+                    <ModalTitle numberOfLines={2} maxFontSizeMultiplier={1.4}>
                       {title}
-                    </AppText>
+                    </ModalTitle>
                     {subtitle ? (
                       <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4}>
                         {subtitle}

@@ -1,4 +1,11 @@
-import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  startTransition,
+  useOptimistic,
+  useState,
+} from 'react';
 import {
   type StyleProp,
   StyleSheet,
@@ -37,12 +44,17 @@ export function TextField({
   trailing,
   containerStyle,
   style,
+  value,
+  onChangeText,
   onFocus,
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  // A Sheet's portal delivers `value` one commit late. In between, TextInput would restore the old
+  // text natively, which moves the cursor and interrupts the keyboard's composition.
+  const [displayedValue, setDisplayedValue] = useOptimistic(value);
   const outlineColor = isFocused ? colors.primary : colors.outline;
   return (
     <Field
@@ -66,6 +78,11 @@ export function TextField({
           keyboardAppearance={isDark ? 'dark' : 'light'}
           maxFontSizeMultiplier={2}
           {...inputProps}
+          value={displayedValue}
+          onChangeText={(text) => {
+            startTransition(() => setDisplayedValue(text));
+            onChangeText?.(text);
+          }}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);

@@ -1,9 +1,12 @@
 import { mapValues } from 'es-toolkit';
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { MD3DarkTheme, MD3LightTheme, type MD3Theme, PaperProvider } from 'react-native-paper';
 
 import { FONT_FAMILY, type Theme } from '@/constants/theme';
+import { SheetCountContext } from '@/hooks/useSheetRegistration';
 import { useTheme } from '@/hooks/useTheme';
+
+import { BackgroundLayer } from './BackgroundLayer';
 
 function buildPaperTheme({ isDark, colors }: Theme): MD3Theme {
   const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
@@ -31,5 +34,12 @@ function buildPaperTheme({ isDark, colors }: Theme): MD3Theme {
 export function ThemedPaperProvider({ children }: { children: ReactNode }): ReactElement {
   const theme = useTheme();
   const paperTheme = useMemo(() => buildPaperTheme(theme), [theme]);
-  return <PaperProvider theme={paperTheme}>{children}</PaperProvider>;
+  const [sheetCount, setSheetCount] = useState(0);
+  return (
+    <SheetCountContext value={setSheetCount}>
+      <PaperProvider theme={paperTheme}>
+        <BackgroundLayer isCovered={sheetCount > 0}>{children}</BackgroundLayer>
+      </PaperProvider>
+    </SheetCountContext>
+  );
 }

@@ -47,7 +47,8 @@ export function Toast({ message, tone, action, position, onDismiss }: ToastProps
         {action && (
           <Touchable
             aria-label={action.label}
-            style={styles.action}
+            // On Android, gestures pass through a view without a background to the canvas.
+            style={[styles.action, { backgroundColor: colors.surface }]}
             onPress={() => {
               onDismiss();
               action.onPress();
@@ -93,5 +94,6 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_TARGET,
     paddingLeft: 4,
     paddingRight: GUTTER,
+    borderRadius: RADIUS.card,
   },
 });

@@ -11,6 +11,7 @@ import type { LinkService } from './links';
 import type { NetworkService } from './network';
 import type { OnlineContactsService } from './onlineContacts';
 import type { PhoneContactsService } from './phoneContacts';
+import type { ScreenReaderService } from './screenReader';
 import type { SharingService } from './sharing';
 import type { SocialSignInService } from './socialSignIn';
 import type { KeyValueStorage } from './storage';
@@ -29,6 +30,7 @@ export interface Services {
   network: NetworkService;
   onlineContacts: OnlineContactsService;
   phoneContacts: PhoneContactsService;
+  screenReader: ScreenReaderService;
   sharing: SharingService;
   socialSignIn: SocialSignInService;
   storage: KeyValueStorage;

@@ -29,6 +29,7 @@ export function createMockServices(overrides: Partial<Services> = {}): Services 
     network: createMockNetwork(),
     onlineContacts: createMockOnlineContacts(),
     phoneContacts: createMockPhoneContacts(),
+    screenReader: { focusView: jest.fn() },
     sharing: createMockSharing(),
     socialSignIn: createMockSocialSignIn(),
     storage: createMockStorage(),
