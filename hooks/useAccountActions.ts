@@ -7,7 +7,7 @@ import { queueChanges } from '@/store/thunks/queueChanges';
 import { useRequiredContext } from './useRequiredContext';
 import { useAppDispatch, useAppSelector } from './useStore';
 
-export interface AccountActions {
+interface AccountActions {
   /** Queued like an edit, so it works offline. */
   saveDisplayName: (displayName: string) => void;
   /** Signs out and removes the user's data from this device, including unsent changes. */

@@ -5,7 +5,7 @@ import { currentEventChanged } from '@/store/slices/preferences';
 
 import { useAppDispatch, useAppSelector } from './useStore';
 
-export interface CurrentEvent {
+interface CurrentEvent {
   /** Null when the user has no events. */
   currentEventId: string | null;
   setCurrentEventId: (eventId: string) => void;

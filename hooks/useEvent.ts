@@ -4,7 +4,7 @@ import type { MemberRole, SeatingEvent } from '@/types/event';
 
 import { useAppSelector } from './useStore';
 
-export interface EventAccess {
+interface EventAccess {
   /** Null once the event is deleted or the user is removed from it. */
   event: SeatingEvent | null;
   role: MemberRole | null;

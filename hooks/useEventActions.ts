@@ -11,7 +11,7 @@ import { useServices } from './useServices';
 import { useAppStore } from './useStore';
 import { useToast } from './useToast';
 
-export interface EventActions {
+interface EventActions {
   /** Returns the new event's id or, after explaining the limit that prevents it, null. */
   createEvent: (details: EventDetails, initialChange?: Change) => string | null;
   updateEvent: (eventId: string, details: EventDetails) => void;

@@ -8,7 +8,7 @@ import {
 
 import { useAppDispatch, useAppSelector } from './useStore';
 
-export interface EditableEventPreferences extends EventPreferences {
+interface EditableEventPreferences extends EventPreferences {
   updatePreferences: (preferences: Partial<EventPreferences>) => void;
 }
 

@@ -5,7 +5,7 @@ import type { ExportOptions } from '@/types/export';
 
 import { useAppDispatch, useAppSelector } from './useStore';
 
-export interface StoredExportOptions {
+interface StoredExportOptions {
   /** Holds only the choices that the user has made. */
   exportOptions: Partial<ExportOptions>;
   updateExportOptions: (options: Partial<ExportOptions>) => void;

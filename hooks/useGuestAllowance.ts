@@ -6,7 +6,7 @@ import { selectSeatingPlan } from '@/store/selectors/plans';
 import { useEvent } from './useEvent';
 import { useAppSelector } from './useStore';
 
-export interface GuestAllowance {
+interface GuestAllowance {
   /** How many more guests the event can take. */
   remainingCount: number;
   /** Whether the free plan or the technical ceiling sets the limit. */

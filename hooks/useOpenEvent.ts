@@ -7,7 +7,7 @@ import { currentEventChanged } from '@/store/slices/preferences';
 
 import { useAppDispatch, useAppSelector } from './useStore';
 
-export type OpenEventStatus = 'loading' | 'ready' | 'unavailableOffline';
+type OpenEventStatus = 'loading' | 'ready' | 'unavailableOffline';
 
 /** Makes `eventId` the current event, whose plan is kept live, whenever the screen is focused. */
 export function useOpenEvent(eventId: string): OpenEventStatus {

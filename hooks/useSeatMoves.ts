@@ -12,7 +12,7 @@ import { useToast } from './useToast';
 import { useUndoableChange } from './useUndoableChange';
 
 /** Each function returns whether any guest moved. */
-export interface SeatMoves {
+interface SeatMoves {
   /** Swaps with the occupant of `seat`, and names them in a toast when that unseats them. */
   moveToSeat: (guestId: string, seat: Seat) => boolean;
   /** Fills free seats in order, and names the guests who stayed in a toast. */

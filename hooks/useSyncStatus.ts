@@ -3,7 +3,7 @@ import { selectFailedActions, selectUnsentCount } from '@/store/selectors/queue'
 import { useAppSelector } from './useStore';
 
 /** Counts are of user actions, however many commits each one takes. */
-export interface SyncStatus {
+interface SyncStatus {
   isOnline: boolean;
   unsentCount: number;
   failedCount: number;

@@ -8,7 +8,7 @@ import { useRefusalPrompt } from './useRefusalPrompt';
 import { useAppDispatch, useAppSelector } from './useStore';
 import { useToast } from './useToast';
 
-export interface UndoHistory {
+interface UndoHistory {
   canUndo: boolean;
   canRedo: boolean;
   undoDescription: string | null;
@@ -31,7 +31,7 @@ export function useUndoHistory(eventId: string): UndoHistory {
   const redoDescription = useNextDescription(eventId, 'redo');
 
   const steps = useMemo(() => {
-    function takeStep(direction: HistoryDirection, change?: Change): void {
+    function dispatchStep(direction: HistoryDirection, change?: Change): void {
       const result = dispatch(stepHistory(eventId, direction, change));
       if (!result) return;
       if (result.status === 'refused') return void showRefusal(result.reason, eventId);
@@ -45,8 +45,8 @@ export function useUndoHistory(eventId: string): UndoHistory {
     }
 
     return {
-      undoChange: (change?: Change) => takeStep('undo', change),
-      redoChange: () => takeStep('redo'),
+      undoChange: (change?: Change) => dispatchStep('undo', change),
+      redoChange: () => dispatchStep('redo'),
     };
   }, [dispatch, eventId, showRefusal, showToast]);
 

@@ -7,7 +7,7 @@ import { useToast } from './useToast';
 import { useUndoHistory } from './useUndoHistory';
 
 /** Returns whether `change` was accepted. A change without operations shows no toast. */
-export type SubmitWithUndo = (change: Change, message: string) => boolean;
+type SubmitWithUndo = (change: Change, message: string) => boolean;
 
 /** Returns a function that submits a change and shows `message` in a toast with an Undo action. */
 export function useUndoableChange(eventId: string): SubmitWithUndo {

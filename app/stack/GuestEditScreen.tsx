@@ -7,8 +7,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { useEvent } from '@/hooks/useEvent';
-import { useFocusedSelector } from '@/hooks/useFocusedSelector';
-import { selectSeatingPlan } from '@/store/selectors/plans';
+import { useSeatingPlan } from '@/hooks/useSeatingPlan';
 import type { StackScreenProps } from '@/types/navigation';
 
 const VIEWER_STATE = {
@@ -29,7 +28,7 @@ export function GuestEditScreen({
 }: StackScreenProps<'GuestEdit'>): ReactElement {
   const { eventId, guestId } = route.params;
   const { canEdit } = useEvent(eventId);
-  const { guests } = useFocusedSelector((state) => selectSeatingPlan(state, eventId));
+  const { guests } = useSeatingPlan(eventId);
 
   function renderContent(): ReactElement {
     if (canEdit && guestId === undefined) return <AddGuestsForm eventId={eventId} />;

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 
 import { Field } from '@/components/ui/Field';
 import { ListGroup } from '@/components/ui/ListGroup';
-import { useEvent } from '@/hooks/useEvent';
 import { useSeatingPlan } from '@/hooks/useSeatingPlan';
 
 import { ConstraintRow } from './ConstraintRow';
@@ -14,12 +13,11 @@ interface GuestConstraintsProps {
 }
 
 /** The Guest Edit section that lists and adds one guest's constraints. */
-export function GuestConstraints({ eventId, guestId }: GuestConstraintsProps): ReactElement | null {
-  const { canEdit } = useEvent(eventId);
+export function GuestConstraints({ eventId, guestId }: GuestConstraintsProps): ReactElement {
   const constraints = Object.values(useSeatingPlan(eventId).constraints).filter(({ guestIds }) =>
     guestIds.includes(guestId),
   );
-  if (!canEdit && constraints.length === 0) return null;
+
   return (
     <Field label="Seating rules">
       {constraints.length > 0 && (
@@ -29,7 +27,7 @@ export function GuestConstraints({ eventId, guestId }: GuestConstraintsProps): R
           ))}
         </ListGroup>
       )}
-      {canEdit && <NewConstraintButtons eventId={eventId} guestId={guestId} />}
+      <NewConstraintButtons eventId={eventId} guestId={guestId} />
     </Field>
   );
 }

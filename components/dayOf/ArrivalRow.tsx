@@ -24,7 +24,7 @@ interface ArrivalRowProps {
   onToggleCheckIn?: () => void;
 }
 
-const MAX_LARGE_ANSWER_LENGTH = 14;
+const MAX_LARGE_TEXT_LENGTH = 14;
 
 /** A guest with their table in large type, and a check-in control. */
 export function ArrivalRow({
@@ -37,7 +37,7 @@ export function ArrivalRow({
   const { isCheckedIn, seatIndex, party } = guest;
   const name = formatGuestName(guest);
   const details = compact([seatIndex !== null && formatSeatName(seatIndex), party]).join(' · ');
-  const answer = table ? formatTableName(table) : formatSeatStatus(guest, null);
+  const tableText = table ? formatTableName(table) : formatSeatStatus(guest, null);
   const tone = isCheckedIn ? 'success' : 'primary';
   return (
     <View style={styles.row}>
@@ -51,11 +51,11 @@ export function ArrivalRow({
           {name}
         </AppText>
         <AppText
-          variant={answer.length > MAX_LARGE_ANSWER_LENGTH ? 'sheetTitle' : 'screenTitle'}
+          variant={tableText.length > MAX_LARGE_TEXT_LENGTH ? 'sheetTitle' : 'screenTitle'}
           color={table ? 'primary' : 'warning'}
           maxFontSizeMultiplier={1.4}
         >
-          {answer}
+          {tableText}
         </AppText>
         {details ? (
           <AppText color="textSecondary" numberOfLines={1}>

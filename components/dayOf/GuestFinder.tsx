@@ -20,7 +20,7 @@ interface FinderStep {
   guestId?: string;
 }
 
-/** Shows one sheet at a time. Each returns to the search, ready for the next guest at the door. */
+/** Shows one sheet at a time. Closing any other sheet returns to the search. */
 export function GuestFinder({ eventId, onShowGuest, onClose }: GuestFinderProps): ReactElement {
   const { canEdit } = useEvent(eventId);
   const seatingPlan = useSeatingPlan(eventId);

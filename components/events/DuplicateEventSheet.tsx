@@ -5,9 +5,9 @@ import { useForm } from 'react-hook-form';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { ListGroup } from '@/components/ui/ListGroup';
-import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
+import type { ListRowProps } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
-import { SelectionMark } from '@/components/ui/SelectionMark';
+import { SelectableRow } from '@/components/ui/SelectableRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { FREE_GUEST_LIMIT } from '@/constants/limits';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -98,12 +98,11 @@ export function DuplicateEventSheet({ event, onClose }: DuplicateEventSheetProps
       <FormTextField control={control} name="name" label="Event name" autoCapitalize="words" />
       <ListGroup>
         {SCOPE_OPTIONS.map(({ value, ...rowProps }) => (
-          <ListRow
+          <SelectableRow
             key={value}
             {...rowProps}
             role="radio"
-            aria-checked={value === scope}
-            trailing={<SelectionMark isSelected={value === scope} />}
+            isSelected={value === scope}
             onPress={() => setScope(value)}
           />
         ))}

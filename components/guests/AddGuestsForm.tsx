@@ -37,7 +37,7 @@ export function AddGuestsForm({ eventId }: { eventId: string }): ReactElement {
   const resolveTagIds = useResolveTagIds(eventId);
   const form = useForm({ resolver: zodResolver(guestSchema), defaultValues: EMPTY_GUEST_INPUT });
   const { isDirty } = form.formState;
-  const releaseGuard = useDiscardGuard(isDirty);
+  const releaseDiscardGuard = useDiscardGuard(isDirty);
   const [addedGuestIds, setAddedGuestIds] = useState<string[]>([]);
   const latestGuest = getGuestsByIds(seatingPlan, addedGuestIds).at(-1);
 
@@ -60,7 +60,7 @@ export function AddGuestsForm({ eventId }: { eventId: string }): ReactElement {
 
   const addAndClose = form.handleSubmit((values) => {
     if (!addGuest(values)) return;
-    releaseGuard();
+    releaseDiscardGuard();
     navigation.goBack();
   });
 

@@ -47,7 +47,7 @@ export function EditGuestForm({ eventId, guest }: EditGuestFormProps): ReactElem
     values: savedInput,
     resetOptions: { keepDirtyValues: true },
   });
-  const releaseGuard = useDiscardGuard(Object.keys(form.formState.dirtyFields).length > 0);
+  const releaseDiscardGuard = useDiscardGuard(Object.keys(form.formState.dirtyFields).length > 0);
 
   /** Returns a handler that validates and saves the form, then calls `onSaved`. */
   function createSaveHandler(onSaved: () => void): () => void {
@@ -63,12 +63,12 @@ export function EditGuestForm({ eventId, guest }: EditGuestFormProps): ReactElem
   }
 
   function closeScreen(): void {
-    releaseGuard();
+    releaseDiscardGuard();
     navigation.goBack();
   }
 
   function showOnPlan(): void {
-    releaseGuard();
+    releaseDiscardGuard();
     navigation.popTo('Plan', { eventId, focusGuestId: guest.id });
   }
 
@@ -76,7 +76,7 @@ export function EditGuestForm({ eventId, guest }: EditGuestFormProps): ReactElem
     const plusOneId = createId();
     if (!submitChange(addPlusOne(getSeatingPlan(), guest.id, plusOneId))) return;
     showToast('Plus-one added. Name them now or later.');
-    releaseGuard();
+    releaseDiscardGuard();
     navigation.replace('GuestEdit', { eventId, guestId: plusOneId });
   }
 

@@ -21,11 +21,10 @@ import { useListSelection } from '@/hooks/guests/useListSelection';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useEvent } from '@/hooks/useEvent';
 import { useEventPreferences } from '@/hooks/useEventPreferences';
-import { useFocusedSelector } from '@/hooks/useFocusedSelector';
 import { useOpenEvent } from '@/hooks/useOpenEvent';
+import { useSeatingPlan } from '@/hooks/useSeatingPlan';
 import { getSortedGuests } from '@/lib/seating/queries';
 import { formatNumber } from '@/lib/text/formatText';
-import { selectSeatingPlan } from '@/store/selectors/plans';
 
 import { BulkActions } from './BulkActions';
 import { FilteredGuestList } from './FilteredGuestList';
@@ -53,7 +52,7 @@ export function GuestListView({
   const status = useOpenEvent(eventId);
   const { canEdit } = useEvent(eventId);
   const { isDayOfMode } = useEventPreferences(eventId);
-  const seatingPlan = useFocusedSelector((state) => selectSeatingPlan(state, eventId));
+  const seatingPlan = useSeatingPlan(eventId);
   const { endSelection, ...selection } = useListSelection(seatingPlan, canEdit);
   const { isSelecting, selectedIds } = selection;
   const [cardGuestId, setCardGuestId] = useState<string | null>(null);

@@ -1,7 +1,8 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useMemo, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { ChipRow } from '@/components/guests/ChipLayouts';
 import { Chip } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SearchField } from '@/components/ui/SearchField';
@@ -58,13 +59,8 @@ export function ContactPicker({
         />
       )}
       {groups.length > 0 && (
-        <View>
-          <ScrollView
-            horizontal
-            showsHorizontalScrollIndicator={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.groups}
-          >
+        <View style={styles.groups}>
+          <ChipRow>
             {[null, ...groups].map((name) => (
               <Chip
                 key={name}
@@ -73,7 +69,7 @@ export function ContactPicker({
                 onPress={() => changeFilter(query, name)}
               />
             ))}
-          </ScrollView>
+          </ChipRow>
         </View>
       )}
       <FlashList
@@ -135,6 +131,6 @@ export function ContactPicker({
 
 const styles = StyleSheet.create({
   search: { marginHorizontal: GUTTER, marginTop: 8, marginBottom: 4 },
-  groups: { gap: 8, paddingHorizontal: GUTTER, paddingTop: 4 },
+  groups: { paddingHorizontal: GUTTER, paddingTop: 4 },
   notice: { paddingTop: 8 },
 });

@@ -3,8 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { Avatar } from '@/components/ui/Avatar';
 import { CardSegment } from '@/components/ui/CardSegment';
 import { IconCircle } from '@/components/ui/IconCircle';
-import { ListRow } from '@/components/ui/ListRow';
-import { SelectionMark } from '@/components/ui/SelectionMark';
+import { SelectableRow } from '@/components/ui/SelectableRow';
 import type { ContactOption } from '@/lib/import/contacts';
 import { formatGuestName, formatInitials } from '@/lib/seating/names';
 
@@ -27,9 +26,9 @@ export const ContactRow = memo(function ContactRow({
 }: ContactRowProps): ReactElement {
   return (
     <CardSegment isFirst={isFirst} isLast={isLast}>
-      <ListRow
+      <SelectableRow
         role="checkbox"
-        aria-checked={isSelected}
+        isSelected={isSelected}
         title={formatGuestName(option)}
         subtitle={isOnList ? 'Already on your list' : option.groups.join(', ')}
         leading={
@@ -39,7 +38,6 @@ export const ContactRow = memo(function ContactRow({
             <Avatar initials={formatInitials(option)} />
           )
         }
-        trailing={<SelectionMark isSelected={isSelected} />}
         onPress={() => onChange([option], !isSelected)}
       />
     </CardSegment>

@@ -2,9 +2,8 @@ import { type ReactElement, useState } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
 import { ListGroup } from '@/components/ui/ListGroup';
-import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
-import { SelectionMark } from '@/components/ui/SelectionMark';
+import { SelectableRow } from '@/components/ui/SelectableRow';
 import type { EncodingOption } from '@/lib/import/decodeFile';
 
 import { DropdownRow } from './DropdownRow';
@@ -41,13 +40,12 @@ export function EncodingChoice({ options, encoding, onSelect }: EncodingChoicePr
       />
       <ListGroup>
         {options.map((option) => (
-          <ListRow
+          <SelectableRow
             key={option.encoding}
             role="radio"
-            aria-checked={option === selectedOption}
+            isSelected={option === selectedOption}
             title={option.sample}
             subtitle={option.label}
-            trailing={<SelectionMark isSelected={option === selectedOption} />}
             onPress={() => {
               setIsExpanded(false);
               onSelect(option.encoding);

@@ -5,9 +5,8 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { usePhoneContacts } from '@/hooks/import/usePhoneContacts';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useErrorToast } from '@/hooks/useErrorToast';
 import { useServices } from '@/hooks/useServices';
-import { useToast } from '@/hooks/useToast';
-import { getErrorMessage } from '@/lib/errors';
 
 import { ContactsImport } from './ContactsImport';
 import { ContactsStatus } from './ContactsStatus';
@@ -16,14 +15,14 @@ const SOURCE_NAME = 'Phone contacts';
 
 export function PhoneContactsImport({ onBack }: { onBack: () => void }): ReactElement {
   const { phoneContacts } = useServices();
-  const showToast = useToast();
+  const showError = useErrorToast();
   const { status, contacts, reloadContacts } = usePhoneContacts();
   const { runAction: changeAccess, isPending } = useAsyncAction(
     async (action: 'requestAccess' | 'extendLimitedAccess' | 'openSettings') => {
       await phoneContacts[action]();
       reloadContacts();
     },
-    (error) => showToast(getErrorMessage(error), { tone: 'error' }),
+    showError,
   );
 
   if (status === 'granted' || status === 'limited') {

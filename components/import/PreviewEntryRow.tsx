@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { TagChip } from '@/components/tags/TagChip';
+import { TagChipList } from '@/components/tags/TagChip';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { SelectionMark } from '@/components/ui/SelectionMark';
@@ -61,9 +61,7 @@ export function PreviewEntryRow({ entry, onChange }: PreviewEntryRowProps): Reac
         )}
         {tags.length > 0 && (
           <View style={styles.tags}>
-            {tags.map((tag) => (
-              <TagChip key={tag.name} tag={tag} />
-            ))}
+            <TagChipList tags={tags} />
           </View>
         )}
       </View>
@@ -87,6 +85,6 @@ export function PreviewEntryRow({ entry, onChange }: PreviewEntryRowProps): Reac
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, padding: 14 },
   text: { flex: 1, gap: 2 },
-  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 4, marginTop: 2 },
+  tags: { marginTop: 2 },
   outcome: { maxWidth: '30%' },
 });

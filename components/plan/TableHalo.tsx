@@ -21,7 +21,7 @@ interface TableHaloProps {
   strokeColor?: string;
 }
 
-export const HALO_MARGIN = 14;
+const HALO_MARGIN = 14;
 const STROKE_WIDTH = 4;
 
 /** A rounded outline around a table and its seats. */

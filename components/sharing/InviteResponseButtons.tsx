@@ -11,7 +11,7 @@ export function InviteResponseButtons({
 }: {
   controller: InviteController;
 }): ReactElement {
-  const { acceptance, declining } = controller;
+  const { acceptRequest, declineRequest } = controller;
   const { isOnline } = useSyncStatus();
   const requestConfirmation = useConfirmation();
 
@@ -22,7 +22,7 @@ export function InviteResponseButtons({
       confirmLabel: 'Decline invite',
       isDestructive: true,
     });
-    if (isConfirmed) await declining.runAction();
+    if (isConfirmed) await declineRequest.runAction();
   }
 
   return (
@@ -34,16 +34,16 @@ export function InviteResponseButtons({
       )}
       <Button
         label="Accept invite"
-        isLoading={acceptance.isPending}
-        isDisabled={!isOnline || declining.isPending}
-        onPress={acceptance.runAction}
+        isLoading={acceptRequest.isPending}
+        isDisabled={!isOnline || declineRequest.isPending}
+        onPress={acceptRequest.runAction}
       />
       <Button
         label="Decline"
         variant="text"
         size="small"
-        isLoading={declining.isPending}
-        isDisabled={!isOnline || acceptance.isPending}
+        isLoading={declineRequest.isPending}
+        isDisabled={!isOnline || acceptRequest.isPending}
         onPress={confirmDecline}
       />
     </>

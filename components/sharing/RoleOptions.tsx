@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { ListGroup } from '@/components/ui/ListGroup';
-import { ListRow } from '@/components/ui/ListRow';
-import { SelectionMark } from '@/components/ui/SelectionMark';
+import { SelectableRow } from '@/components/ui/SelectableRow';
 import { LABEL_BY_ROLE, PERMISSIONS_BY_ROLE } from '@/lib/sharing/sharingText';
 import { inviteRoleSchema } from '@/schemas/callables';
 import type { MemberRole } from '@/types/event';
@@ -21,14 +20,13 @@ export function RoleOptions({ selectedRole, onSelect }: RoleOptionsProps): React
     <View role="radiogroup" aria-label="Role">
       <ListGroup>
         {inviteRoleSchema.options.map((role) => (
-          <ListRow
+          <SelectableRow
             key={role}
             role="radio"
-            aria-checked={role === selectedRole}
+            isSelected={role === selectedRole}
             icon={ICON_BY_ROLE[role]}
             title={LABEL_BY_ROLE[role]}
             subtitle={`Can ${PERMISSIONS_BY_ROLE[role]}`}
-            trailing={<SelectionMark isSelected={role === selectedRole} />}
             onPress={() => onSelect(role)}
           />
         ))}

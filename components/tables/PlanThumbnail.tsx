@@ -18,7 +18,7 @@ import {
 } from '@/lib/geometry/svgPaths';
 import { getTableLayout, SEAT_RADIUS } from '@/lib/geometry/tableLayout';
 
-export interface ThumbnailTable extends PositionedTable {
+interface ThumbnailTable extends PositionedTable {
   occupiedSeatIndexes: readonly number[];
 }
 

@@ -14,7 +14,7 @@ import { type DrawnSeat, SEAT_DECORATION_MARGIN, SeatShapes } from './SeatShapes
 import { SeatTexts } from './SeatTexts';
 import { TableCaption } from './TableCaption';
 
-export type DrawnTable = TableGeometry & Pick<Table, 'label' | 'isReserved'>;
+type DrawnTable = TableGeometry & Pick<Table, 'label' | 'isReserved'>;
 
 export interface TableDrawingProps {
   table: DrawnTable;

@@ -7,8 +7,10 @@ import { RADIUS } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import type { Tag } from '@/types/seatingPlan';
 
+type TagAppearance = Pick<Tag, 'name' | 'colour'>;
+
 /** A tag's name on a tint of its colour. It is not a control. */
-export function TagChip({ tag }: { tag: Pick<Tag, 'name' | 'colour'> }): ReactElement {
+export function TagChip({ tag }: { tag: TagAppearance }): ReactElement {
   const { isDark } = useTheme();
   return (
     <View style={[styles.chip, { backgroundColor: `${tag.colour}${isDark ? '3d' : '24'}` }]}>
@@ -21,11 +23,11 @@ export function TagChip({ tag }: { tag: Pick<Tag, 'name' | 'colour'> }): ReactEl
 }
 
 /** Wraps the chips of `tags` over as many lines as they need. */
-export function TagChipList({ tags }: { tags: readonly Tag[] }): ReactElement {
+export function TagChipList({ tags }: { tags: readonly TagAppearance[] }): ReactElement {
   return (
     <View style={styles.list}>
-      {tags.map((tag) => (
-        <TagChip key={tag.id} tag={tag} />
+      {tags.map((tag, index) => (
+        <TagChip key={index} tag={tag} />
       ))}
     </View>
   );

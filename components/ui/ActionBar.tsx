@@ -13,7 +13,6 @@ export interface ActionBarItem {
   icon: IconName;
   label: string;
   onPress: () => void;
-  accessibilityLabel?: string;
   isSelected?: boolean;
   isDisabled?: boolean;
 }
@@ -28,13 +27,13 @@ export function ActionBar({ items, role = 'toolbar' }: ActionBarProps): ReactEle
   const { colors, floatingShadow } = useTheme();
   return (
     <Card role={role} style={[styles.bar, { boxShadow: floatingShadow }]}>
-      {items.map(({ icon, label, onPress, accessibilityLabel = label, isSelected, isDisabled }) => {
+      {items.map(({ icon, label, onPress, isSelected, isDisabled }) => {
         const color = isSelected ? 'primary' : 'textSecondary';
         return (
           <Touchable
             key={label}
             role={role === 'tablist' ? 'tab' : 'button'}
-            aria-label={accessibilityLabel}
+            aria-label={label}
             aria-selected={isSelected}
             disabled={isDisabled}
             onPress={() => onPress()}

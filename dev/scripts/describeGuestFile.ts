@@ -7,7 +7,7 @@ import { readSheet } from '@/lib/import/readSheet';
 import { suggestMapping } from '@/lib/import/suggestMapping';
 import { EMPTY_SEATING_PLAN } from '@/lib/seating/emptySeatingPlan';
 
-export type ReportedGuest = Pick<
+type ReportedGuest = Pick<
   GuestCandidate,
   'firstName' | 'lastName' | 'party' | 'tags' | 'rsvpStatus' | 'tableLabel' | 'notes'
 >;

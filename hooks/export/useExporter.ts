@@ -20,7 +20,7 @@ import type { ExportFormat, ExportOptions, PdfFormat } from '@/types/export';
 
 import type { LastExport } from './useLastExport';
 
-export interface Exporter {
+interface Exporter {
   options: ExportOptions;
   updateOptions: (options: Partial<ExportOptions>) => void;
   /** The format of `sendUpdate`: the chosen one, unless that is CSV, which has no first page. */

@@ -4,7 +4,7 @@ import { usePlanEditor } from '@/hooks/usePlanEditor';
 import { createTag, findTagByName } from '@/lib/tags/tagEdits';
 import type { GuestFormInput } from '@/schemas/guest';
 
-export type TagSelection = Pick<GuestFormInput, 'tagIds' | 'newTagName'>;
+type TagSelection = Pick<GuestFormInput, 'tagIds' | 'newTagName'>;
 
 /**
  * Returns a function that returns the sorted `tagIds` together with the tag named `newTagName`,

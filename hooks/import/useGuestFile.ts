@@ -15,7 +15,7 @@ export interface GuestFile {
   encoding: string | null;
 }
 
-export interface GuestFileState {
+interface GuestFileState {
   file: GuestFile | null;
   /** Why the latest file was refused or could not be read. */
   error: Error | null;

@@ -1,11 +1,10 @@
 import { useCallback, useMemo, useState } from 'react';
 
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useErrorToast } from '@/hooks/useErrorToast';
 import { useGuestAllowance } from '@/hooks/useGuestAllowance';
 import { usePlanEditor } from '@/hooks/usePlanEditor';
 import { useSeatingPlan } from '@/hooks/useSeatingPlan';
-import { useToast } from '@/hooks/useToast';
-import { getErrorMessage } from '@/lib/errors';
 import { buildImportChange } from '@/lib/import/buildImportChange';
 import { buildPreview, type ImportPreview, type PreviewEntry } from '@/lib/import/buildPreview';
 import type { ImportBatch } from '@/lib/import/candidates';
@@ -13,7 +12,7 @@ import { describeResult } from '@/lib/import/previewText';
 
 import { useImportSession } from './useImportSession';
 
-export interface ImportPreviewState {
+interface ImportPreviewState {
   preview: ImportPreview;
   setIncluded: (entries: readonly PreviewEntry[], isIncluded: boolean) => void;
   submitImport: () => void;
@@ -26,7 +25,7 @@ export function useImportPreview(batch: ImportBatch): ImportPreviewState {
   const seatingPlan = useSeatingPlan(eventId);
   const { remainingCount, limitKind } = useGuestAllowance(eventId);
   const { submitChange, getSeatingPlan, createId } = usePlanEditor(eventId);
-  const showToast = useToast();
+  const showError = useErrorToast();
   const [isIncludedById, setIsIncludedById] = useState<Record<string, boolean>>({});
 
   const preview = useMemo(
@@ -39,20 +38,17 @@ export function useImportPreview(batch: ImportBatch): ImportPreviewState {
     setIsIncludedById((current) => ({ ...current, ...choices }));
   }, []);
 
-  const { runAction, isPending } = useAsyncAction(
-    async () => {
-      // Lets the busy state render before a large Change occupies the JavaScript thread.
-      await new Promise((resolve) => requestAnimationFrame(resolve));
-      const currentPlan = getSeatingPlan();
-      const result = buildPreview(batch, currentPlan, { isIncludedById, remainingCount });
-      if (!submitChange(buildImportChange(currentPlan, result, createId))) return;
-      completeImport({
-        addedCount: result.addedEntries.length,
-        message: describeResult(result, limitKind === 'free'),
-      });
-    },
-    (error) => showToast(getErrorMessage(error), { tone: 'error' }),
-  );
+  const { runAction, isPending } = useAsyncAction(async () => {
+    // Lets the busy state render before a large Change occupies the JavaScript thread.
+    await new Promise((resolve) => requestAnimationFrame(resolve));
+    const currentPlan = getSeatingPlan();
+    const result = buildPreview(batch, currentPlan, { isIncludedById, remainingCount });
+    if (!submitChange(buildImportChange(currentPlan, result, createId))) return;
+    completeImport({
+      addedCount: result.addedEntries.length,
+      message: describeResult(result, limitKind === 'free'),
+    });
+  }, showError);
 
   return { preview, setIncluded, submitImport: runAction, isSubmitting: isPending };
 }

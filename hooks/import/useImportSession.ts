@@ -8,7 +8,7 @@ export interface ImportResult {
   message: string;
 }
 
-export interface ImportSession {
+interface ImportSession {
   eventId: string;
   completeImport: (result: ImportResult) => void;
 }

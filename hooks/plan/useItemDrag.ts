@@ -28,7 +28,7 @@ export interface ItemDragWorklets {
   advanceFrame: (elapsedMs: number) => void;
 }
 
-export interface ItemDragController {
+interface ItemDragController {
   draggedItemId: string | null;
   position: SharedValue<AlignedPosition>;
   worklets: ItemDragWorklets;

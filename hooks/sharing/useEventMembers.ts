@@ -6,7 +6,7 @@ import type { Membership } from '@/types/event';
 import type { Invite } from '@/types/invite';
 
 interface EventMembers {
-  /** Null until the server has answered. */
+  /** Null until the server responds. */
   members: Membership[] | null;
   /** Empty unless `isOwner`. */
   pendingInvites: Invite[];

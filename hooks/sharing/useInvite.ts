@@ -2,15 +2,15 @@ import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { type AsyncAction, useAsyncAction } from '@/hooks/useAsyncAction';
+import { useErrorToast } from '@/hooks/useErrorToast';
 import { useEventList } from '@/hooks/useEventList';
 import { useServices } from '@/hooks/useServices';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 import { useToast } from '@/hooks/useToast';
-import { getErrorMessage } from '@/lib/errors';
 import type { InviteLookup } from '@/types/invite';
 
 export interface InviteController {
-  /** Null until the server has answered. */
+  /** Null until the server responds. */
   lookup: InviteLookup | null;
   /** True once this screen's acceptance has succeeded. */
   hasJoined: boolean;
@@ -18,8 +18,8 @@ export interface InviteController {
   canOpenEvent: boolean;
   openPlan: () => void;
   loading: AsyncAction<[]>;
-  acceptance: AsyncAction<[]>;
-  declining: AsyncAction<[]>;
+  acceptRequest: AsyncAction<[]>;
+  declineRequest: AsyncAction<[]>;
 }
 
 /** Looks up `token` when online, and opens the Plan after the user accepts. */
@@ -32,14 +32,14 @@ export function useInvite(token: string): InviteController {
   const [lookup, setLookup] = useState<InviteLookup | null>(null);
   const [hasJoined, setHasJoined] = useState(false);
 
-  const showError = (error: Error): void => showToast(getErrorMessage(error), { tone: 'error' });
+  const showError = useErrorToast();
   const loading = useAsyncAction(async () => setLookup(await sharing.previewInvite(token)));
-  const acceptance = useAsyncAction(async () => {
+  const acceptRequest = useAsyncAction(async () => {
     const result = await sharing.acceptInvite(token);
     setLookup(result);
     setHasJoined(result.state === 'member');
   }, showError);
-  const declining = useAsyncAction(async () => {
+  const declineRequest = useAsyncAction(async () => {
     await sharing.declineInvite(token);
     showToast('Invite declined.');
     if (navigation.isFocused()) navigation.goBack();
@@ -65,5 +65,5 @@ export function useInvite(token: string): InviteController {
     if (hasJoined && canOpenEvent) openPlan();
   }, [hasJoined, canOpenEvent, openPlan]);
 
-  return { lookup, hasJoined, canOpenEvent, openPlan, loading, acceptance, declining };
+  return { lookup, hasJoined, canOpenEvent, openPlan, loading, acceptRequest, declineRequest };
 }

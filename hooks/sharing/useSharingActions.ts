@@ -2,10 +2,11 @@ import { useState } from 'react';
 
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useConfirmation } from '@/hooks/useConfirmation';
+import { useErrorToast } from '@/hooks/useErrorToast';
 import { useEventActions } from '@/hooks/useEventActions';
 import { useServices } from '@/hooks/useServices';
 import { useToast } from '@/hooks/useToast';
-import { getErrorMessage, ServiceError } from '@/lib/errors';
+import { ServiceError } from '@/lib/errors';
 import { formatMemberName } from '@/lib/sharing/members';
 import type { Membership, SeatingEvent } from '@/types/event';
 import type { Invite, InviteRole } from '@/types/invite';
@@ -27,6 +28,7 @@ export function useSharingActions(event: SeatingEvent): SharingActions {
   const navigation = useAppNavigation();
   const requestConfirmation = useConfirmation();
   const showToast = useToast();
+  const showError = useErrorToast();
   const [pendingIds, setPendingIds] = useState<string[]>([]);
 
   async function runRequest(
@@ -39,7 +41,7 @@ export function useSharingActions(event: SeatingEvent): SharingActions {
       await sendRequest();
       showToast(successMessage);
     } catch (error) {
-      showToast(getErrorMessage(error), { tone: 'error' });
+      showError(error);
     }
     setPendingIds((ids) => ids.filter((pendingId) => pendingId !== id));
   }

@@ -23,7 +23,7 @@ export interface TableActionOptions {
 }
 
 /** Every action except `confirmDeletion` saves the draft first. */
-export interface TableActions {
+interface TableActions {
   saveAndClose: () => Promise<void>;
   addDuplicate: () => Promise<void>;
   clearGuests: () => Promise<void>;

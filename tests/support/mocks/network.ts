@@ -1,6 +1,6 @@
 import type { NetworkService } from '@/services/interfaces/network';
 
-export interface MockNetwork extends NetworkService {
+interface MockNetwork extends NetworkService {
   setIsOnline: (isOnline: boolean) => void;
 }
 

@@ -52,10 +52,10 @@ function interceptSends(
 }
 
 async function injectFault(device: EmulatorDevice, pickIndex: PickIndex): Promise<void> {
-  const percentile = pickIndex(100);
-  if (percentile < 6) device.setIsOnline(false);
-  else if (percentile < 22) device.setIsOnline(true);
-  else if (percentile < 25) await device.restartApp();
+  const randomPercent = pickIndex(100);
+  if (randomPercent < 6) device.setIsOnline(false);
+  else if (randomPercent < 22) device.setIsOnline(true);
+  else if (randomPercent < 25) await device.restartApp();
 }
 
 /** Returns the changes that a random edit, undo or redo queued; none when it had no effect. */
@@ -65,9 +65,9 @@ function submitRandomEdit(
   pickIndex: PickIndex,
 ): PendingChange<PlanPayload>[] {
   const previousCount = device.state.pendingChanges.length;
-  const percentile = pickIndex(100);
-  if (percentile < 16) {
-    device.store.dispatch(stepHistory(device.eventId, percentile < 10 ? 'undo' : 'redo'));
+  const randomPercent = pickIndex(100);
+  if (randomPercent < 16) {
+    device.store.dispatch(stepHistory(device.eventId, randomPercent < 10 ? 'undo' : 'redo'));
   } else {
     device.submitEdit((plan) => ({ ...buildRandomEdit(plan, pickIndex), description }));
   }
