@@ -4,9 +4,9 @@ import { AuthStep } from '@/components/auth/AuthStep';
 import { DisplayNameField } from '@/components/auth/DisplayNameField';
 import { ProfileLoader } from '@/components/auth/ProfileLoader';
 import { Button } from '@/components/ui/Button';
-import { useDisplayNameForm } from '@/hooks/useDisplayNameForm';
+import { useDisplayNameForm } from '@/hooks/account/useDisplayNameForm';
+import { useSignOut } from '@/hooks/account/useSignOut';
 import { useSession } from '@/hooks/useSession';
-import { useSignOut } from '@/hooks/useSignOut';
 
 export function EnterNameScreen(): ReactElement {
   const { profile } = useSession();

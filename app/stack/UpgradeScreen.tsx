@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { BrandBadge, BrandCard, BrandText } from '@/components/events/BrandCard';
 import { AppText } from '@/components/ui/AppText';
+import { BrandBadge, BrandCard, BrandText } from '@/components/ui/BrandCard';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
@@ -10,8 +10,8 @@ import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { TierComparison } from '@/components/upgrade/TierComparison';
 import { UpgradeNotice } from '@/components/upgrade/UpgradeNotice';
 import { MAX_GUEST_COUNT, MAX_TABLE_COUNT } from '@/constants/limits';
+import { useUpgrade } from '@/hooks/account/useUpgrade';
 import { useSession } from '@/hooks/useSession';
-import { useUpgrade } from '@/hooks/useUpgrade';
 import { getErrorMessage } from '@/lib/errors';
 import { formatCount } from '@/lib/text/formatText';
 import type { StackScreenProps } from '@/types/navigation';

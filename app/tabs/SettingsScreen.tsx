@@ -12,11 +12,11 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { GUTTER } from '@/constants/theme';
+import { useSignOut } from '@/hooks/account/useSignOut';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useEventList } from '@/hooks/useEventList';
 import { useEventSummaries } from '@/hooks/useEventSummaries';
 import { useSession } from '@/hooks/useSession';
-import { useSignOut } from '@/hooks/useSignOut';
 import type { SeatingEvent } from '@/types/event';
 
 export function SettingsScreen(): ReactElement | null {

@@ -3,14 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { EventListSkeleton } from '@/components/events/EventListSkeleton';
 import { AppText } from '@/components/ui/AppText';
+import { BrandMark } from '@/components/ui/BrandMark';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
+import { useSignOut } from '@/hooks/account/useSignOut';
 import { useServices } from '@/hooks/useServices';
-import { useSignOut } from '@/hooks/useSignOut';
 import { getErrorMessage, ServiceError } from '@/lib/errors';
-
-import { BrandMark } from './BrandMark';
 
 const PROFILE_TIMEOUT_MS = 20_000;
 

@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { BrandMark } from '@/components/ui/BrandMark';
 import { Card } from '@/components/ui/Card';
 import { Icon, type IconName } from '@/components/ui/Icon';
-
-import { BrandMark } from './BrandMark';
 
 const STEPS: { icon: IconName; label: string }[] = [
   { icon: 'grid', label: 'Choose\ntables' },

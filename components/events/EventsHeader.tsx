@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { BrandMark } from '@/components/auth/BrandMark';
 import { AppText } from '@/components/ui/AppText';
+import { BrandMark } from '@/components/ui/BrandMark';
 import { IconButton } from '@/components/ui/IconButton';
 import { GUTTER } from '@/constants/theme';
 import { useSession } from '@/hooks/useSession';

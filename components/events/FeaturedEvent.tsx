@@ -3,13 +3,13 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ICON_BY_ROLE } from '@/components/sharing/MemberRoleBadge';
 import { PlanThumbnail } from '@/components/tables/PlanThumbnail';
+import { BrandBadge, BrandCard, BrandDetail, BrandText } from '@/components/ui/BrandCard';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { BRAND_COLORS } from '@/constants/brand';
 import { formatCountdown, formatEventDate } from '@/lib/events/eventDates';
 import { getSeatingProgress } from '@/lib/events/seatingProgress';
 import { LABEL_BY_ROLE } from '@/lib/sharing/sharingText';
 
-import { BrandBadge, BrandCard, BrandDetail, BrandText } from './BrandCard';
 import type { EventPreviewProps } from './EventListItem';
 
 const THUMBNAIL_WIDTH_RATIO = 0.29;

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
+import { ChipGroup, ChipRow } from '@/components/ui/ChipLayouts';
 import { Field } from '@/components/ui/Field';
 import { IconButton } from '@/components/ui/IconButton';
 import { SearchField } from '@/components/ui/SearchField';
@@ -12,8 +13,6 @@ import type { GuestSearch } from '@/hooks/guests/useGuestSearch';
 import { useTheme } from '@/hooks/useTheme';
 import type { FacetName, FilterOption, FilterResult, GuestFilter } from '@/lib/guests/filterGuests';
 import { formatCount, formatNumber } from '@/lib/text/formatText';
-
-import { ChipGroup, ChipRow } from './ChipLayouts';
 
 interface GuestFilterBarProps {
   search: GuestSearch;

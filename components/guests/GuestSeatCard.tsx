@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
+import { ChipGroup } from '@/components/ui/ChipLayouts';
 import { ListRow } from '@/components/ui/ListRow';
 import { useSeatingPlan } from '@/hooks/useSeatingPlan';
 import { useSeatMoves } from '@/hooks/useSeatMoves';
@@ -10,7 +11,6 @@ import { formatSeatStatus } from '@/lib/seating/names';
 import { getGuestTable } from '@/lib/seating/queries';
 import type { Guest } from '@/types/seatingPlan';
 
-import { ChipGroup } from './ChipLayouts';
 import { TablePickerSheet } from './TablePickerSheet';
 
 interface GuestSeatCardProps {

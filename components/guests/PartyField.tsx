@@ -8,12 +8,11 @@ import {
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/ChipLayouts';
 import { TextField } from '@/components/ui/TextField';
 import { MAX_LENGTH } from '@/constants/limits';
 import { type PartyHints, suggestParties } from '@/lib/guests/parties';
 import type { SeatingPlan } from '@/types/seatingPlan';
-
-import { ChipRow } from './ChipLayouts';
 
 interface PartyFieldProps<Input extends FieldValues, Output> {
   control: Control<Input, unknown, Output>;

@@ -2,8 +2,8 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ChipRow } from '@/components/guests/ChipLayouts';
 import { Chip } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/ChipLayouts';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SearchField } from '@/components/ui/SearchField';
 import { GUTTER } from '@/constants/theme';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { ChipGroup } from '@/components/guests/ChipLayouts';
 import { Chip } from '@/components/ui/Chip';
+import { ChipGroup } from '@/components/ui/ChipLayouts';
 import { Sheet } from '@/components/ui/Sheet';
 import type { PlanState } from '@/hooks/plan/usePlanState';
 import { countGuestsByTagId, getSortedTags } from '@/lib/seating/queries';

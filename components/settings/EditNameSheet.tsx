@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { DisplayNameField } from '@/components/auth/DisplayNameField';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
-import { useDisplayNameForm } from '@/hooks/useDisplayNameForm';
+import { useDisplayNameForm } from '@/hooks/account/useDisplayNameForm';
 
 interface EditNameSheetProps {
   displayName: string;

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { ChipRow } from '@/components/guests/ChipLayouts';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/ChipLayouts';
 import { FormStepper, FormStepperRow } from '@/components/ui/FormStepper';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Sheet } from '@/components/ui/Sheet';

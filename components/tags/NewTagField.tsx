@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ChipRow } from '@/components/guests/ChipLayouts';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/ChipLayouts';
 import { TextField } from '@/components/ui/TextField';
 import { MAX_LENGTH } from '@/constants/limits';
 import { getTagSuggestions } from '@/lib/tags/tagSuggestions';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ChipGroup } from '@/components/guests/ChipLayouts';
 import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
+import { ChipGroup } from '@/components/ui/ChipLayouts';
 import { Field } from '@/components/ui/Field';
 import { usePlanEditor } from '@/hooks/usePlanEditor';
 import { useSeatingPlan } from '@/hooks/useSeatingPlan';

@@ -2,8 +2,8 @@ import { xor } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
 import { type Control, useController } from 'react-hook-form';
 
-import { ChipGroup } from '@/components/guests/ChipLayouts';
 import { Chip } from '@/components/ui/Chip';
+import { ChipGroup } from '@/components/ui/ChipLayouts';
 import { Field } from '@/components/ui/Field';
 import { useResolveTagIds } from '@/hooks/guests/useResolveTagIds';
 import { useSeatingPlan } from '@/hooks/useSeatingPlan';

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 
 import { Notice } from '@/components/ui/Notice';
-import type { UpgradeOutcome } from '@/hooks/useUpgrade';
+import type { UpgradeOutcome } from '@/hooks/account/useUpgrade';
 
 const NOTICE_BY_OUTCOME: Record<UpgradeOutcome, ComponentProps<typeof Notice>> = {
   pending: {

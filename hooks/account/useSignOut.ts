@@ -1,10 +1,9 @@
+import { useAccountActions } from '@/hooks/useAccountActions';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useConfirmation } from '@/hooks/useConfirmation';
+import { useErrorToast } from '@/hooks/useErrorToast';
+import { useSyncStatus } from '@/hooks/useSyncStatus';
 import { formatCount } from '@/lib/text/formatText';
-
-import { useAccountActions } from './useAccountActions';
-import { useAsyncAction } from './useAsyncAction';
-import { useConfirmation } from './useConfirmation';
-import { useErrorToast } from './useErrorToast';
-import { useSyncStatus } from './useSyncStatus';
 
 /** Returns a function that signs out, asking first when that would discard the user's work. */
 export function useSignOut(): () => Promise<boolean> {

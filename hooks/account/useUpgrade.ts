@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { useAsyncAction } from './useAsyncAction';
-import { useServices } from './useServices';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useServices } from '@/hooks/useServices';
 
 type BillingAction = 'purchase' | 'restore';
 

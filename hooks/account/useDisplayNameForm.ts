@@ -1,9 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type Control, useForm } from 'react-hook-form';
 
+import { useAccountActions } from '@/hooks/useAccountActions';
 import { displayNameSchema } from '@/schemas/account';
-
-import { useAccountActions } from './useAccountActions';
 
 interface DisplayNameForm {
   control: Control<{ displayName: string }>;

@@ -2,10 +2,11 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, type AppTextProps } from '@/components/ui/AppText';
-import { Icon, type IconName } from '@/components/ui/Icon';
 import { BRAND_COLORS, BRAND_GRADIENT, BRAND_SHADOW } from '@/constants/brand';
 import { RADIUS } from '@/constants/theme';
+
+import { AppText, type AppTextProps } from './AppText';
+import { Icon, type IconName } from './Icon';
 
 interface IconLabelProps {
   icon: IconName;
