@@ -3,6 +3,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { ServicesContext } from '@/hooks/useServices';
 import type { Services } from '@/services/interfaces/services';
 
@@ -17,7 +18,9 @@ export function PlatformProviders({ services, children }: PlatformProvidersProps
     <ServicesContext value={services}>
       <GestureHandlerRootView>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-          <KeyboardProvider>{children}</KeyboardProvider>
+          <KeyboardProvider>
+            <DoubleTapGuard>{children}</DoubleTapGuard>
+          </KeyboardProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>
     </ServicesContext>

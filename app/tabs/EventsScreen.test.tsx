@@ -80,7 +80,7 @@ describe('the menu', () => {
     await pressButton('Options for Spring Dinner');
 
     expect(screen.getByText('Export')).toBeOnTheScreen();
-    expect(screen.queryByText(/Edit details|Duplicate|Delete event/)).toBeNull();
+    expect(screen.queryByText(/Edit event|Duplicate|Delete event/)).toBeNull();
   });
 
   it('says how many members a deletion affects', async () => {

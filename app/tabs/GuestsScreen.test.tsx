@@ -49,7 +49,7 @@ describe('the list', () => {
   it('offers the import sources and typing when it is empty', async () => {
     await renderApp({ route: 'Guests' });
 
-    for (const name of [/^Phone contacts/, /^Online contacts/, /^File/, 'Type guests in']) {
+    for (const name of [/^Phone contacts/, /^Online contacts/, /^File/, 'Type names']) {
       expect(screen.getByRole('button', { name })).toBeOnTheScreen();
     }
   });

@@ -45,7 +45,7 @@ export function ViolationsBadge({
       </Touchable>
       {isSheetOpen && (
         <ViolationsSheet
-          seatingPlan={seatingPlan}
+          eventId={eventId}
           onClose={() => setIsSheetOpen(false)}
           onShowTable={(tableId) => {
             setIsSheetOpen(false);

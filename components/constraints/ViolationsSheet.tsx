@@ -1,11 +1,14 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { TablePickerSheet } from '@/components/guests/TablePickerSheet';
 import { AppText } from '@/components/ui/AppText';
 import { CardList } from '@/components/ui/CardList';
 import { Chip } from '@/components/ui/Chip';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { Sheet } from '@/components/ui/Sheet';
+import { useEvent } from '@/hooks/useEvent';
+import { useSeatingPlan } from '@/hooks/useSeatingPlan';
 import {
   describeViolation,
   getViolations,
@@ -13,23 +16,45 @@ import {
   summarizeViolations,
   type Violation,
 } from '@/lib/constraints/violations';
-import { formatTableName } from '@/lib/seating/names';
-import type { SeatingPlan } from '@/types/seatingPlan';
+import { formatShortGuestName, formatTableName } from '@/lib/seating/names';
 
 import { APPEARANCE_BY_CONSTRAINT_TYPE } from './constraintAppearance';
 
 interface ViolationsSheetProps {
-  seatingPlan: SeatingPlan;
+  eventId: string;
   onShowTable: (tableId: string) => void;
   onClose: () => void;
 }
 
 export function ViolationsSheet({
-  seatingPlan,
+  eventId,
   onShowTable,
   onClose,
 }: ViolationsSheetProps): ReactElement {
+  const { canEdit } = useEvent(eventId);
+  const seatingPlan = useSeatingPlan(eventId);
+  const [movingGuestIds, setMovingGuestIds] = useState<string[] | null>(null);
   const violations = getViolations(seatingPlan);
+
+  function renderMoveChips({ type, guests }: Violation): ReactElement | ReactElement[] {
+    if (type === 'differentTable') {
+      return guests.map((guest) => (
+        <Chip
+          key={guest.id}
+          icon="move"
+          label={`Move ${formatShortGuestName(guest)}`}
+          onPress={() => setMovingGuestIds([guest.id])}
+        />
+      ));
+    }
+    return (
+      <Chip
+        icon="move"
+        label="Seat together"
+        onPress={() => setMovingGuestIds(guests.map(({ id }) => id))}
+      />
+    );
+  }
 
   function renderViolation(violation: Violation): ReactElement {
     const icon =
@@ -41,7 +66,7 @@ export function ViolationsSheet({
         <IconCircle icon={icon} tone="warning" />
         <View style={styles.details}>
           <AppText weight="semibold">{describeViolation(violation)}</AppText>
-          <View style={styles.tables}>
+          <View style={styles.chips}>
             {getViolationTables(seatingPlan, violation).map((table) => (
               <Chip
                 key={table.id}
@@ -52,8 +77,19 @@ export function ViolationsSheet({
               />
             ))}
           </View>
+          {canEdit && <View style={styles.chips}>{renderMoveChips(violation)}</View>}
         </View>
       </View>
+    );
+  }
+
+  if (movingGuestIds && canEdit) {
+    return (
+      <TablePickerSheet
+        eventId={eventId}
+        guestIds={movingGuestIds}
+        onClose={() => setMovingGuestIds(null)}
+      />
     );
   }
 
@@ -72,5 +108,5 @@ export function ViolationsSheet({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 12, padding: 14, paddingBottom: 8 },
   details: { flex: 1, gap: 2 },
-  tables: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
 });

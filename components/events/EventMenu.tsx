@@ -41,7 +41,7 @@ export function EventMenu({ eventId, onDuplicate, onClose }: EventMenuProps): Re
   const items = compact<MenuItem | false>([
     isOwner && {
       icon: 'edit-2',
-      title: 'Edit details',
+      title: 'Edit event',
       onPress: () => navigation.navigate('EventEdit', { eventId }),
     },
     {

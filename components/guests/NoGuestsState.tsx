@@ -28,7 +28,7 @@ export function NoGuestsState({ eventId, canEdit }: NoGuestsStateProps): ReactEl
         title="Bring in your guests"
         message="Type names in one after another, or import a list you already have."
         action={{
-          label: 'Type guests in',
+          label: 'Type names',
           icon: 'edit-3',
           onPress: () => navigation.navigate('GuestEdit', { eventId }),
         }}

@@ -12,12 +12,14 @@ import { useSeatingPlan } from '@/hooks/useSeatingPlan';
 import { useSeatMoves } from '@/hooks/useSeatMoves';
 import { getMoveWarnings } from '@/lib/constraints/moveWarnings';
 import { searchTables } from '@/lib/guests/searchGuests';
+import { countRequiredSeats, sortDestinationTables } from '@/lib/seating/destinationTables';
 import { formatGuestSelection, formatTableName } from '@/lib/seating/names';
 import {
   getGuestsByIds,
   getSeatedGuests,
   getSeatOccupants,
   getSortedTables,
+  isSeated,
 } from '@/lib/seating/queries';
 import type { Table } from '@/types/seatingPlan';
 
@@ -61,7 +63,7 @@ export function TablePickerSheet({
 
   function renderTable(table: Table): ReactElement {
     const seatedGuests = getSeatedGuests(seatingPlan, table);
-    const requiredSeatCount = guests.filter((guest) => guest.tableId !== table.id).length;
+    const requiredSeatCount = countRequiredSeats(guests, table);
     const openSeatList = singleGuest && (() => setOpenTableId(table.id));
     const needsExactSeat = requiredSeatCount === 0 || seatedGuests.length === table.seatCount;
     return (
@@ -112,7 +114,12 @@ export function TablePickerSheet({
   }
 
   return (
-    <Sheet title="Move to…" subtitle={formatGuestSelection(guests)} height="full" onClose={onClose}>
+    <Sheet
+      title={guests.some(isSeated) ? 'Move to…' : 'Seat at…'}
+      subtitle={formatGuestSelection(guests)}
+      height="full"
+      onClose={onClose}
+    >
       {getSortedTables(seatingPlan).length >= MIN_SEARCHABLE_TABLE_COUNT && (
         <SearchField
           label="Search tables"
@@ -122,7 +129,9 @@ export function TablePickerSheet({
         />
       )}
       <CardList
-        items={searchTables(seatingPlan, query)}
+        items={
+          query ? searchTables(seatingPlan, query) : sortDestinationTables(seatingPlan, guests)
+        }
         scrollResetKey={query}
         renderRow={renderTable}
         emptyState={

@@ -11,7 +11,6 @@ import type { ActiveGuestDrag } from '@/hooks/plan/useGuestDrag';
 import type { PlanActions } from '@/hooks/plan/usePlanActions';
 import type { PlanState } from '@/hooks/plan/usePlanState';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { getMissingTableCount } from '@/lib/canvas/planStatus';
 import { getGuestsByIds, isSeated } from '@/lib/seating/queries';
 
 import { DrawerButton, FitButton } from './CanvasControls';
@@ -129,11 +128,11 @@ export function PlanDock({
       );
     }
     if (autoSeat.isActive) {
-      const initialCount = Math.max(1, getMissingTableCount(seatingPlan));
+      const requiredSeatCount = autoSeat.summary?.leftOverCount;
       return (
         <AutoSeatPanel
           autoSeat={autoSeat}
-          onAddTables={() => setSheet({ type: 'addTables', initialCount })}
+          onAddTables={() => setSheet({ type: 'addTables', requiredSeatCount })}
         />
       );
     }

@@ -29,6 +29,7 @@ export function PlanMenuSheet({ state, onClose }: PlanMenuSheetProps): ReactElem
       title: 'Guests',
       onPress: () => navigation.navigate('EventGuests', { eventId }),
     },
+    { icon: 'user-plus', title: 'Share', onPress: () => navigation.navigate('Share', { eventId }) },
     {
       icon: 'file-download-outline',
       title: 'Export',
@@ -37,7 +38,7 @@ export function PlanMenuSheet({ state, onClose }: PlanMenuSheetProps): ReactElem
     canEdit && {
       icon: 'plus-circle',
       title: 'Add tables',
-      onPress: () => setSheet({ type: 'addTables', initialCount: 1 }),
+      onPress: () => setSheet({ type: 'addTables', requiredSeatCount: 1 }),
     },
   ]);
   const items = compact<MenuItem | false>([
@@ -51,6 +52,7 @@ export function PlanMenuSheet({ state, onClose }: PlanMenuSheetProps): ReactElem
     canEdit && {
       icon: 'music',
       title: 'Add to the room',
+      subtitle: 'Dance floor, stage, bar and more',
       onPress: () => setSheet({ type: 'addFloorObject', center: state.viewport.getPlanCenter() }),
     },
     canEdit && {
@@ -74,6 +76,7 @@ export function PlanMenuSheet({ state, onClose }: PlanMenuSheetProps): ReactElem
       title: 'Edit event',
       onPress: () => navigation.navigate('EventEdit', { eventId }),
     },
+    { icon: 'help-circle', title: 'Help', onPress: () => navigation.navigate('Help') },
   ]);
 
   return (
@@ -83,7 +86,9 @@ export function PlanMenuSheet({ state, onClose }: PlanMenuSheetProps): ReactElem
           icon="sun"
           title="Day-of mode"
           aria-label="Day-of mode"
-          subtitle="Check guests in and send updates"
+          subtitle={
+            canEdit ? 'Check guests in and send updates' : 'Find guests and see what changed'
+          }
           value={isDayOfMode}
           onChange={(value) => {
             updatePreferences({ isDayOfMode: value });

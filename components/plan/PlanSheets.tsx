@@ -36,8 +36,11 @@ function EditorSheets({ sheet, state, actions }: PlanSheetsProps): ReactElement 
       return (
         <AddTablesSheet
           {...sheetProps}
-          initialCount={sheet.initialCount}
-          onAdded={actions.showAddedItems}
+          requiredSeatCount={sheet.requiredSeatCount}
+          onAdded={(tableIds) => {
+            actions.showAddedItems(tableIds);
+            if (state.autoSeat.isActive) state.autoSeat.startAutoSeat();
+          }}
         />
       );
     case 'addFloorObject':

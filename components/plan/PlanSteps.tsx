@@ -117,6 +117,7 @@ export function NextStepCard({ state }: { state: PlanState }): ReactElement | nu
 /** Covers a canvas that has no table and no floor object. */
 export function EmptyPlan({ state }: { state: PlanState }): ReactElement {
   const { floatingShadow } = useTheme();
+  const navigation = useAppNavigation();
   const steps = useSteps(state);
   return (
     <ScrollView
@@ -131,6 +132,15 @@ export function EmptyPlan({ state }: { state: PlanState }): ReactElement {
           {steps.map((step, index) => (
             <StepRow key={step.number} step={step} isCurrent={index === 0} />
           ))}
+          {state.counts.guestCount === 0 && (
+            <Button
+              label="Start with your guest list"
+              variant="text"
+              size="small"
+              onPress={() => navigation.navigate('Import', { eventId: state.eventId })}
+              style={styles.alternative}
+            />
+          )}
         </Card>
       ) : (
         <EmptyState
@@ -159,4 +169,5 @@ const styles = StyleSheet.create({
   stepText: { flex: 1 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   button: { flexGrow: 1 },
+  alternative: { marginVertical: -8 },
 });

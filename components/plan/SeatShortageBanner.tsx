@@ -7,14 +7,14 @@ import { Icon } from '@/components/ui/Icon';
 import { GUTTER, MIN_TOUCH_TARGET } from '@/constants/theme';
 import type { PlanState } from '@/hooks/plan/usePlanState';
 import { useTheme } from '@/hooks/useTheme';
-import { getMissingSeatCount, getMissingTableCount } from '@/lib/canvas/planStatus';
+import { getMissingSeatCount } from '@/lib/tables/bulkTables';
 import { formatCount } from '@/lib/text/formatText';
 
 /** Shown when a plan that has tables has more guests than seats. */
 export function SeatShortageBanner({ state }: { state: PlanState }): ReactElement | null {
   const { colors } = useTheme();
   const { seatingPlan, counts, canMoveGuests, setSheet } = state;
-  const missingSeatCount = getMissingSeatCount(counts);
+  const missingSeatCount = getMissingSeatCount(seatingPlan);
   if (missingSeatCount === 0 || counts.tableCount === 0) return null;
   return (
     <View style={[styles.banner, { backgroundColor: colors.primaryContainer }]}>
@@ -27,9 +27,7 @@ export function SeatShortageBanner({ state }: { state: PlanState }): ReactElemen
           variant="text"
           size="small"
           label="Add tables"
-          onPress={() =>
-            setSheet({ type: 'addTables', initialCount: getMissingTableCount(seatingPlan) })
-          }
+          onPress={() => setSheet({ type: 'addTables' })}
         />
       )}
     </View>

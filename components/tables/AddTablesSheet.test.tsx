@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { getSortedTables } from '@/lib/seating/queries';
+import { buildParty } from '@/tests/support/autoSeat';
+import { buildSeatingPlan } from '@/tests/support/builders';
 import { doublePressButton } from '@/tests/support/doublePressButton';
 import { fillField, pressControls } from '@/tests/support/planSheets';
 import { renderApp } from '@/tests/support/renderApp';
@@ -34,4 +36,26 @@ it('adds the tables once on a double tap', async () => {
   await doublePressButton('Add 5 tables');
 
   expect(getSortedTables(getSeatingPlan())).toHaveLength(5);
+});
+
+describe('with 60 guests and no tables', () => {
+  beforeEach(async () => {
+    const seatingPlan = buildSeatingPlan({ guests: buildParty('Choir', 60) });
+    await renderApp({ route: 'Plan', seatingPlan });
+    await pressControls('Add many');
+  });
+
+  it('recalculates the suggested table count when the seats per table change', async () => {
+    await fillField('Seats per table', '10');
+
+    expect(screen.getByText('Tables 1–6 · 60 seats')).toBeVisible();
+  });
+
+  it('keeps an edited table count and reports its shortfall', async () => {
+    await pressControls('5 tables');
+
+    await fillField('Seats per table', '10');
+
+    expect(screen.getByText('Tables 1–5 · 50 seats · 10 more needed')).toBeVisible();
+  });
 });

@@ -1,19 +1,26 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipLayouts';
-import { FormStepper, FormStepperRow } from '@/components/ui/FormStepper';
+import { FormStepperRow } from '@/components/ui/FormStepper';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Sheet } from '@/components/ui/Sheet';
+import { Stepper } from '@/components/ui/Stepper';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { usePlanEditor } from '@/hooks/usePlanEditor';
 import { useSeatingPlan } from '@/hooks/useSeatingPlan';
 import type { Point } from '@/lib/geometry/primitives';
-import { formatBulkSummary, getInitialBulkValues, listBulkTables } from '@/lib/tables/bulkTables';
+import {
+  formatBulkSummary,
+  getInitialBulkValues,
+  getMissingSeatCount,
+  listBulkTables,
+  suggestTableCount,
+} from '@/lib/tables/bulkTables';
 import { addTables, buildNewTables } from '@/lib/tables/tableEdits';
 import { formatCount } from '@/lib/text/formatText';
 import {
@@ -29,7 +36,8 @@ import { ShapePicker } from './ShapePicker';
 
 interface AddTablesSheetProps {
   eventId: string;
-  initialCount?: number;
+  /** Determines the suggested table count. Defaults to the seats that the guest list lacks. */
+  requiredSeatCount?: number;
   /** The preferred position of a single table. */
   center?: Point;
   onClose: () => void;
@@ -41,20 +49,32 @@ const PRESET_TABLE_COUNTS = [5, 10, 15, 20, 30, 50];
 
 export function AddTablesSheet({
   eventId,
-  initialCount,
+  requiredSeatCount,
   center,
   onClose,
   onAdded,
 }: AddTablesSheetProps): ReactElement {
   const seatingPlan = useSeatingPlan(eventId);
   const { submitChange, createId } = usePlanEditor(eventId);
-  const defaultValues = getInitialBulkValues(seatingPlan, initialCount);
+  const targetSeatCount = requiredSeatCount ?? getMissingSeatCount(seatingPlan);
+  const defaultValues = getInitialBulkValues(seatingPlan, targetSeatCount);
   const { control, handleSubmit, setValue } = useForm<AddTablesValues>({
     resolver: zodResolver(addTablesSchema),
     defaultValues,
   });
+  const [isTableCountEdited, setIsTableCountEdited] = useState(false);
   const values = { ...defaultValues, ...useWatch({ control }) };
   const newTables = listBulkTables(seatingPlan, values);
+
+  function changeTableCount(tableCount: number): void {
+    setValue('tableCount', tableCount);
+    setIsTableCountEdited(true);
+  }
+
+  function changeSeatCount(seatCount: number): void {
+    setValue('seatCount', seatCount);
+    if (!isTableCountEdited) setValue('tableCount', suggestTableCount(targetSeatCount, seatCount));
+  }
 
   function submitTables(): void {
     const change = addTables(seatingPlan, newTables, createId, center);
@@ -66,7 +86,7 @@ export function AddTablesSheet({
   return (
     <Sheet
       title="Add tables"
-      subtitle={formatBulkSummary(newTables)}
+      subtitle={formatBulkSummary(newTables, targetSeatCount)}
       footer={
         <Button
           label={`Add ${formatCount(values.tableCount, 'table')}`}
@@ -81,18 +101,19 @@ export function AddTablesSheet({
       />
       <View style={styles.counts}>
         <View style={styles.row}>
-          <FormStepper
-            control={control}
-            name="tableCount"
+          <Stepper
+            value={values.tableCount}
+            onChange={changeTableCount}
             label="Tables"
             min={1}
             max={MAX_NEW_TABLE_COUNT}
             style={styles.column}
           />
-          <FormStepper
-            control={control}
-            {...SEAT_COUNT_STEPPER_PROPS}
+          <Stepper
+            value={values.seatCount}
+            onChange={changeSeatCount}
             label="Seats per table"
+            {...SEAT_COUNT_STEPPER_PROPS}
             style={styles.column}
           />
         </View>
@@ -104,7 +125,7 @@ export function AddTablesSheet({
               isSelected={tableCount === values.tableCount}
               onPress={() => {
                 Keyboard.dismiss();
-                setValue('tableCount', tableCount);
+                changeTableCount(tableCount);
               }}
             />
           ))}

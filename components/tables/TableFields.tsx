@@ -50,6 +50,7 @@ export function TableFields({ seatingPlan, draft }: TableFieldsProps): ReactElem
         />
         <FormStepper
           control={control}
+          name="seatCount"
           {...SEAT_COUNT_STEPPER_PROPS}
           label="Seats"
           style={styles.seatCount}

@@ -2,7 +2,7 @@
 import { MAX_SEAT_COUNT } from '@/constants/limits';
 import { MAX_ROTATION } from '@/schemas/table';
 
-export const SEAT_COUNT_STEPPER_PROPS = { name: 'seatCount', min: 1, max: MAX_SEAT_COUNT } as const;
+export const SEAT_COUNT_STEPPER_PROPS = { min: 1, max: MAX_SEAT_COUNT } as const;
 
 export const ROTATION_STEPPER_PROPS = {
   name: 'rotation',

@@ -3,6 +3,7 @@ import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { DAY_OF_TOUCH_TARGET, MIN_TOUCH_TARGET, RADIUS, type ThemeColors } from '@/constants/theme';
+import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import { useTheme } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
@@ -51,12 +52,19 @@ export function Button({
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
   const { foreground, background, border } = COLORS_BY_VARIANT[variant];
+  const blockSecondTap = useDoubleTapGuard();
+
+  function handlePress(): void {
+    blockSecondTap();
+    onPress();
+  }
+
   return (
     <Touchable
       aria-label={accessibilityLabel}
       aria-busy={isLoading}
       disabled={isDisabled}
-      onPress={isLoading ? undefined : () => onPress()}
+      onPress={isLoading ? undefined : handlePress}
       style={[
         styles.button,
         styles[size],

@@ -16,7 +16,7 @@ import { type PlanSelection, usePlanSelection } from './usePlanSelection';
 import { useViewport, type ViewportController } from './useViewport';
 
 export type PlanSheet =
-  | { type: 'addTables'; initialCount?: number }
+  | { type: 'addTables'; requiredSeatCount?: number }
   | { type: 'addFloorObject'; center: Point }
   | { type: 'table'; tableId: string }
   | { type: 'floorObject'; floorObjectId: string }

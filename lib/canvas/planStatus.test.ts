@@ -3,7 +3,7 @@ import { range } from 'es-toolkit';
 import { getSeatingCounts } from '@/lib/seating/queries';
 import { buildGuest, buildSeatingPlan, buildTable } from '@/tests/support/builders';
 
-import { formatSeatingStatus, getMissingSeatCount, getMissingTableCount } from './planStatus';
+import { formatSeatingStatus } from './planStatus';
 
 const seatingPlan = buildSeatingPlan({
   tables: [buildTable({ seatCount: 2 })],
@@ -21,12 +21,4 @@ it.each([
   const saveState = { canEdit: true, isOnline: true, unsentCount: 0, failedCount: 0, ...overrides };
 
   expect(formatSeatingStatus(counts, saveState)).toBe(`0 of 6 seated · ${expected}`);
-});
-
-it('does not count a declined guest as missing a seat', () => {
-  expect(getMissingSeatCount(counts)).toBe(3);
-});
-
-it('rounds the missing seats up to whole tables', () => {
-  expect(getMissingTableCount(seatingPlan)).toBe(2);
 });

@@ -1,7 +1,5 @@
-import { getSeatingCounts, type SeatingCounts } from '@/lib/seating/queries';
-import { getDefaultTableStyle } from '@/lib/tables/tableEdits';
+import type { SeatingCounts } from '@/lib/seating/queries';
 import { formatNumber } from '@/lib/text/formatText';
-import type { SeatingPlan } from '@/types/seatingPlan';
 
 export interface SaveState {
   canEdit: boolean;
@@ -30,15 +28,4 @@ export function formatSeatingStatus(counts: SeatingCounts, saveState: SaveState)
 /** Returns "12 unseated" or "All seated". */
 export function formatUnseatedCount({ unseatedCount }: SeatingCounts): string {
   return unseatedCount === 0 ? 'All seated' : `${formatNumber(unseatedCount)} unseated`;
-}
-
-/** Returns the number by which the guests who have not declined exceed the seats. */
-export function getMissingSeatCount(counts: SeatingCounts): number {
-  return Math.max(0, counts.guestCount - counts.declinedCount - counts.seatCount);
-}
-
-/** Returns the number of tables of the default style that provide the missing seats. */
-export function getMissingTableCount(seatingPlan: SeatingPlan): number {
-  const missingSeatCount = getMissingSeatCount(getSeatingCounts(seatingPlan));
-  return Math.ceil(missingSeatCount / getDefaultTableStyle(seatingPlan).seatCount);
 }

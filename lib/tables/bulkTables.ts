@@ -1,7 +1,7 @@
-import { clamp, range, sumBy } from 'es-toolkit';
+import { range, sumBy } from 'es-toolkit';
 
 import { getSeatingCounts } from '@/lib/seating/queries';
-import { formatCount } from '@/lib/text/formatText';
+import { formatCount, formatNumber } from '@/lib/text/formatText';
 import { type AddTablesValues, MAX_FIRST_NUMBER, MAX_NEW_TABLE_COUNT } from '@/schemas/table';
 import type { SeatingPlan } from '@/types/seatingPlan';
 
@@ -10,19 +10,26 @@ import { createLabelSequence, getNextTableNumber } from './tableNumbers';
 
 const DEFAULT_TABLE_COUNT = 5;
 
-/** Without `initialCount`, the table count covers the guests for whom the plan has no seat. */
+/** Returns the number by which the guests who have not declined exceed the seats. */
+export function getMissingSeatCount(seatingPlan: SeatingPlan): number {
+  const { guestCount, declinedCount, seatCount } = getSeatingCounts(seatingPlan);
+  return Math.max(0, guestCount - declinedCount - seatCount);
+}
+
+/** Returns the count of tables that provides `requiredSeatCount` seats, or a default for 0. */
+export function suggestTableCount(requiredSeatCount: number, seatsPerTable: number): number {
+  if (requiredSeatCount === 0) return DEFAULT_TABLE_COUNT;
+  return Math.min(Math.ceil(requiredSeatCount / seatsPerTable), MAX_NEW_TABLE_COUNT);
+}
+
 export function getInitialBulkValues(
   seatingPlan: SeatingPlan,
-  initialCount?: number,
+  requiredSeatCount: number,
 ): AddTablesValues {
   const style = getDefaultTableStyle(seatingPlan);
-  const { guestCount, declinedCount, seatCount } = getSeatingCounts(seatingPlan);
-  const missingSeatCount = guestCount - declinedCount - seatCount;
-  const suggestedCount =
-    missingSeatCount > 0 ? Math.ceil(missingSeatCount / style.seatCount) : DEFAULT_TABLE_COUNT;
   return {
     ...style,
-    tableCount: clamp(initialCount ?? suggestedCount, 1, MAX_NEW_TABLE_COUNT),
+    tableCount: suggestTableCount(requiredSeatCount, style.seatCount),
     firstNumber: Math.min(getNextTableNumber(seatingPlan), MAX_FIRST_NUMBER),
   };
 }
@@ -37,12 +44,15 @@ export function listBulkTables(
   return range(tableCount).map(() => ({ ...style, label: getNextLabel() }));
 }
 
-/** Returns "Tables 1–5 · 40 seats". */
-export function formatBulkSummary(newTables: readonly Required<NewTable>[]): string {
+/** Returns "Tables 1–5 · 40 seats", followed by any shortfall from `requiredSeatCount`. */
+export function formatBulkSummary(
+  newTables: readonly Required<NewTable>[],
+  requiredSeatCount: number,
+): string {
   const labels = newTables.map(({ label }) => label);
   const names = labels.length === 1 ? `Table ${labels[0]}` : `Tables ${labels[0]}–${labels.at(-1)}`;
-  return `${names} · ${formatCount(
-    sumBy(newTables, (table) => table.seatCount),
-    'seat',
-  )}`;
+  const seatCount = sumBy(newTables, (table) => table.seatCount);
+  const summary = `${names} · ${formatCount(seatCount, 'seat')}`;
+  if (seatCount >= requiredSeatCount) return summary;
+  return `${summary} · ${formatNumber(requiredSeatCount - seatCount)} more needed`;
 }

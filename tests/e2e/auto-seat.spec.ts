@@ -46,14 +46,15 @@ test('undoes an applied result in one step', async ({ page }) => {
   await expect(getTable(page, 'Table 1')).toHaveAccessibleName(/0 of 8/);
 });
 
-test('offers to add tables for the guests who do not fit', async ({ page }) => {
+test('seats the remaining guests when tables are added during the preview', async ({ page }) => {
   await openSeededEvent(page, { seatingPlan: buildOneTablePlan(12) });
   await getButton(page, 'Auto-seat').tap();
   await expect(page.getByText('4 guests don’t fit. Add a table?')).toBeVisible();
 
   await getButton(page, 'Add tables').last().tap();
+  await getButton(page, 'Add 1 table').tap();
 
-  await expect(page.getByRole('dialog', { name: 'Add tables' })).toBeVisible();
+  await expect(page.getByText('Seats found for 12 guests')).toBeVisible();
 });
 
 test('warns during a drag that breaks a constraint without blocking the drop', async ({ page }) => {
@@ -75,4 +76,14 @@ test('zooms to the table of a broken constraint from the badge', async ({ page }
   await getButton(page, 'Show Table 1').tap();
 
   await expect(getSeat(page, 'Table 1', 1)).toBeInViewport();
+});
+
+test('resolves a broken constraint from the list of violations', async ({ page }) => {
+  await openSeededEvent(page, { seatingPlan: buildKeepApartPlan('table-1') });
+  await getButton(page, 'Show 1 broken rule').tap();
+
+  await getButton(page, 'Move Bo B.').tap();
+  await getButton(page, 'Table 2, 8 free').tap();
+
+  await expect(getButton(page, 'Show 1 broken rule')).toBeHidden();
 });

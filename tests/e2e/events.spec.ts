@@ -164,7 +164,7 @@ for (const timezoneId of ['Pacific/Pago_Pago', 'Pacific/Kiritimati']) {
       await signIn(page, owner.email);
       await expect(getButton(page, /^Open Spring Dinner, Saturday, June 12, 2060/)).toBeVisible();
 
-      await chooseEventOption(page, 'Spring Dinner', 'Edit details');
+      await chooseEventOption(page, 'Spring Dinner', 'Edit event');
       await getButton(page, 'Date, Saturday, June 12, 2060').tap();
       await getButton(page, 'Tuesday, June 1, 2060').tap();
       await getButton(page, 'Use this date').tap();

@@ -40,7 +40,7 @@ test('tagging two guests "Vegan" and filtering by it lists exactly those two', a
 test('guests are typed in one after another with the keyboard alone', async ({ page }) => {
   const eventId = await openGuestsTab(page);
   const names = ['June Abara', 'Ivan Kole', 'Ann Lind'];
-  await getButton(page, 'Type guests in').tap();
+  await getButton(page, 'Type names').tap();
 
   for (const name of names) {
     await expect(getTextbox(page, 'First name')).toBeFocused();

@@ -120,7 +120,7 @@ test('events', async ({ page, context }) => {
   await captureState(page, 'events-duplicate');
 
   await getButton(page, 'Close').tap();
-  await chooseEventOption(page, 'Maya & Jonas', 'Edit details');
+  await chooseEventOption(page, 'Maya & Jonas', 'Edit event');
   await captureState(page, 'events-edit');
 
   await getButton(page, /^Date/).tap();

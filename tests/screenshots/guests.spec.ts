@@ -56,12 +56,12 @@ test('bulk actions', async ({ page }) => {
 
 test('adding guests', async ({ page }) => {
   await openGuestsTab(page, { owner: await createAccount({ plan: 'free' }) });
-  await expect(getButton(page, 'Type guests in')).toBeVisible();
+  await expect(getButton(page, 'Type names')).toBeVisible();
   await captureState(page, 'guests-empty');
   await getButton(page, 'Tags').tap();
   await captureState(page, 'tags-empty');
   await getButton(page, 'Back').tap();
-  await getButton(page, 'Type guests in').tap();
+  await getButton(page, 'Type names').tap();
   await captureState(page, 'guest-add');
   await getTextbox(page, 'First name').fill('Ann');
   await getTextbox(page, 'Party').fill('Lind family');
