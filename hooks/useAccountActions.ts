@@ -1,3 +1,4 @@
+import { useServices } from './useServices';
 import { createContext, useMemo } from 'react';
 
 import { selectUserId } from '@/store/selectors/account';
@@ -18,6 +19,7 @@ export const SessionManagerContext = createContext<SessionManager | null>(null);
 
 export function useAccountActions(): AccountActions {
   const sessionManager = useRequiredContext(SessionManagerContext, 'SessionManagerContext');
+  const { documents } = useServices();
   const dispatch = useAppDispatch();
   const userId = useAppSelector(selectUserId);
   return useMemo(
@@ -26,8 +28,11 @@ export function useAccountActions(): AccountActions {
         dispatch(
           queueChanges('Change your name', [{ type: 'renameUser', eventId: null, displayName }]),
         ),
-      signOutAndWipe: () => sessionManager.signOutAndWipe(userId),
+      async signOutAndWipe() {
+        await sessionManager.signOutAndWipe(userId);
+        documents.deleteCachedFiles();
+      },
     }),
-    [dispatch, sessionManager, userId],
+    [dispatch, documents, sessionManager, userId],
   );
 }

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildEvent, buildGuest, buildSeatingPlan, TEST_USER_ID } from '@/tests/support/builders';
 import { renderApp } from '@/tests/support/renderApp';
@@ -61,6 +61,14 @@ it('signs out at once when everything is saved', async () => {
   await pressButton('Sign out');
 
   expect(await screen.findByLabelText('Email')).toBeOnTheScreen();
+});
+
+it('deletes exported and imported files on sign-out', async () => {
+  const { services } = await renderApp({ route: 'Settings' });
+
+  await pressButton('Sign out');
+
+  await waitFor(() => expect(services.documents.deleteCachedFiles).toHaveBeenCalled());
 });
 
 it('warns before signing out with unsent changes', async () => {

@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import { getLocales } from 'expo-localization';
 import { captureRef } from 'react-native-view-shot';
 
@@ -28,5 +29,6 @@ export function createFakeDocuments(): DocumentService {
     async shareViewImage(baseName, viewRef) {
       downloadUrl(`${baseName}.png`, await captureRef(viewRef, { result: 'data-uri' }));
     },
+    deleteCachedFiles: noop,
   };
 }

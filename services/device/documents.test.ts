@@ -33,6 +33,15 @@ jest.mock('expo-file-system', () => {
     create() {
       directoryUris.add(this.uri);
     }
+    get exists() {
+      return [...mockContentByUri.keys()].some((uri) => uri.startsWith(this.uri));
+    }
+    delete() {
+      if (!this.exists) throw new Error('ENOENT');
+      for (const uri of mockContentByUri.keys()) {
+        if (uri.startsWith(this.uri)) mockContentByUri.delete(uri);
+      }
+    }
   }
   class File extends Entry {
     write(content: string, { encoding = 'utf8' } = {}) {
@@ -58,6 +67,7 @@ let sharedFiles: { uri: string; content?: string; mimeType?: string }[] = [];
 beforeEach(() => {
   jest.useFakeTimers();
   sharedFiles = [];
+  mockContentByUri.clear();
   jest.mocked(printToFileAsync).mockImplementation(async (options) => {
     mockContentByUri.set(PRINTED_URI, options?.html ?? '');
     return { uri: PRINTED_URI, numberOfPages: 1 };
@@ -151,4 +161,19 @@ it('shares the decoded bytes of a captured view', async () => {
 
 it('returns the region of the first locale', () => {
   expect(documents.getRegionCode()).toBe('SE');
+});
+
+describe('deleteCachedFiles', () => {
+  it('deletes exported and picked files', async () => {
+    await documents.shareCsv('Gala', 'Ann Lind');
+    mockContentByUri.set('file:///cache/DocumentPicker/1.csv', 'Bo Lind');
+
+    documents.deleteCachedFiles();
+
+    expect(mockContentByUri.size).toBe(0);
+  });
+
+  it('succeeds when there are no files', () => {
+    expect(() => documents.deleteCachedFiles()).not.toThrow();
+  });
 });

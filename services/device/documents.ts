@@ -17,13 +17,18 @@ const PRINT_TIMEOUT_MS = 120_000;
 /** `shareAsync` settles only when the sheet closes, but rejects at once when it cannot open. */
 const SHARE_REJECTION_TIMEOUT_MS = 750;
 
+const EXPORT_DIRECTORY_NAME = 'exports';
+
+/** The cache directory into which expo-document-picker copies each picked file. */
+const IMPORT_DIRECTORY_NAME = 'DocumentPicker';
+
 const PDF_TYPE = { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' };
 const CSV_TYPE = { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' };
 const PNG_TYPE = { mimeType: 'image/png', UTI: 'public.png' };
 
 /** Uses a new directory, so that a file that another app is still reading is not overwritten. */
 function createOutputFile(fileName: string): File {
-  const directory = new Directory(Paths.cache, 'exports', createId());
+  const directory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME, createId());
   directory.create({ intermediates: true });
   return new File(directory, fileName);
 }
@@ -70,6 +75,13 @@ export function createDocumentService(): DocumentService {
       const file = createOutputFile(`${baseName}.png`);
       file.write(base64, { encoding: 'base64' });
       await openShareSheet(file, PNG_TYPE);
+    },
+
+    deleteCachedFiles() {
+      for (const name of [EXPORT_DIRECTORY_NAME, IMPORT_DIRECTORY_NAME]) {
+        const directory = new Directory(Paths.cache, name);
+        if (directory.exists) directory.delete();
+      }
     },
   };
 }

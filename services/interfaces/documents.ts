@@ -14,4 +14,6 @@ export interface DocumentService {
   shareCsv(baseName: string, text: string): Promise<void>;
   /** `viewRef` must refer to an on-screen view with a background and `collapsable={false}`. */
   shareViewImage(baseName: string, viewRef: RefObject<View | null>): Promise<void>;
+  /** Deletes the app's copies of exported and imported files. */
+  deleteCachedFiles(): void;
 }

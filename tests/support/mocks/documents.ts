@@ -6,5 +6,6 @@ export function createMockDocuments(): jest.Mocked<DocumentService> {
     sharePdf: jest.fn().mockResolvedValue(undefined),
     shareCsv: jest.fn().mockResolvedValue(undefined),
     shareViewImage: jest.fn().mockResolvedValue(undefined),
+    deleteCachedFiles: jest.fn(),
   };
 }
