@@ -1,4 +1,3 @@
-import { useServices } from './useServices';
 import { createContext, useMemo } from 'react';
 
 import { selectUserId } from '@/store/selectors/account';
@@ -6,6 +5,7 @@ import type { SessionManager } from '@/store/SessionManager';
 import { queueChanges } from '@/store/thunks/queueChanges';
 
 import { useRequiredContext } from './useRequiredContext';
+import { useServices } from './useServices';
 import { useAppDispatch, useAppSelector } from './useStore';
 
 interface AccountActions {

@@ -3,17 +3,14 @@ import { z } from 'zod';
 import { MAX_LENGTH } from '@/constants/limits';
 
 import { emailSchema } from './callables';
+import { buildTextSchema } from './text';
 
 export const DELETION_CONFIRMATION_TEXT = 'DELETE';
 
 export const signInSchema = z.object({ email: emailSchema });
 
 export const displayNameSchema = z.object({
-  displayName: z
-    .string()
-    .trim()
-    .min(1, 'Enter your name.')
-    .max(MAX_LENGTH.displayName, `Use ${MAX_LENGTH.displayName} characters or fewer.`),
+  displayName: buildTextSchema(MAX_LENGTH.displayName).min(1, 'Enter your name.'),
 });
 
 export const accountDeletionSchema = z.object({

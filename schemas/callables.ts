@@ -9,7 +9,7 @@ export const emailSchema = z
   .toLowerCase()
   .pipe(z.email('Enter an email address like you@example.com.').max(254));
 
-export const documentIdSchema = z.string().regex(/^[\w-]{1,128}$/);
+const documentIdSchema = z.string().regex(/^[\w-]{1,128}$/);
 
 export const inviteRoleSchema = z.enum(['collaborator', 'viewer']);
 

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { MAX_LENGTH } from '@/constants/limits';
 
 import { rotationSchema } from './table';
+import { buildTextSchema } from './text';
 
 /** The allowed widths and heights of a floor object, in plan units. */
 export const SIDE_LENGTH_RANGE = { min: 40, max: 4000, step: 20 };
@@ -10,11 +11,7 @@ export const SIDE_LENGTH_RANGE = { min: 40, max: 4000, step: 20 };
 const sideLengthSchema = z.number().min(SIDE_LENGTH_RANGE.min).max(SIDE_LENGTH_RANGE.max);
 
 export const floorObjectDetailsSchema = z.object({
-  label: z
-    .string()
-    .trim()
-    .min(1, 'Enter a name.')
-    .max(MAX_LENGTH.floorObjectLabel, `Use at most ${MAX_LENGTH.floorObjectLabel} characters.`),
+  label: buildTextSchema(MAX_LENGTH.floorObjectLabel).min(1, 'Enter a name.'),
   width: sideLengthSchema,
   height: sideLengthSchema,
   rotation: rotationSchema,

@@ -2,18 +2,15 @@ import { z } from 'zod';
 
 import { MAX_LENGTH } from '@/constants/limits';
 
-import { buildTextSchema } from './text';
-
-function convertBlankToNull(text: string): string | null {
-  return text || null;
-}
+import { rsvpStatusSchema } from './records';
+import { buildOptionalTextSchema, buildTextSchema } from './text';
 
 export const guestSchema = z.object({
   firstName: buildTextSchema(MAX_LENGTH.firstName).min(1, 'Enter a first name.'),
-  lastName: buildTextSchema(MAX_LENGTH.lastName).transform(convertBlankToNull),
-  party: buildTextSchema(MAX_LENGTH.party).transform(convertBlankToNull),
-  notes: buildTextSchema(MAX_LENGTH.notes).transform(convertBlankToNull),
-  rsvpStatus: z.enum(['pending', 'attending', 'declined']),
+  lastName: buildOptionalTextSchema(MAX_LENGTH.lastName),
+  party: buildOptionalTextSchema(MAX_LENGTH.party),
+  notes: buildOptionalTextSchema(MAX_LENGTH.notes),
+  rsvpStatus: rsvpStatusSchema,
   tagIds: z.array(z.string()),
   /** A tag that was typed but not added yet; saving adds it. */
   newTagName: buildTextSchema(MAX_LENGTH.tagName),

@@ -1,8 +1,12 @@
 /** The shapes of the server's documents. `firestore.rules` checks their lengths and ranges. */
 import { z } from 'zod';
 
-const optionalText = z.string().nullable();
-const accountPlanSchema = z.enum(['free', 'pro']);
+export const accountPlanSchema = z.enum(['free', 'pro']);
+export const rsvpStatusSchema = z.enum(['pending', 'attending', 'declined']);
+export const tableShapeSchema = z.enum(['round', 'rectangle', 'square', 'oval']);
+
+const nullableStringSchema = z.string().nullable();
+
 const baseRecordSchema = z.object({ id: z.string(), updatedAt: z.number(), updatedBy: z.string() });
 
 const positionedRecordSchema = baseRecordSchema.extend({
@@ -14,7 +18,7 @@ const positionedRecordSchema = baseRecordSchema.extend({
 
 export const tableRecordSchema = positionedRecordSchema.extend({
   number: z.number().nullable(),
-  shape: z.enum(['round', 'rectangle', 'square', 'oval']),
+  shape: tableShapeSchema,
   seatCount: z.number(),
   isOneSided: z.boolean(),
   isReserved: z.boolean(),
@@ -28,13 +32,13 @@ export const floorObjectRecordSchema = positionedRecordSchema.extend({
 
 const guestRecordSchema = baseRecordSchema.extend({
   firstName: z.string(),
-  lastName: optionalText,
-  party: optionalText,
-  notes: optionalText,
-  rsvpStatus: z.enum(['pending', 'attending', 'declined']),
+  lastName: nullableStringSchema,
+  party: nullableStringSchema,
+  notes: nullableStringSchema,
+  rsvpStatus: rsvpStatusSchema,
   source: z.enum(['manual', 'phone', 'online', 'file']),
-  sourceRef: optionalText,
-  tableId: optionalText,
+  sourceRef: nullableStringSchema,
+  tableId: nullableStringSchema,
   seatIndex: z.number().nullable(),
   isCheckedIn: z.boolean(),
 });
@@ -64,8 +68,8 @@ export const seatingPlanSchema = z.object({
 export const eventRecordSchema = z.object({
   id: z.string(),
   name: z.string(),
-  date: optionalText,
-  venueNote: optionalText,
+  date: nullableStringSchema,
+  venueNote: nullableStringSchema,
   ownerId: z.string(),
   ownerPlan: accountPlanSchema,
   memberIds: z.array(z.string()),

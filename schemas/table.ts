@@ -2,6 +2,9 @@ import { z } from 'zod';
 
 import { MAX_LENGTH, MAX_SEAT_COUNT } from '@/constants/limits';
 
+import { tableShapeSchema } from './records';
+import { buildTextSchema } from './text';
+
 export const MAX_NEW_TABLE_COUNT = 100;
 export const MAX_FIRST_NUMBER = 9999;
 export const MAX_ROTATION = 359;
@@ -9,7 +12,7 @@ export const MAX_ROTATION = 359;
 export const rotationSchema = z.int().min(0).max(MAX_ROTATION);
 
 const tableStyleSchema = z.object({
-  shape: z.enum(['round', 'rectangle', 'square', 'oval']),
+  shape: tableShapeSchema,
   seatCount: z.int().min(1).max(MAX_SEAT_COUNT),
   isOneSided: z.boolean(),
 });
@@ -20,11 +23,7 @@ export const addTablesSchema = tableStyleSchema.extend({
 });
 
 export const tableDetailsSchema = tableStyleSchema.extend({
-  label: z
-    .string()
-    .trim()
-    .min(1, 'Enter a name or a number.')
-    .max(MAX_LENGTH.tableLabel, `Use at most ${MAX_LENGTH.tableLabel} characters.`),
+  label: buildTextSchema(MAX_LENGTH.tableLabel).min(1, 'Enter a name or a number.'),
   rotation: rotationSchema,
   isReserved: z.boolean(),
 });

@@ -8,7 +8,7 @@ import { connectionChanged, storageWriteSettled } from './slices/session';
 import { startSync } from './sync/startSync';
 import type { AppStore, StoreServices } from './types';
 
-export type SessionStatus =
+type SessionStatus =
   { type: 'loading' } | { type: 'storageFailed' } | { type: 'ready'; store: AppStore };
 
 /** The signed-in user. Firebase Auth can take a minute to report them on an offline start. */

@@ -1,6 +1,6 @@
 import type { FloorObject, Table } from './seatingPlan';
 
-export interface TableSummary extends Table {
+interface TableSummary extends Table {
   occupiedSeatIndexes: number[];
 }
 

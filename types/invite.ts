@@ -2,7 +2,7 @@ import type { MemberRole } from './event';
 
 export type InviteRole = Exclude<MemberRole, 'owner'>;
 
-export type InviteStatus = 'pending' | 'accepted' | 'revoked' | 'expired';
+type InviteStatus = 'pending' | 'accepted' | 'revoked' | 'expired';
 
 /** An invite as the event's owner reads it. */
 export interface Invite {

@@ -5,6 +5,7 @@ import { getAuth } from 'firebase-admin/auth';
 import { z } from 'zod';
 
 import { emailSchema } from '@/schemas/callables';
+import { accountPlanSchema } from '@/schemas/records';
 
 import { ignoreMissingUser } from '../src/accounts/ignoreMissingUser';
 import { getProfileRef } from '../src/documents';
@@ -14,7 +15,7 @@ const USAGE = 'Usage: npm run set-plan -- --project PROJECT_ID --email EMAIL --p
 const optionsSchema = z.object({
   project: z.string().min(1),
   email: emailSchema,
-  plan: z.enum(['free', 'pro']),
+  plan: accountPlanSchema,
 });
 
 async function setAccountPlan(): Promise<void> {

@@ -30,7 +30,7 @@ export interface InviteDocument extends Omit<Invite, 'id'>, ExpiringDocument {
   acceptedBy: string | null;
 }
 
-export interface SignInCodeDocument extends ExpiringDocument {
+interface SignInCodeDocument extends ExpiringDocument {
   codeHash: string;
   failedAttemptCount: number;
   expiresAt: number;

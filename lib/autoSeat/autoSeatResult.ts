@@ -42,13 +42,13 @@ export function buildAutoSeatChange(
   return buildChange(`Auto-seat ${formatCount(operations.length, 'guest')}`, operations);
 }
 
-function describeLeftOverGuests(seatingPlan: SeatingPlan, guestCount: number): string {
-  const tablesWithRoom = Object.values(seatingPlan.tables).filter(
+function describeUnseatedGuests(seatingPlan: SeatingPlan, guestCount: number): string {
+  const tablesWithFreeSeats = Object.values(seatingPlan.tables).filter(
     (table) => getFreeSeatIndexes(seatingPlan, table).length > 0,
   );
   const subject = formatCount(guestCount, 'guest doesn’t', 'guests don’t');
-  if (tablesWithRoom.length === 0) return `${subject} fit. Add a table?`;
-  return tablesWithRoom.every((table) => table.isReserved)
+  if (tablesWithFreeSeats.length === 0) return `${subject} fit. Add a table?`;
+  return tablesWithFreeSeats.every((table) => table.isReserved)
     ? `${subject} fit, because the free seats are at reserved tables. Add a table?`
     : `${subject} fit without splitting a party or breaking a rule. Add a table?`;
 }
@@ -73,7 +73,7 @@ export function summarizeAutoSeat(before: SeatingPlan, after: SeatingPlan): Auto
     title:
       seatedCount > 0 ? `Seats found for ${formatCount(seatedCount, 'guest')}` : 'No seats found',
     warnings: compact([
-      leftOverCount > 0 && describeLeftOverGuests(after, leftOverCount),
+      leftOverCount > 0 && describeUnseatedGuests(after, leftOverCount),
       describeNewViolations(before, after),
     ]),
     seatedCount,

@@ -1,17 +1,13 @@
 import { minBy } from 'es-toolkit';
 
+import { hasSingleSeatRow } from '@/lib/tables/seatRow';
 import type { Table } from '@/types/seatingPlan';
-
-/** The first and last seats are adjacent, except at a one-sided table. */
-function isCircular(table: Table): boolean {
-  return !(table.shape === 'rectangle' && table.isOneSided);
-}
 
 /** Returns the length of the shortest arc of `table` that contains all `seatIndexes`. */
 function measureSpan(table: Table, seatIndexes: number[]): number {
   const sorted = [...seatIndexes].sort((first, second) => first - second);
   let span = sorted.at(-1)! - sorted[0]!;
-  if (!isCircular(table)) return span;
+  if (hasSingleSeatRow(table)) return span;
   for (let index = 1; index < sorted.length; index += 1) {
     span = Math.min(span, table.seatCount - (sorted[index]! - sorted[index - 1]!));
   }
@@ -31,7 +27,7 @@ export function chooseAdjacentSeats(
 ): number[] {
   const isFree = (seatIndex: number): boolean =>
     freeSeatIndexes.includes(
-      isCircular(table) ? (seatIndex + table.seatCount) % table.seatCount : seatIndex,
+      hasSingleSeatRow(table) ? seatIndex : (seatIndex + table.seatCount) % table.seatCount,
     );
   const cyclicSeatIndexes = [...freeSeatIndexes, ...freeSeatIndexes];
   const windows = freeSeatIndexes.map((_, start) => cyclicSeatIndexes.slice(start, start + count));

@@ -3,7 +3,7 @@ import { getGuestsByIds } from '@/lib/seating/queries';
 import type { ConstraintType, Guest, SeatingPlan } from '@/types/seatingPlan';
 
 /** Guests joined by `sameTable` constraints; a guest with none is a unit of one. */
-export type GuestUnit = Guest[];
+type GuestUnit = Guest[];
 
 /** Units that share a party, and so belong at one table. A group is split only between units. */
 export type GuestGroup = GuestUnit[];

@@ -1,7 +1,7 @@
 /**
  * Bin packing with conflicts: best-fit decreasing, then an ejection search. Each search step inserts
  * an unpacked item where it ejects the least weight. An item gains weight whenever it has to eject,
- * so hard items stay and easy ones circulate until they find a gap.
+ * so constrained items stay packed and the others move until they reach a bin with free seats.
  */
 import { minBy, sumBy } from 'es-toolkit';
 
@@ -131,7 +131,7 @@ function findCheapestInsertion(item: Item, bins: Bin[], startIndex: number): Ins
 
 /**
  * Assigns each of `guestLists` whole to one table, for as many guests as it can.
- * After each step it yields the lowest number of guests left over so far.
+ * After each step it yields the lowest number of unpacked guests so far.
  */
 export function* packGroups(
   guestLists: Guest[][],

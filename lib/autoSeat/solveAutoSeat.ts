@@ -15,7 +15,7 @@ import { TableAssignment } from './TableAssignment';
 export type SeatByGuestId = Map<string, Seat>;
 
 /** Yields the number of guests still without a table, often enough to be paused within a frame. */
-export type AutoSeatSolver = Generator<number, SeatByGuestId>;
+type AutoSeatSolver = Generator<number, SeatByGuestId>;
 
 function groupByTable(guests: Guest[], assignment: TableAssignment): [Table, Guest[]][] {
   const guestsByTable = new Map<Table, Guest[]>();

@@ -1,5 +1,6 @@
 import { minBy, sum, sumBy } from 'es-toolkit';
 
+import { getDistance } from '@/lib/geometry/primitives';
 import type { Table } from '@/types/seatingPlan';
 
 import type { GuestGroup } from './guestGroups';
@@ -9,10 +10,6 @@ import type { TableAssignment } from './TableAssignment';
 const MIN_PART_SIZE = 2;
 /** The number of tables tried as the centre of a cluster. */
 const MAX_CENTER_COUNT = 12;
-
-function getDistance(first: Table, second: Table): number {
-  return Math.hypot(first.x - second.x, first.y - second.y);
-}
 
 /** Returns the shortest prefix of `tables` with `guestCount` free seats, or all of them. */
 function takeCoveringTables(
@@ -110,6 +107,6 @@ export function splitGroup(group: GuestGroup, assignment: TableAssignment, ancho
     remainingUnits = fillTable(remainingUnits, table, assignment, table === cluster.at(-1));
   }
 
-  // Units that did not fit the gaps need a further table.
+  // Units larger than the remaining free seats of each table need a further table.
   if (remainingUnits.flat().length < guestCount) splitGroup(remainingUnits, assignment, cluster[0]);
 }

@@ -1,4 +1,9 @@
-import { formatGuestSelection, formatSeatName, formatTableName } from '@/lib/seating/names';
+import {
+  formatGuestName,
+  formatGuestSelection,
+  formatSeatName,
+  formatTableName,
+} from '@/lib/seating/names';
 import { getGuestsByIds, getSeatOccupants } from '@/lib/seating/queries';
 import { moveGuestsToTable, type SeatAssignment } from '@/lib/seating/seatMoves';
 import type { Guest, SeatingPlan, Table } from '@/types/seatingPlan';
@@ -38,7 +43,7 @@ export function formatDragLabel(guests: readonly Guest[]): string {
 
 function formatSeatDrop(guest: Guest, occupant: Guest): string {
   const verb = guest.tableId === null ? 'Replace' : 'Swap with';
-  return `${verb} ${formatGuestSelection([occupant])}`;
+  return `${verb} ${formatGuestName(occupant)}`;
 }
 
 /** Returns what dropping `guestIds` on `target` does, or null when `target` is not at a table. */

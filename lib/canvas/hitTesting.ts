@@ -11,7 +11,7 @@ import { SEAT_OFFSET } from '@/lib/geometry/tableShapes';
 import type { Scene, SceneItem, SceneTable } from './scene';
 import { convertToPlanPoint, DETAIL_ZOOM, type Viewport } from './viewport';
 
-export type SeatingTarget =
+type SeatingTarget =
   | { type: 'seat'; tableId: string; seatIndex: number; guestId: string | null }
   | { type: 'table'; tableId: string };
 
@@ -47,7 +47,7 @@ function findNearestSeat(point: Point, table: SceneTable): { seatIndex: number; 
   return { seatIndex: distances.indexOf(distance), distance };
 }
 
-/** Returns the nearest table or seat within reach of `point`. Of equals, the topmost wins. */
+/** Returns the nearest table or seat whose hit area contains `point`; the topmost in a tie. */
 function findSeatingTarget(
   scene: Scene,
   point: Point,
@@ -57,7 +57,10 @@ function findSeatingTarget(
   'worklet';
   const isDetailed = zoom >= DETAIL_ZOOM;
   const touchRadius = touchTargetSize / 2 / zoom;
-  const seatReach = Math.max(SEAT_OFFSET + TABLE_HIT_SLOP / zoom, isDetailed ? touchRadius : 0);
+  const maxSeatDistance = Math.max(
+    SEAT_OFFSET + TABLE_HIT_SLOP / zoom,
+    isDetailed ? touchRadius : 0,
+  );
   let nearestTarget: SeatingTarget | null = null;
   let nearestDistance = Infinity;
   for (const table of scene.tables) {
@@ -65,8 +68,8 @@ function findSeatingTarget(
     const isOnTabletop = isPointInOutline(point, table);
     const { seatIndex, distance: seatDistance } = findNearestSeat(point, table);
     const distance = isOnTabletop ? 0 : seatDistance;
-    const isInReach = distance <= seatReach || getDistance(point, table) <= touchRadius;
-    if (!isInReach || distance > nearestDistance) continue;
+    const isHit = distance <= maxSeatDistance || getDistance(point, table) <= touchRadius;
+    if (!isHit || distance > nearestDistance) continue;
     nearestDistance = distance;
     nearestTarget =
       isDetailed && !isOnTabletop

@@ -87,8 +87,10 @@ export function getPanLimits(
 export function revealBounds(viewport: Viewport, bounds: Box, screenArea: Box): Viewport {
   'worklet';
   const visible = convertToPlanBox(viewport, screenArea);
-  const getOffset = (offsetToStart: number, slack: number): number =>
-    slack < 0 ? 0 : clampToInterval(0, [offsetToStart, offsetToStart + slack]) * viewport.zoom;
+  const getOffset = (offsetToStart: number, spareLength: number): number =>
+    spareLength < 0
+      ? 0
+      : clampToInterval(0, [offsetToStart, offsetToStart + spareLength]) * viewport.zoom;
   return {
     x: viewport.x + getOffset(visible.x - bounds.x, visible.width - bounds.width),
     y: viewport.y + getOffset(visible.y - bounds.y, visible.height - bounds.height),

@@ -17,7 +17,7 @@ import {
 import { invertChange } from './invertChange';
 import { SEAT_FIELD_NAMES } from './operations';
 
-export interface Reversal {
+interface Reversal {
   change: Change;
   /** Whether part of the original change stays, because of a later edit. */
   isPartial: boolean;

@@ -7,7 +7,7 @@ import { formatList, formatNumber } from '@/lib/text/formatText';
 import type { ConflictReason, FailureReason, SyncNotice } from '@/types/pendingChange';
 import type { SeatingPlan } from '@/types/seatingPlan';
 
-export interface FailureExplanation {
+interface FailureExplanation {
   title: string;
   message: string;
   /** Whether upgrading the user's own account resolves the failure. */

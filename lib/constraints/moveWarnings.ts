@@ -22,23 +22,23 @@ export function getMoveWarnings(
   }
 
   for (const constraint of Object.values(seatingPlan.constraints)) {
-    const [[mover, secondMover], others] = partition(
+    const [[movingGuest, secondMovingGuest], others] = partition(
       getGuestsByIds(seatingPlan, constraint.guestIds),
       (guest) => movingIds.has(guest.id),
     );
-    if (!mover) continue;
+    if (!movingGuest) continue;
     for (const other of others.filter(isSeated)) {
       if (constraint.type === 'sameTable') {
         addWarning(
           tableIds.filter((tableId) => tableId !== other.tableId),
-          `${formatPair(mover, other)} should sit together`,
+          `${formatPair(movingGuest, other)} should sit together`,
         );
       } else {
-        addWarning([other.tableId], `${formatPair(mover, other)} should sit apart`);
+        addWarning([other.tableId], `${formatPair(movingGuest, other)} should sit apart`);
       }
     }
-    if (secondMover && constraint.type === 'differentTable') {
-      addWarning(tableIds, `${formatPair(mover, secondMover)} should sit apart`);
+    if (secondMovingGuest && constraint.type === 'differentTable') {
+      addWarning(tableIds, `${formatPair(movingGuest, secondMovingGuest)} should sit apart`);
     }
   }
   return warningByTableId;

@@ -5,6 +5,7 @@ import { z } from 'zod';
 
 import { formatGuestName } from '@/lib/seating/names';
 import { getGuestTags } from '@/lib/seating/queries';
+import { hasSingleSeatRow } from '@/lib/tables/seatRow';
 import type { Guest, SeatingPlan, Table } from '@/types/seatingPlan';
 
 import { isExpected } from './arrivals';
@@ -81,11 +82,10 @@ export function getTagNames(seatingPlan: SeatingPlan, guest: Guest): string[] {
 }
 
 export function buildExportedTable(table: Table): ExportedTable {
-  const isOneSided = table.shape === 'rectangle' && table.isOneSided;
   return {
     label: table.label,
     seatCount: table.seatCount,
-    shapeKey: isOneSided ? 'oneSided' : table.shape,
+    shapeKey: hasSingleSeatRow(table) ? 'oneSided' : table.shape,
     positionKey: `${Math.round(table.x)},${Math.round(table.y)},${table.rotation}`,
   };
 }

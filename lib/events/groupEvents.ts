@@ -3,7 +3,7 @@ import { partition } from 'es-toolkit';
 import { buildSortKey, sortByKey } from '@/lib/text/compareText';
 import type { SeatingEvent } from '@/types/event';
 
-export interface EventGroups {
+interface EventGroups {
   /** The nearest upcoming event or, when none has a date, the first undated one. */
   featuredEvent: SeatingEvent | undefined;
   /** Nearest first, then the undated events by name. */

@@ -1,7 +1,7 @@
 import type { SeatingCounts } from '@/lib/seating/queries';
 import { formatNumber } from '@/lib/text/formatText';
 
-export interface SeatingProgress {
+interface SeatingProgress {
   /** Seated guests among those who have not declined, in 0..100. */
   percentage: number;
   /** "72 of 84 seated". The total includes declined guests. */

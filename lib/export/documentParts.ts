@@ -63,8 +63,8 @@ export function renderCells(cells: readonly PageCell[]): Html[] {
   const rows: PageCell[][] = [];
   for (const cell of cells) {
     const lastRow = rows.at(-1);
-    const hasRoom = lastRow?.length === 1 && !lastRow[0]?.isFullWidth && !cell.isFullWidth;
-    if (hasRoom) lastRow.push(cell);
+    const fitsLastRow = lastRow?.length === 1 && !lastRow[0]?.isFullWidth && !cell.isFullWidth;
+    if (fitsLastRow) lastRow.push(cell);
     else rows.push([cell]);
   }
   const renderCell = ({ content, isFullWidth }: PageCell): Html =>

@@ -3,11 +3,7 @@ import { WEDDING } from '@/dev/seed/wedding';
 import { applyChange } from '@/lib/changes/applyChange';
 import { getTagNames } from '@/lib/dayOf/exportedPlan';
 import { buildImportChange } from '@/lib/import/buildImportChange';
-import { buildPreview } from '@/lib/import/buildPreview';
 import { decodeFile } from '@/lib/import/decodeFile';
-import { readBatch } from '@/lib/import/readBatch';
-import { readSheet } from '@/lib/import/readSheet';
-import { suggestMapping } from '@/lib/import/suggestMapping';
 import { EMPTY_SEATING_PLAN } from '@/lib/seating/emptySeatingPlan';
 import { getGuestTable } from '@/lib/seating/queries';
 import {
@@ -19,6 +15,7 @@ import {
   createTestId,
 } from '@/tests/support/builders';
 import { UNUSUAL_NAMES } from '@/tests/support/exportFixtures';
+import { previewCsv } from '@/tests/support/importFiles';
 import type { SeatingPlan } from '@/types/seatingPlan';
 
 import { buildGuestCsv } from './guestCsv';
@@ -40,10 +37,11 @@ const AMBIGUOUS_TEXTS = [
 
 /** Imports `csv` into an empty plan with the suggested mapping, keeping duplicates. */
 function importCsv(csv: string): SeatingPlan {
-  const sheet = readSheet(decodeFile(new TextEncoder().encode(csv)));
-  const batch = readBatch(sheet, suggestMapping(sheet));
-  const isIncludedById = Object.fromEntries(batch.candidates.map(({ id }) => [id, true]));
-  const preview = buildPreview(batch, EMPTY_SEATING_PLAN, { isIncludedById });
+  const text = decodeFile(new TextEncoder().encode(csv));
+  const isIncludedById = Object.fromEntries(
+    previewCsv(text).entries.map(({ candidate }) => [candidate.id, true]),
+  );
+  const preview = previewCsv(text, EMPTY_SEATING_PLAN, { isIncludedById });
   return applyChange(
     EMPTY_SEATING_PLAN,
     buildImportChange(EMPTY_SEATING_PLAN, preview, createTestId),

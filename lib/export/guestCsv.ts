@@ -1,6 +1,6 @@
-import { capitalize } from 'es-toolkit';
 import Papa from 'papaparse';
 
+import { LABEL_BY_RSVP_STATUS } from '@/lib/guests/rsvp';
 import { formatTagList, FORMULA_PATTERN, SITWELL_CSV_HEADERS } from '@/lib/import/sitwellCsv';
 import { getGuestTable, getGuestTags, getSortedGuests } from '@/lib/seating/queries';
 import type { SeatingPlan } from '@/types/seatingPlan';
@@ -16,7 +16,7 @@ export function buildGuestCsv(seatingPlan: SeatingPlan): string {
     'First name': guest.firstName,
     'Last name': guest.lastName,
     Party: guest.party,
-    RSVP: capitalize(guest.rsvpStatus),
+    RSVP: LABEL_BY_RSVP_STATUS[guest.rsvpStatus],
     Tags: formatTagList(getGuestTags(seatingPlan, guest.id).map((tag) => tag.name)),
     Table: getGuestTable(seatingPlan, guest)?.label,
     Seat: guest.seatIndex === null ? null : guest.seatIndex + 1,

@@ -9,7 +9,7 @@ export interface PrintDocument {
 }
 
 /** iOS prints with WebKit, and Android with Blink. */
-export type PrintEngine = 'webkit' | 'blink';
+type PrintEngine = 'webkit' | 'blink';
 
 export const POINTS_PER_REM = 10;
 

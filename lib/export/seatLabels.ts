@@ -18,7 +18,7 @@ import { HALF_CELL_FRACTION } from './documentParts';
 import { getTextHeight, SVG_LINE_HEIGHT, type TextLine } from './svgParts';
 import { FONT_SIZE_STEP_FACTOR, wrapText } from './wrapText';
 
-export interface SeatText {
+interface SeatText {
   name: string;
   tagNames: string[];
 }

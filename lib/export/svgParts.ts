@@ -2,7 +2,7 @@ import { sumBy } from 'es-toolkit';
 
 import { type CaptionText, fitCaption } from '@/lib/geometry/caption';
 import type { Box, Outline, Point } from '@/lib/geometry/primitives';
-import { formatViewBox } from '@/lib/geometry/svgPaths';
+import { formatViewBox, roundCoordinate } from '@/lib/geometry/svgPaths';
 import { type Html, html, type HtmlValue } from '@/lib/html';
 
 import { POINTS_PER_REM } from './printDocument';
@@ -22,10 +22,6 @@ const BASELINE_OFFSET = 0.95;
 
 /** Small enough for the longest label to fit the smallest outline without truncation. */
 const MIN_CAPTION_SIZE = 2;
-
-function roundCoordinate(value: number): number {
-  return Math.round(value * 100) / 100;
-}
 
 /** Draws the area `bounds` at `scale` points per unit. */
 export function renderSvg(bounds: Box, scale: number, content: HtmlValue): Html {

@@ -11,7 +11,7 @@ import type { FloorObjectDetails } from '@/schemas/floorObject';
 import type { Change, IdFactory, RecordOperation } from '@/types/change';
 import type { FloorObject, FloorObjectKind, SeatingPlan } from '@/types/seatingPlan';
 
-export type NewFloorObject = Pick<FloorObject, 'kind'> & Partial<FloorObjectDetails>;
+type NewFloorObject = Pick<FloorObject, 'kind'> & Partial<FloorObjectDetails>;
 
 export const DEFAULT_DETAILS_BY_KIND: Record<FloorObjectKind, FloorObjectDetails> = {
   danceFloor: { label: 'Dance floor', width: 320, height: 320, rotation: 0 },

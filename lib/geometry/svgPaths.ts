@@ -12,8 +12,12 @@ import { getTableLayout, type TableGeometry } from './tableLayout';
 
 const CORNER_RADIUS = 14;
 
+export function roundCoordinate(value: number): number {
+  return Math.round(value * 100) / 100;
+}
+
 function formatPoint(x: number, y: number): string {
-  return `${Math.round(x * 100) / 100} ${Math.round(y * 100) / 100}`;
+  return `${roundCoordinate(x)} ${roundCoordinate(y)}`;
 }
 
 /** An ellipse is a rounded rectangle whose corner radii are half of its size. */

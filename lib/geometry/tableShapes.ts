@@ -12,7 +12,7 @@ import {
   translatePoint,
 } from './primitives';
 
-export interface EdgePoint extends Point {
+interface EdgePoint extends Point {
   /** The outward unit normal of the edge. */
   normal: Point;
 }

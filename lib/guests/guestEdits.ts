@@ -11,6 +11,7 @@ import {
 import { formatGuestName, formatGuestSelection } from '@/lib/seating/names';
 import { getFreeSeatIndexes, getGuestsByIds, getGuestTable } from '@/lib/seating/queries';
 import { NO_SEAT } from '@/lib/seating/seatMoves';
+import { hasSingleSeatRow } from '@/lib/tables/seatRow';
 import { buildTaggingOperations } from '@/lib/tags/tagEdits';
 import { truncateText } from '@/lib/text/formatText';
 import type { Change, RecordOperation } from '@/types/change';
@@ -18,11 +19,11 @@ import type { Guest, RecordFields, RsvpStatus, Seat, SeatingPlan } from '@/types
 
 import { formatPlusOneName } from './nameKey';
 
-export type GuestFields = RecordFields<'guests'>;
+type GuestFields = RecordFields<'guests'>;
 
 export type GuestDetails = Pick<Guest, 'firstName' | 'lastName' | 'party' | 'notes' | 'rsvpStatus'>;
 
-export interface NewGuest extends Partial<GuestDetails> {
+interface NewGuest extends Partial<GuestDetails> {
   firstName: string;
   tagIds?: readonly string[];
 }
@@ -155,10 +156,9 @@ function findNearestFreeSeat(seatingPlan: SeatingPlan, guest: Guest): Seat | nul
   const table = getGuestTable(seatingPlan, guest);
   const { seatIndex: guestSeatIndex } = guest;
   if (!table || guestSeatIndex === null) return null;
-  const isRow = table.shape === 'rectangle' && table.isOneSided;
   const seatIndex = minBy(getFreeSeatIndexes(seatingPlan, table), (freeSeatIndex) => {
     const distance = Math.abs(freeSeatIndex - guestSeatIndex);
-    return isRow ? distance : Math.min(distance, table.seatCount - distance);
+    return hasSingleSeatRow(table) ? distance : Math.min(distance, table.seatCount - distance);
   });
   return seatIndex === undefined ? null : { tableId: table.id, seatIndex };
 }

@@ -1,7 +1,7 @@
 import { clamp, range } from 'es-toolkit';
 
 import { MAX_SEAT_COUNT } from '@/constants/limits';
-import { formatTableName } from '@/lib/seating/names';
+import { formatSeatName, formatTableName } from '@/lib/seating/names';
 import { getFreeSeatIndexes, getSortedTables } from '@/lib/seating/queries';
 import { getDefaultTableStyle } from '@/lib/tables/tableEdits';
 import { buildEqualityKey, buildSortKey, sortByKey } from '@/lib/text/compareText';
@@ -21,7 +21,7 @@ export interface ImportSeat {
   seatIndex: number;
 }
 
-export interface ImportSeating {
+interface ImportSeating {
   /** In natural label order. */
   newTables: ImportTable[];
   seats: Map<GuestCandidate, ImportSeat>;
@@ -67,7 +67,7 @@ function fillTable(
     if (candidate.seatIndex !== null) {
       seating.warnings.set(
         candidate,
-        `Seat ${candidate.seatIndex + 1} isn’t available, so they get another.`,
+        `${formatSeatName(candidate.seatIndex)} isn’t available, so they get another.`,
       );
     }
   });

@@ -43,12 +43,14 @@ export function parseCount(cell: string): number | null {
 /** Returns null for an answer that the vocabulary does not cover. */
 export function parseRsvp(cell: string): RsvpStatus | null {
   const key = buildTermKey(cell);
-  const { yes, no, placeholder, negatedNoun, pending, eager, declined, attending } = VALUE_TERMS;
+  const { yes, no, placeholder, negatedNoun, pending, attendingWithNegation, declined, attending } =
+    VALUE_TERMS;
   if (key === '' || placeholder.equals(key) || negatedNoun.equals(key)) return 'pending';
   if (/^\d\d?$/.test(key)) return Number(key) > 0 ? 'attending' : 'declined';
   // One-character answers such as "x" and "1" also start unrelated text.
   const startsWithWord = key[1] !== ' ';
-  if ((startsWithWord && yes.isPrefixOf(key)) || eager.occursIn(key)) return 'attending';
+  if ((startsWithWord && yes.isPrefixOf(key)) || attendingWithNegation.occursIn(key))
+    return 'attending';
   if (pending.occursIn(key)) return 'pending';
   if ((startsWithWord && no.isPrefixOf(key)) || declined.occursIn(key)) return 'declined';
   return attending.occursIn(key) ? 'attending' : null;

@@ -25,9 +25,9 @@ import { VALUE_TERMS } from './vocabulary/values';
 export type ColumnKind = ColumnField | NameKind | 'unknown';
 
 /** Returns whether more than half of `samples` satisfy `predicate`. */
-export function isMostly(
-  samples: readonly string[],
-  predicate: (cell: string) => boolean,
+export function isMostly<Item>(
+  samples: readonly Item[],
+  predicate: (sample: Item) => boolean,
 ): boolean {
   return samples.filter(predicate).length * 2 > samples.length;
 }

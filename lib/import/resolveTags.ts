@@ -10,7 +10,7 @@ export interface ImportTag extends TagFields {
   id: string | null;
 }
 
-export interface TagResolver {
+interface TagResolver {
   /** Returns the plan's tag called `name`, ignoring case, or appends one to `newTags`. */
   resolveTag: (name: string) => ImportTag;
   newTags: ImportTag[];

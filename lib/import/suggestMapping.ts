@@ -48,7 +48,7 @@ function containsColumn(
     const [outerCell, innerCell] = [cells[outer.index], cells[inner.index]];
     return outerCell && innerCell ? [outerCell.includes(innerCell)] : [];
   });
-  return results.filter(Boolean).length * 2 > results.length;
+  return isMostly(results, Boolean);
 }
 
 /** Decides what "Name" or "Guest" means beside the other name columns. */

@@ -4,7 +4,7 @@ import type { Guest, Table } from '@/types/seatingPlan';
 export type GuestName = Pick<Guest, 'firstName' | 'lastName'>;
 
 /** Returns the first letter or digit of `text` with its combining marks, else its first symbol. */
-export function getInitial(text: string): string {
+function getInitial(text: string): string {
   const initial = /[\p{L}\p{N}]\p{M}*/u.exec(text)?.[0] ?? Array.from(text)[0] ?? '';
   return initial.toUpperCase();
 }

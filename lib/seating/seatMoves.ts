@@ -8,7 +8,7 @@ import { buildChange, buildUpdateOperation } from '@/lib/changes/operations';
 import type { Change, UpdateOperation } from '@/types/change';
 import type { Guest, Seat, SeatingPlan, Table } from '@/types/seatingPlan';
 
-import { formatGuestSelection, formatTableName } from './names';
+import { formatGuestName, formatGuestSelection, formatTableName } from './names';
 import { getFreeSeatIndexes, getGuestsByIds, getGuestSeat, getSeatedGuests } from './queries';
 
 export interface SeatAssignment {
@@ -53,7 +53,7 @@ export function assignSeat(seatingPlan: SeatingPlan, guestId: string, seat: Seat
     throw new RangeError(`seatIndex ${seatIndex} is out of range for seatCount ${table.seatCount}`);
   }
 
-  const guestName = formatGuestSelection([guest]);
+  const guestName = formatGuestName(guest);
   const occupant = getSeatedGuests(seatingPlan, table).find(
     (seatedGuest) => seatedGuest.seatIndex === seatIndex && seatedGuest.id !== guestId,
   );
@@ -61,7 +61,7 @@ export function assignSeat(seatingPlan: SeatingPlan, guestId: string, seat: Seat
     const verb = guest.tableId === null ? 'Seat' : 'Move';
     return buildChange(`${verb} ${guestName}`, [buildSeatOperation(guest, seat)]);
   }
-  return buildChange(`Swap ${guestName} and ${formatGuestSelection([occupant])}`, [
+  return buildChange(`Swap ${guestName} and ${formatGuestName(occupant)}`, [
     buildSeatOperation(occupant, getGuestSeat(guest)),
     buildSeatOperation(guest, seat),
   ]);

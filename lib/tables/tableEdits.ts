@@ -32,7 +32,7 @@ import {
   sortInReadingOrder,
 } from './tableNumbers';
 
-export type TableStyle = Pick<Table, 'shape' | 'seatCount' | 'isOneSided'>;
+type TableStyle = Pick<Table, 'shape' | 'seatCount' | 'isOneSided'>;
 export type NewTable = Partial<TableStyle & Pick<Table, 'label'>>;
 
 const INITIAL_TABLE_STYLE: TableStyle = { shape: 'round', seatCount: 8, isOneSided: false };

@@ -1,7 +1,7 @@
 import { buildEqualityKey } from '@/lib/text/compareText';
 import type { SeatingPlan } from '@/types/seatingPlan';
 
-export interface TagSuggestionGroup {
+interface TagSuggestionGroup {
   title: string;
   names: string[];
 }

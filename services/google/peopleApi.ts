@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { type ErrorCode, ServiceError } from '@/lib/errors';
 import type { AddressBookContact } from '@/types/contacts';
 
-export interface PeopleApiRequest {
+interface PeopleApiRequest {
   baseUrl: string;
   accessToken: string;
 }

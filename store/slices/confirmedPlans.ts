@@ -8,7 +8,7 @@ import type { CollectionName, SeatingPlan } from '@/types/seatingPlan';
 
 import { changesQueued, eventPurged, planSnapshotReceived } from '../actions';
 
-export type PlansByEventId = Record<string, SeatingPlan>;
+type PlansByEventId = Record<string, SeatingPlan>;
 
 function applyRecordUpdates(seatingPlan: SeatingPlan, recordUpdates: RecordUpdates): SeatingPlan {
   const result: Record<CollectionName, Record<string, object>> = { ...seatingPlan };

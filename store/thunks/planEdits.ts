@@ -11,7 +11,7 @@ import { editRecorded, type HistoryDirection, historyStepped } from '../slices/h
 import type { AppThunk } from '../types';
 import { queueChanges } from './queueChanges';
 
-export type HistoryStepResult =
+type HistoryStepResult =
   | { status: 'complete' | 'partial' | 'superseded'; description: string }
   | { status: 'refused'; reason: FailureReason };
 

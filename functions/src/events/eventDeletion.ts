@@ -1,7 +1,7 @@
 import { FieldValue, getFirestore } from 'firebase-admin/firestore';
 
-import { FREE_EVENT_LIMIT } from '@/constants/limits';
 import { ServiceError } from '@/lib/errors';
+import { canAddEvent } from '@/lib/limits';
 import type { CallableInput } from '@/schemas/callables';
 
 import { assertOwner } from './ownership';
@@ -44,12 +44,12 @@ export async function restoreEvent(
     }
     assertOwner(event, userId);
     if (!event.deleted) return;
-    const eventIds = [...new Set(quota?.eventIds).add(eventId)];
-    if (profile.plan !== 'pro' && eventIds.length > FREE_EVENT_LIMIT) {
+    const otherEventIds = quota?.eventIds.filter((id) => id !== eventId) ?? [];
+    if (!canAddEvent(profile.plan, otherEventIds.length)) {
       throw new ServiceError('event-limit', `Restoring eventId ${eventId} exceeds the free limit`);
     }
     transaction.update(eventRef, { deleted: false, deletedAt: null });
-    transaction.set(quotaRef, { eventIds });
+    transaction.set(quotaRef, { eventIds: [...otherEventIds, eventId] });
   });
 }
 

@@ -1,4 +1,4 @@
-import { getFirestore } from 'firebase-admin/firestore';
+import { getFirestore, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
 import { ServiceError } from '@/lib/errors';
 import { canEditSeatingPlan, getMemberRole } from '@/lib/roles';
@@ -14,6 +14,12 @@ import {
   type InviteDocument,
   queryInvites,
 } from '../documents';
+
+async function findInviteByToken(
+  token: string,
+): Promise<QueryDocumentSnapshot<InviteDocument> | undefined> {
+  return (await queryInvites('token', token).get()).docs[0];
+}
 
 /** Returns what the holder of a valid token may know before joining. */
 export async function describeInvite(
@@ -66,7 +72,7 @@ async function evaluateInvite(
 
 /** Reads without consuming the invite. `userId` is null for a visitor of the invite page. */
 export async function lookUpInvite(token: string, userId: string | null): Promise<InviteLookup> {
-  const [snapshot] = (await queryInvites('token', token).get()).docs;
+  const snapshot = await findInviteByToken(token);
   return snapshot ? evaluateInvite(snapshot.data(), userId) : { state: 'notFound' };
 }
 
@@ -75,7 +81,7 @@ export async function acceptInvite(
   { token }: CallableInput<'acceptInvite'>,
   { userId }: Caller,
 ): Promise<InviteLookup> {
-  const [snapshot] = (await queryInvites('token', token).get()).docs;
+  const snapshot = await findInviteByToken(token);
   if (!snapshot) return { state: 'notFound' };
   const { eventId } = snapshot.data();
   return getFirestore().runTransaction<InviteLookup>(async (transaction) => {
@@ -94,7 +100,7 @@ export async function acceptInvite(
 
 /** Cancels a pending invite. Like accepting, it needs only the token. */
 export async function declineInvite({ token }: CallableInput<'declineInvite'>): Promise<void> {
-  const [snapshot] = (await queryInvites('token', token).get()).docs;
+  const snapshot = await findInviteByToken(token);
   if (snapshot?.data().status !== 'pending') return;
   await snapshot.ref.update({ status: 'revoked' }, { lastUpdateTime: snapshot.updateTime });
 }

@@ -4,7 +4,7 @@ import { foldText } from '@/lib/text/compareText';
  * Comma-separated terms by language, spelled as `buildTermKey` returns them. Each term is a regular
  * expression. `other` holds terms that belong to no language or to further ones.
  */
-export type TermsByLanguage = Partial<Record<'en' | 'de' | 'fr' | 'es' | 'pt' | 'other', string>>;
+type TermsByLanguage = Partial<Record<'en' | 'de' | 'fr' | 'es' | 'pt' | 'other', string>>;
 
 export interface Vocabulary {
   equals: (termKey: string) => boolean;

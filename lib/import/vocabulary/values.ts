@@ -60,7 +60,7 @@ export const VALUE_TERMS = {
     pt: 'aceit\\w+, vou, vai, vamos, irei, estarei, comparec\\w+, com certeza',
   }),
   /** Affirmative phrases that contain a negation. */
-  eager: createVocabulary({ en: 'can t wait, (wouldn|won) t miss' }),
+  attendingWithNegation: createVocabulary({ en: 'can t wait, (wouldn|won) t miss' }),
   /** Replies that RSVP sites repeat in the meal column. */
   absent: createVocabulary({ en: 'declined, not attending, regrets?' }),
   /** Answers in a plus-one column that announce nobody. */
