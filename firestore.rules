@@ -129,9 +129,10 @@ service cloud.firestore {
       function isRecordWrite(fieldNames) {
         let record = request.resource.data;
         return isEditor()
-          && record.keys().hasOnly(fieldNames.concat(['updatedAt', 'updatedBy']))
+          && record.keys().hasOnly(fieldNames.concat(['updatedAt', 'updatedBy', 'committedAt']))
           && record.updatedAt is int
-          && record.updatedBy == request.auth.uid;
+          && record.updatedBy == request.auth.uid
+          && record.get('committedAt', request.time) == request.time;
       }
 
       function hasValidPosition(record) {
@@ -329,6 +330,19 @@ service cloud.firestore {
           if isRecordWrite(['kind', 'label', 'x', 'y', 'width', 'height', 'rotation'])
           && isValidFloorObject(request.resource.data);
         allow delete: if isEditor();
+      }
+
+      match /deletions/{deletionId} {
+        function isValidTombstone(tombstone) {
+          return tombstone.keys().hasOnly(['collection', 'recordIds', 'committedAt'])
+            && tombstone.collection
+              in ['tables', 'guests', 'tags', 'guestTags', 'constraints', 'floorObjects']
+            && isIdList(tombstone.recordIds, 500)
+            && tombstone.committedAt == request.time;
+        }
+
+        allow read: if isMember();
+        allow create: if isEditor() && isValidTombstone(request.resource.data);
       }
 
       match /exportSnapshots/{userId} {

@@ -115,6 +115,7 @@ export const storedSliceSchemas = {
     confirmedByEventId: exportSnapshotsSchema,
     deviceOnlyByEventId: exportSnapshotsSchema,
   }),
+  lastCommitTimes: buildDictionarySchema(z.number()),
   notices: z.array(noticeSchema),
   pendingChanges: z.array(pendingChangeSchema),
   preferences: z.object({

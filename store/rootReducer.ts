@@ -1,5 +1,5 @@
 import { combineReducers, type UnknownAction } from '@reduxjs/toolkit';
-import { mapValues } from 'es-toolkit';
+import { mapValues, takeWhile } from 'es-toolkit';
 
 import { buildLocalPlan, extendLocalPlan } from '@/lib/changes/localPlan';
 import { isPlanChange } from '@/lib/changes/pendingChanges';
@@ -11,6 +11,7 @@ import { confirmedPlansReducer } from './slices/confirmedPlans';
 import { eventsSlice } from './slices/events';
 import { exportSnapshotsSlice } from './slices/exportSnapshots';
 import { historySlice } from './slices/history';
+import { lastCommitTimesSlice } from './slices/lastCommitTimes';
 import { noticesSlice } from './slices/notices';
 import { pendingChangesReducer } from './slices/pendingChanges';
 import { preferencesSlice } from './slices/preferences';
@@ -29,6 +30,7 @@ const slicesReducer = combineReducers({
   events: eventsSlice.reducer,
   exportSnapshots: exportSnapshotsSlice.reducer,
   history: historySlice.reducer,
+  lastCommitTimes: lastCommitTimesSlice.reducer,
   localPlans: (state: Record<string, LocalPlan> = {}) => state,
   notices: noticesSlice.reducer,
   pendingChanges: pendingChangesReducer,
@@ -38,20 +40,41 @@ const slicesReducer = combineReducers({
 
 export type RootState = ReturnType<typeof slicesReducer>;
 
-/** Applies only the new changes when nothing else differs, so an edit never replays the queue. */
+/**
+ * Returns the `changes` that `previous.seatingPlan` lacks, or null when it must be rebuilt. It stays
+ * valid while `confirmedPlan` has gained exactly the changes that left the head of the queue.
+ */
+function findUnappliedChanges(
+  previous: LocalPlan,
+  { confirmedPlan, changes }: Omit<LocalPlan, 'seatingPlan'>,
+  userId: string,
+): LocalPlan['changes'] | null {
+  const dequeuedChanges = takeWhile(previous.changes, ({ id }) => id !== changes[0]?.id);
+  const appliedChanges = previous.changes.slice(dequeuedChanges.length);
+  const isQueueIntact = appliedChanges.every(
+    ({ id, createdAt }, index) =>
+      id === changes[index]?.id && createdAt === changes[index].createdAt,
+  );
+  if (!isQueueIntact) return null;
+  const expectedPlan =
+    dequeuedChanges.length === 0
+      ? previous.confirmedPlan
+      : buildLocalPlan(previous.confirmedPlan, dequeuedChanges, userId, confirmedPlan);
+  return expectedPlan === confirmedPlan ? changes.slice(appliedChanges.length) : null;
+}
+
+/** Neither an edit nor its confirmation replays the queue. */
 function deriveLocalPlan(state: RootState, eventId: string, confirmedPlan: SeatingPlan): LocalPlan {
   const previous = state.localPlans[eventId];
   const userId = state.session.userId ?? '';
   const changes = state.pendingChanges
     .filter(isPlanChange)
     .filter(({ payload, status }) => payload.eventId === eventId && status !== 'failed');
-  const isExtension =
-    previous?.confirmedPlan === confirmedPlan &&
-    previous.changes.every(({ id }, index) => id === changes[index]?.id);
-  if (isExtension && changes.length === previous.changes.length) return previous;
-  const seatingPlan = isExtension
-    ? extendLocalPlan(previous.seatingPlan, changes.slice(previous.changes.length), userId)
-    : buildLocalPlan(confirmedPlan, changes, userId, previous?.seatingPlan);
+  const newChanges = previous && findUnappliedChanges(previous, { confirmedPlan, changes }, userId);
+  const seatingPlan =
+    previous && newChanges
+      ? extendLocalPlan(previous.seatingPlan, newChanges, userId)
+      : buildLocalPlan(confirmedPlan, changes, userId, previous?.seatingPlan);
   return { seatingPlan, confirmedPlan, changes };
 }
 

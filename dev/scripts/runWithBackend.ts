@@ -2,9 +2,7 @@
 import { takeWhile } from 'es-toolkit';
 
 import { runCommand, runScript } from '../backend/childProcesses';
-import { getPorts, LOOPBACK_HOST } from '../backend/ports';
-import { serveProductionPreview } from '../backend/preview';
-import { startBackend } from '../backend/startBackend';
+import { startTemporaryBackend } from '../backend/startTemporaryBackend';
 
 interface Suite {
   command: string;
@@ -12,12 +10,10 @@ interface Suite {
   needsPreview?: boolean;
 }
 
-/** Keeps a temporary backend clear of the ports of `npm run dev`. */
-const PORT_OFFSET = 20;
-
 const SUITE_BY_NAME: Record<string, Suite> = {
   rules: { command: 'jest', args: ['--selectProjects=rules', '--maxWorkers=2'] },
-  integration: { command: 'jest', args: ['--selectProjects=integration', '--maxWorkers=2'] },
+  // The emulator can fail a commit when another test's listener closes.
+  integration: { command: 'jest', args: ['--selectProjects=integration', '--runInBand'] },
   e2e: { command: 'playwright', args: ['test', '--project=e2e'], needsPreview: true },
   screenshots: {
     command: 'playwright',
@@ -45,17 +41,6 @@ runScript(async () => {
   const suites = args.slice(0, separatorIndex).map(getSuite);
   const runnerArgs = buildRunnerArgs(args.slice(separatorIndex + 1));
 
-  process.env.SITWELL_PORT = String(getPorts().preview + PORT_OFFSET);
-  const ports = getPorts();
-  await Promise.all([
-    startBackend({
-      name: 'test',
-      shouldPersistData: false,
-      bindHost: LOOPBACK_HOST,
-      publicHost: LOOPBACK_HOST,
-      ports,
-    }),
-    suites.some((suite) => suite.needsPreview) && serveProductionPreview(ports.preview),
-  ]);
+  await startTemporaryBackend(suites.some((suite) => suite.needsPreview));
   for (const suite of suites) await runCommand(suite.command, [...suite.args, ...runnerArgs]);
 });

@@ -81,8 +81,9 @@ export async function writeEvent({
     ),
   }));
   for (const [collectionName, records] of Object.entries({ ...seatingPlan, tables })) {
-    for (const { id, ...fields } of Object.values<{ id: string }>(records)) {
-      batch.set(firestore.doc(`${eventPath}/${collectionName}/${id}`), fields);
+    for (const { id, ...fields } of Object.values<{ id: string; updatedAt: number }>(records)) {
+      const committedAt = new Date(Math.min(fields.updatedAt, now));
+      batch.set(firestore.doc(`${eventPath}/${collectionName}/${id}`), { ...fields, committedAt });
     }
   }
 

@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { startTransition, useCallback, useState } from 'react';
 import { useAnimatedReaction } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -12,7 +12,7 @@ import type { Viewport } from '@/lib/canvas/viewport';
 
 import type { CanvasValues } from './canvasValues';
 
-/** Follows the viewport. The value is deferred, so mounting tables never delays an edit. */
+/** Follows the viewport. Updates are transitions, so mounting tables never delays an edit. */
 export function useRenderWindow(
   { x, y, zoom }: CanvasValues,
   initialViewport: Viewport,
@@ -21,12 +21,16 @@ export function useRenderWindow(
   const [renderWindow, setRenderWindow] = useState(() =>
     getRenderWindow(initialViewport, { width, height }),
   );
+  const updateRenderWindow = useCallback(
+    (nextWindow: RenderWindow) => startTransition(() => setRenderWindow(nextWindow)),
+    [],
+  );
   useAnimatedReaction(
     () => getRenderWindow({ x: x.get(), y: y.get(), zoom: zoom.get() }, { width, height }),
     (current, previous) => {
       if (previous && areRenderWindowsEqual(current, previous)) return;
-      scheduleOnRN(setRenderWindow, current);
+      scheduleOnRN(updateRenderWindow, current);
     },
   );
-  return useDeferredValue(renderWindow);
+  return renderWindow;
 }

@@ -1,6 +1,3 @@
-import { weakMapMemoize } from '@reduxjs/toolkit';
-import { keyBy } from 'es-toolkit';
-
 import { groupGuestsByParty } from '@/lib/guests/parties';
 import { searchGuests } from '@/lib/guests/searchGuests';
 import { getGuestTagId, needsSeat } from '@/lib/seating/queries';
@@ -11,21 +8,15 @@ export type DrawerRow =
   | { type: 'noPartyHeading'; key: string }
   | { type: 'guest'; key: string; guest: Guest };
 
-// Filtering precedes the search, so that an edit does not sort the seated guests.
-const pickUnseatedGuests = weakMapMemoize((guests: SeatingPlan['guests']) =>
-  keyBy(Object.values(guests).filter(needsSeat), (guest) => guest.id),
-);
-
 /** Returns the guests who need a seat and match `query` and `tagId`, each party under its heading. */
 export function buildDrawerRows(
   seatingPlan: SeatingPlan,
   query: string,
   tagId: string | null,
 ): DrawerRow[] {
-  const unseatedPlan = { ...seatingPlan, guests: pickUnseatedGuests(seatingPlan.guests) };
-  const guests = searchGuests(unseatedPlan, query).filter(
-    (guest) => tagId === null || getGuestTagId(guest.id, tagId) in seatingPlan.guestTags,
-  );
+  const guests = searchGuests(seatingPlan, query)
+    .filter(needsSeat)
+    .filter((guest) => tagId === null || getGuestTagId(guest.id, tagId) in seatingPlan.guestTags);
   const rows: DrawerRow[] = [];
   for (const { party, guests: partyGuests } of groupGuestsByParty(guests)) {
     if (party !== null) {

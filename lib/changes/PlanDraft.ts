@@ -1,5 +1,6 @@
 import { omit } from 'es-toolkit';
 
+import { listRecords } from '@/lib/seating/recordLists';
 import type { CollectionName, Seat, SeatingPlan, WriteMetadata } from '@/types/seatingPlan';
 
 import type { RecordReference } from './inspectOperation';
@@ -9,7 +10,7 @@ export type SeatMap = Record<string, string>;
 
 export function buildSeatMaps(guests: SeatingPlan['guests']): Map<string, SeatMap> {
   const seatMapByTableId = new Map<string, SeatMap>();
-  for (const { id, tableId, seatIndex } of Object.values(guests)) {
+  for (const { id, tableId, seatIndex } of listRecords(guests)) {
     if (tableId === null || seatIndex === null) continue;
     const seatMap = seatMapByTableId.get(tableId);
     if (seatMap) seatMap[seatIndex] = id;

@@ -1,6 +1,7 @@
 /** Derives the plan that the user sees from the server's copy and the pending changes. */
-import { isEqual, omit } from 'es-toolkit';
+import { isEqual, keyBy, omit } from 'es-toolkit';
 
+import { listRecords } from '@/lib/seating/recordLists';
 import { NO_SEAT } from '@/lib/seating/seatMoves';
 import type { PendingChange, PlanPayload } from '@/types/pendingChange';
 import type { CollectionName, Guest, SeatingPlan } from '@/types/seatingPlan';
@@ -9,7 +10,7 @@ import { COLLECTION_NAMES } from './inspectOperation';
 import { mergeOperations } from './mergeOperations';
 import { PlanDraft, type SeatMap } from './PlanDraft';
 
-type RecordsById = Record<string, object>;
+type RecordsById = Record<string, { id: string }>;
 
 /** Spares consecutive edits a scan of every guest. */
 const seatMapsByGuests = new WeakMap<SeatingPlan['guests'], ReadonlyMap<string, SeatMap>>();
@@ -19,7 +20,7 @@ function clearInvalidSeats(seatingPlan: SeatingPlan): SeatingPlan {
   // One bit per seat index, which is below 30.
   const seatMaskByTableId = new Map<string, number>();
   const unseatedGuests: Record<string, Guest> = {};
-  for (const guest of Object.values(seatingPlan.guests)) {
+  for (const guest of listRecords(seatingPlan.guests)) {
     const { tableId, seatIndex } = guest;
     if (tableId === null || seatIndex === null) continue;
     const seatMask = seatMaskByTableId.get(tableId) ?? 0;
@@ -37,7 +38,7 @@ function clearInvalidSeats(seatingPlan: SeatingPlan): SeatingPlan {
 
 function removeOrphanGuestTags(seatingPlan: SeatingPlan): SeatingPlan {
   const { guests, tags, guestTags } = seatingPlan;
-  const orphanIds = Object.values(guestTags)
+  const orphanIds = listRecords(guestTags)
     .filter(({ guestId, tagId }) => !(guestId in guests && tagId in tags))
     .map(({ id }) => id);
   return orphanIds.length === 0
@@ -56,17 +57,16 @@ function hasEqualFields(record: object, otherRecord: object): boolean {
 
 function shareRecords(previousRecords: RecordsById, records: RecordsById): RecordsById {
   if (records === previousRecords) return records;
-  const sharedRecords: RecordsById = {};
-  const ids = Object.keys(records);
-  let isChanged = ids.length !== Object.keys(previousRecords).length;
-  for (const id of ids) {
-    const previous = previousRecords[id];
-    const record = records[id] as object;
-    const isSame = previous && (previous === record || hasEqualFields(record, previous));
-    sharedRecords[id] = isSame ? previous : record;
-    isChanged ||= !isSame;
-  }
-  return isChanged ? sharedRecords : previousRecords;
+  let sharedCount = 0;
+  const items = listRecords(records).map((record) => {
+    const previous = previousRecords[record.id];
+    if (!previous || (previous !== record && !hasEqualFields(record, previous))) return record;
+    sharedCount += 1;
+    return previous;
+  });
+  const isUnchanged =
+    sharedCount === items.length && sharedCount === listRecords(previousRecords).length;
+  return isUnchanged ? previousRecords : keyBy(items, ({ id }) => id);
 }
 
 /** Returns `seatingPlan`, reusing every record and collection that is equal in `previousPlan`. */

@@ -29,11 +29,24 @@ function isApplicable(seatingPlan: SeatingPlan, operation: RecordOperation): boo
   return record !== undefined && !hasFieldConflict(record, operation.before);
 }
 
-/** Returns the keys of the records on either side of a broken seat or tag reference. */
-function findInconsistentRecordKeys({ tables, guests, tags, guestTags }: SeatingPlan): Set<string> {
+/** Returns the keys of the records on either side of a reference that `operations` would break. */
+function findInconsistentRecordKeys(
+  seatingPlan: SeatingPlan,
+  operations: RecordOperation[],
+): Set<string> {
+  const { tables, guests, tags, guestTags } = applyChange(seatingPlan, {
+    description: '',
+    operations,
+  });
+  const affectedTableIds = new Set(
+    operations.map(({ collection, id }) => (collection === 'tables' ? id : guests[id]?.tableId)),
+  );
   const recordKeys = new Set<string>();
   const guestIdBySeatKey = new Map<string, string>();
-  for (const guest of Object.values(guests)) {
+  const affectedGuests = Object.values(guests).filter(
+    ({ tableId }) => tableId !== null && affectedTableIds.has(tableId),
+  );
+  for (const guest of affectedGuests) {
     const seat = getSeat(guest);
     if (!seat) continue;
     const occupantId = guestIdBySeatKey.get(getSeatKey(seat));
@@ -44,6 +57,7 @@ function findInconsistentRecordKeys({ tables, guests, tags, guestTags }: Seating
       recordKeys.add(`guests/${guest.id}`).add(`tables/${seat.tableId}`);
     }
   }
+  if (operations.every(({ type }) => type === 'update')) return recordKeys;
   for (const { id, guestId, tagId } of Object.values(guestTags)) {
     if (!(guestId in guests)) recordKeys.add(`guestTags/${id}`).add(`guests/${guestId}`);
     if (!(tagId in tags)) recordKeys.add(`guestTags/${id}`).add(`tags/${tagId}`);
@@ -73,9 +87,7 @@ function keepConsistentOperations(
   seatingPlan: SeatingPlan,
   operations: RecordOperation[],
 ): RecordOperation[] {
-  const recordKeys = findInconsistentRecordKeys(
-    applyChange(seatingPlan, { description: '', operations }),
-  );
+  const recordKeys = findInconsistentRecordKeys(seatingPlan, operations);
   if (!operations.some((operation) => recordKeys.has(getRecordKey(operation)))) return operations;
   const remainingOperations = operations.flatMap((operation) =>
     recordKeys.has(getRecordKey(operation)) ? (omitClaimedSeat(operation) ?? []) : operation,

@@ -3,6 +3,7 @@ import { compact } from 'es-toolkit';
 
 import { formatGuestName } from '@/lib/seating/names';
 import { getGuestsByIds, getSortedTables, isSeated, type SeatedGuest } from '@/lib/seating/queries';
+import { listRecords } from '@/lib/seating/recordLists';
 import { formatCount, formatList } from '@/lib/text/formatText';
 import type { ConstraintType, SeatingConstraint, SeatingPlan, Table } from '@/types/seatingPlan';
 
@@ -34,14 +35,19 @@ export function findConstraintViolation(
 
 function findSplitParties(seatingPlan: SeatingPlan): Violation[] {
   const candidateByParty = new Map<string, Violation>();
-  for (const guest of Object.values(seatingPlan.guests)) {
-    if (guest.party === null || !isSeated(guest)) continue;
-    const candidate = candidateByParty.get(guest.party);
-    if (candidate) candidate.guests.push(guest);
-    else
-      candidateByParty.set(guest.party, { id: guest.party, type: 'splitParty', guests: [guest] });
+  const violations = new Set<Violation>();
+  for (const guest of listRecords(seatingPlan.guests).filter(isSeated)) {
+    const { party, tableId } = guest;
+    if (party === null) continue;
+    const candidate = candidateByParty.get(party);
+    if (candidate) {
+      candidate.guests.push(guest);
+      if (tableId !== candidate.guests[0]?.tableId) violations.add(candidate);
+    } else {
+      candidateByParty.set(party, { id: party, type: 'splitParty', guests: [guest] });
+    }
   }
-  return [...candidateByParty.values()].filter(({ guests }) => spansSeveralTables(guests));
+  return [...violations];
 }
 
 /** Returns the broken constraints, followed by the parties seated at several tables. */

@@ -1,6 +1,7 @@
 import { compact, difference } from 'es-toolkit';
 
 import { formatGuestName, formatSeatName, formatTableName } from '@/lib/seating/names';
+import { listRecords } from '@/lib/seating/recordLists';
 import { buildSortKey, sortByKey } from '@/lib/text/compareText';
 import { formatCount } from '@/lib/text/formatText';
 import type { Guest, SeatingPlan, Table } from '@/types/seatingPlan';
@@ -138,14 +139,14 @@ function findDifferingRecords(
 ): DifferingRecords {
   const matchesGuest = getGuestMatcher(seatingPlan, exportedPlan);
   return {
-    guests: Object.values(seatingPlan.guests).filter(
+    guests: listRecords(seatingPlan.guests).filter(
       (guest) => isExpected(guest) && !matchesGuest(guest),
     ),
     removedGuests: [...exportedPlan.guests].filter((entry) => {
       const guest = seatingPlan.guests[entry[0]];
       return !guest || !isExpected(guest);
     }),
-    tables: Object.values(seatingPlan.tables).filter(
+    tables: listRecords(seatingPlan.tables).filter(
       (table) => !matchesExportedTable(exportedPlan, table),
     ),
     removedTables: [...exportedPlan.tables].filter(([id]) => !(id in seatingPlan.tables)),

@@ -1,5 +1,6 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
+import { memoizeByRecord } from '@/lib/seating/memoizeByRecord';
 import { buildEqualityKey, buildSortKey, foldText, sortByKey } from '@/lib/text/compareText';
 import type { Guest, SeatingPlan } from '@/types/seatingPlan';
 
@@ -25,6 +26,10 @@ const indexParties = weakMapMemoize((guests: SeatingPlan['guests']) => {
   ).map((name) => ({ name, foldedName: foldText(name) }));
 });
 
+const getPartySortKey = memoizeByRecord(({ party }: Guest) =>
+  party === null ? '1' : `0${buildSortKey(party)}`,
+);
+
 /**
  * Groups `guests` by party, in natural order of party name, followed by the guests without a party.
  * Each group keeps the order of `guests`.
@@ -36,9 +41,7 @@ export function groupGuestsByParty(guests: readonly Guest[]): PartyGroup[] {
     if (group) group.guests.push(guest);
     else groupsByParty.set(guest.party, { party: guest.party, guests: [guest] });
   }
-  return sortByKey([...groupsByParty.values()], ({ party }) =>
-    party === null ? '1' : `0${buildSortKey(party)}`,
-  );
+  return sortByKey([...groupsByParty.values()], (group) => getPartySortKey(group.guests[0]!));
 }
 
 /**

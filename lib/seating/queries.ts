@@ -1,10 +1,10 @@
 /** Derived views of a SeatingPlan, memoized by the identity of the collections they read. */
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
-import { buildSortKey, sortByKey } from '@/lib/text/compareText';
+import { buildSortKey } from '@/lib/text/compareText';
 import type { Guest, Seat, SeatingPlan, Table, Tag } from '@/types/seatingPlan';
 
-import { memoizeByRecord } from './memoizeByRecord';
+import { createRecordSorter, listRecords } from './recordLists';
 
 export type SeatedGuest = Guest & Seat;
 
@@ -22,30 +22,21 @@ export interface SeatingCounts {
 
 const NO_TAGS: readonly Tag[] = [];
 
-const getGuestSortKey = memoizeByRecord(
-  ({ firstName, lastName, id }: Guest): string =>
+const sortGuests = createRecordSorter(
+  ({ firstName, lastName, id }: Guest) =>
     `${buildSortKey(`${lastName ?? firstName}\t${firstName}`)}\t${id}`,
 );
 
-const sortGuests = weakMapMemoize((guests: SeatingPlan['guests']): readonly Guest[] =>
-  sortByKey(Object.values(guests), getGuestSortKey),
-);
+const sortTables = createRecordSorter(({ label, id }: Table) => `${buildSortKey(label)}\t${id}`);
 
-const sortTables = weakMapMemoize((tables: SeatingPlan['tables']): readonly Table[] =>
-  sortByKey(Object.values(tables), (table) => `${buildSortKey(table.label)}\t${table.id}`),
-);
-
-const sortTags = weakMapMemoize((tags: SeatingPlan['tags']): readonly Tag[] =>
-  sortByKey(Object.values(tags), (tag) => buildSortKey(tag.name)),
-);
+const sortTags = createRecordSorter(({ name }: Tag) => buildSortKey(name));
 
 const indexOccupants = weakMapMemoize((guests: SeatingPlan['guests']) => {
-  const occupantsByTableId = new Map<string, (SeatedGuest | undefined)[]>();
-  for (const guest of Object.values(guests)) {
-    if (!isSeated(guest)) continue;
-    const occupants = occupantsByTableId.get(guest.tableId) ?? [];
-    occupants[guest.seatIndex] = guest;
-    occupantsByTableId.set(guest.tableId, occupants);
+  const occupantsByTableId = new Map<string, SeatedGuest[]>();
+  for (const guest of listRecords(guests).filter(isSeated)) {
+    const occupants = occupantsByTableId.get(guest.tableId);
+    if (occupants) occupants.push(guest);
+    else occupantsByTableId.set(guest.tableId, [guest]);
   }
   return occupantsByTableId;
 });
@@ -125,8 +116,11 @@ export function getGuestTagId(guestId: string, tagId: string): string {
 
 /** Returns one entry per seat index of `table`: its guest, or null for a free seat. */
 export function getSeatOccupants({ guests }: SeatingPlan, table: Table): (SeatedGuest | null)[] {
-  const occupants = indexOccupants(guests).get(table.id);
-  return Array.from({ length: table.seatCount }, (_, seatIndex) => occupants?.[seatIndex] ?? null);
+  const occupants = new Array<SeatedGuest | null>(table.seatCount).fill(null);
+  for (const guest of indexOccupants(guests).get(table.id) ?? []) {
+    if (guest.seatIndex < table.seatCount) occupants[guest.seatIndex] = guest;
+  }
+  return occupants;
 }
 
 /** Returns the guests at `table` in seat order. */
@@ -145,8 +139,8 @@ export function needsSeat(guest: Guest): boolean {
 }
 
 export const getSeatingCounts = weakMapMemoize((seatingPlan: SeatingPlan): SeatingCounts => {
-  const guests = Object.values(seatingPlan.guests);
-  const tables = Object.values(seatingPlan.tables);
+  const guests = listRecords(seatingPlan.guests);
+  const tables = listRecords(seatingPlan.tables);
   return {
     guestCount: guests.length,
     seatedCount: guests.filter((guest) => guest.tableId !== null).length,

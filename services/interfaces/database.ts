@@ -20,6 +20,8 @@ export interface PlanSnapshot {
   /** Whether `recordUpdates` holds every record, not only those changed since the last snapshot. */
   isComplete: boolean;
   recordUpdates: RecordUpdates;
+  /** The newest commit in this or an earlier snapshot, from which a later subscription resumes. */
+  lastCommitTime: number;
   /** The newest export by any member. */
   latestExport: ExportSnapshot | null;
   /** The snapshot includes every change up to these cursors. */
@@ -36,12 +38,17 @@ export interface Subscription<Snapshot> {
   onError: (error: Error) => void;
 }
 
+export interface PlanSubscription extends Subscription<PlanSnapshot> {
+  /** The value in the last snapshot of the stored plan. Null requests every record. */
+  lastCommitTime: number | null;
+}
+
 export type SendResult =
   { status: 'committed'; conflicts: Conflict[] } | { status: 'refused'; reason: FailureReason };
 
 export interface DatabaseService {
   subscribeToAccount(subscription: Subscription<AccountSnapshot>): () => void;
-  subscribeToPlan(eventId: string, subscription: Subscription<PlanSnapshot>): () => void;
+  subscribeToPlan(eventId: string, subscription: PlanSubscription): () => void;
   /**
    * Commits `change` at most once, however often it is called. Rejects when the outcome is
    * unknown, in which case the caller sends it again.

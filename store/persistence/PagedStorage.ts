@@ -1,5 +1,6 @@
 import { difference, mapValues } from 'es-toolkit';
 
+import { hasSameItems } from '@/lib/seating/recordLists';
 import { storageManifestSchema } from '@/schemas/storedState';
 import type { KeyValueStorage } from '@/services/interfaces/storage';
 
@@ -26,11 +27,6 @@ function splitIntoChunks(text: string): string[] {
     start = end;
   }
   return chunks;
-}
-
-function hasSameItems(page: Page, otherPage: Page): boolean {
-  if (page === otherPage) return true;
-  return page.length === otherPage.length && page.every((item, index) => item === otherPage[index]);
 }
 
 /**

@@ -114,4 +114,12 @@ describe('the persisted store', () => {
     expect(device.state.confirmedPlans).toEqual({});
     expect(device.state.pendingChanges).toHaveLength(1);
   });
+
+  it('requests every record of a plan whose stored copy is invalid', async () => {
+    const device = await launchMockDevice();
+
+    await restartWithEditedStorage(device, '"shape":"round"', '"shape":7');
+
+    expect(device.database.subscribeToPlan.mock.calls[1]?.[1].lastCommitTime).toBeNull();
+  });
 });

@@ -4,6 +4,7 @@ import { chunk, keyBy, mapValues, pickBy } from 'es-toolkit';
 import type { PersistState } from 'redux-persist';
 
 import { COLLECTION_NAMES } from '@/lib/changes/inspectOperation';
+import { listRecords } from '@/lib/seating/recordLists';
 import { storedSliceSchemas } from '@/schemas/storedState';
 
 import type { RootState } from '../rootReducer';
@@ -21,7 +22,7 @@ export const STORED_SLICE_NAMES = Object.keys(storedSliceSchemas) as StoredSlice
 const RECORDS_PER_PAGE = 100;
 
 const paginateRecords = weakMapMemoize((records: Record<string, object>): Page[] =>
-  chunk(Object.values(records), RECORDS_PER_PAGE),
+  chunk(listRecords(records), RECORDS_PER_PAGE),
 );
 
 /** Pages the state so that an edit rewrites one change, and a snapshot one page of records. */

@@ -19,6 +19,11 @@ export function selectIsPlanStored(state: RootState, eventId: string): boolean {
   return eventId in state.confirmedPlans;
 }
 
+/** Selects the time from which a subscription resumes, or null when it must read every record. */
+export function selectLastCommitTime(state: RootState, eventId: string): number | null {
+  return selectIsPlanStored(state, eventId) ? (state.lastCommitTimes[eventId] ?? null) : null;
+}
+
 export const summarizePlan = weakMapMemoize((seatingPlan: SeatingPlan): EventSummary => {
   const { guestCount, seatedCount, declinedCount } = getSeatingCounts(seatingPlan);
   const seatMapByTableId = buildSeatMaps(seatingPlan.guests);

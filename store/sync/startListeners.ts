@@ -2,6 +2,7 @@ import { uniq } from 'es-toolkit';
 
 import type { PlanSnapshot, Subscription } from '@/services/interfaces/database';
 
+import { selectLastCommitTime } from '../selectors/plans';
 import { selectLiveEventIds } from '../selectors/queue';
 import { receiveAccountSnapshot, receivePlanSnapshot } from '../thunks/serverUpdates';
 import type { AppStore, AppThunk, StoreServices } from '../types';
@@ -56,7 +57,10 @@ export function startListeners(
     for (const eventId of eventIds) {
       if (unsubscribeByEventId.has(eventId)) continue;
       const unsubscribe = maintainSubscription<PlanSnapshot>(
-        (subscription) => database.subscribeToPlan(eventId, subscription),
+        (subscription) => {
+          const lastCommitTime = selectLastCommitTime(store.getState(), eventId);
+          return database.subscribeToPlan(eventId, { ...subscription, lastCommitTime });
+        },
         (snapshot) => receivePlanSnapshot(eventId, snapshot),
       );
       unsubscribeByEventId.set(eventId, unsubscribe);

@@ -113,6 +113,26 @@ describe('listeners', () => {
     expect(subscribeToPlan).toHaveBeenCalledWith('new', expect.anything());
   });
 
+  it('resumes a stored plan from its last commit time after a restart', async () => {
+    const lastCommitTime = device.state.lastCommitTimes[device.eventId];
+
+    await device.restartApp();
+
+    expect(
+      device.database.subscribeToPlan.mock.calls.map((call) => call[1].lastCommitTime),
+    ).toEqual([null, lastCommitTime]);
+  });
+
+  it('requests every record of an event that returns after its removal', async () => {
+    const { database } = device;
+    const { eventsById } = database.getServerState();
+
+    database.updateServerState({ eventsById: {} });
+    database.updateServerState({ eventsById });
+
+    expect(database.subscribeToPlan.mock.calls[1]?.[1].lastCommitTime).toBeNull();
+  });
+
   it('subscribes again after a listener error', async () => {
     const { subscribeToPlan } = device.database;
 

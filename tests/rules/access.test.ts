@@ -4,6 +4,7 @@ import {
   buildEventFields,
   buildProfileFields,
   buildRecordFields,
+  buildTombstoneFields,
   COLLECTION_NAMES,
   type Fields,
   RECORD_ID,
@@ -50,6 +51,11 @@ const EVENT_CASES: AccessCase[] = [
       allowed: { ...MEMBER_READS, create: writers, update: writers },
     };
   }),
+  {
+    path: `${EVENT_PATH}/deletions/deletion`,
+    buildFields: () => buildTombstoneFields(),
+    allowed: { ...MEMBER_READS, create: EDITORS },
+  },
   {
     path: `${EVENT_PATH}/quotas/guests`,
     buildFields: () => ({ guestIds: [RECORD_ID] }),
@@ -224,7 +230,9 @@ it('allows a check-in only to editors', async () => {
 
   const allowedActors = await listAllowedWriters(
     { [guestPath]: buildRecordFields('guests') },
-    (actor) => ({ [guestPath]: { isCheckedIn: true, updatedBy: actor } }),
+    (actor) => ({
+      [guestPath]: buildRecordFields('guests', { isCheckedIn: true, updatedBy: actor }),
+    }),
   );
 
   expect(allowedActors).toEqual(EDITORS);

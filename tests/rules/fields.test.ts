@@ -7,13 +7,15 @@ import type { CollectionName } from '@/types/seatingPlan';
 import {
   buildEventFields,
   buildRecordFields,
+  buildTombstoneFields,
   COLLECTION_NAMES,
   type Fields,
   RECORD_ID,
 } from './support/documents';
 import { commitAs, EVENT_PATH, resetDocuments, setUpRulesProject } from './support/rulesProject';
 
-type DocumentKind = CollectionName | 'event' | 'profile' | 'exportSnapshot' | 'syncCursor';
+type DocumentKind =
+  CollectionName | 'event' | 'profile' | 'exportSnapshot' | 'syncCursor' | 'tombstone';
 
 function createRecord(collectionName: CollectionName, fields: Fields): Promise<void> {
   return commitAs('owner', {
@@ -44,6 +46,10 @@ function writeDocument(kind: DocumentKind, overrides: Fields): Promise<void> {
           outcome: '',
           ...overrides,
         },
+      });
+    case 'tombstone':
+      return commitAs('owner', {
+        [`${EVENT_PATH}/deletions/new`]: buildTombstoneFields(overrides),
       });
     default:
       return createRecord(kind, buildRecordFields(kind, overrides));
@@ -137,6 +143,10 @@ it.each<[DocumentKind, Fields]>([
   ['floorObjects', { width: 0 }],
   ['exportSnapshot', { exportedAt: 'now' }],
   ['exportSnapshot', { role: 'owner' }],
+  ['tombstone', { collection: 'members' }],
+  ['tombstone', { recordIds: 'ann' }],
+  ['tombstone', { committedAt: new Date('2100-01-01') }],
+  ['tombstone', { role: 'owner' }],
   ['syncCursor', { sequenceNumber: '1' }],
   ['syncCursor', { plan: 'pro' }],
 ])('denies %s with %o', async (kind, fields) => {

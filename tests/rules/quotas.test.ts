@@ -166,7 +166,9 @@ describe('the guest quota of a free owner', () => {
     beforeEach(() => seedGuests(40));
 
     it('allows editing a guest', async () => {
-      await assertSucceeds(commitAs('owner', { [FIRST_GUEST_PATH]: { firstName: 'Anna' } }));
+      const fields = buildRecordFields('guests', { firstName: 'Anna' });
+
+      await assertSucceeds(commitAs('owner', { [FIRST_GUEST_PATH]: fields }));
     });
 
     it('allows deleting a guest', async () => {

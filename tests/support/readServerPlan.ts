@@ -1,3 +1,5 @@
+import { omit } from 'es-toolkit';
+
 import { getEmulatorAdmin } from '@/dev/backend/emulatorAdmin';
 import { EMPTY_SEATING_PLAN } from '@/lib/seating/emptySeatingPlan';
 import type { SeatingPlan } from '@/types/seatingPlan';
@@ -10,7 +12,9 @@ export async function readServerPlan(eventId: string): Promise<SeatingPlan> {
       const { docs } = await firestore.collection(`events/${eventId}/${collectionName}`).get();
       return [
         collectionName,
-        Object.fromEntries(docs.map((doc) => [doc.id, { id: doc.id, ...doc.data() }])),
+        Object.fromEntries(
+          docs.map((doc) => [doc.id, { id: doc.id, ...omit(doc.data(), ['committedAt']) }]),
+        ),
       ];
     }),
   );

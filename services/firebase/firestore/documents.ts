@@ -19,9 +19,9 @@ export function toCursor(snapshot: DocumentSnapshot): SyncCursor {
   return { clientId: snapshot.id, sequenceNumber, conflicts: JSON.parse(outcome) };
 }
 
-/** Returns the document's fields and id, without a table's seat map. */
+/** Returns the document's fields and id, without those that only this directory uses. */
 export function toRecord<Result>(snapshot: DocumentSnapshot): Result {
-  const { guestIdBySeatIndex, ...fields } = snapshot.data() ?? {};
+  const { guestIdBySeatIndex, committedAt, ...fields } = snapshot.data() ?? {};
   return { ...fields, id: snapshot.id } as Result;
 }
 

@@ -10,11 +10,9 @@ import {
   where,
 } from 'firebase/firestore';
 
-import { COLLECTION_NAMES } from '@/lib/changes/inspectOperation';
 import type {
   AccountSnapshot,
-  PlanSnapshot,
-  RecordUpdates,
+  PlanSubscription,
   Subscription,
 } from '@/services/interfaces/database';
 import type { UserProfile } from '@/types/account';
@@ -23,8 +21,12 @@ import type { SyncCursor } from '@/types/pendingChange';
 
 import { getCursorCollection, toCursor, toEvent, toRecord } from './documents';
 import { ListenerGroup } from './ListenerGroup';
+import { RecordListener } from './RecordListener';
 
 const MAX_IN_FILTER_LENGTH = 30;
+
+/** A listener keeps its documents in memory, and downloads them again after 30 minutes offline. */
+const MAX_OLD_DOCUMENT_COUNT = 300;
 
 /** Returns a group that listens to the cursors of `subscription` and reports its snapshots. */
 function createGroup<Snapshot>(
@@ -75,35 +77,28 @@ export function subscribeToAccount(
 export function subscribeToPlan(
   firestore: Firestore,
   eventId: string,
-  subscription: Subscription<PlanSnapshot>,
+  subscription: PlanSubscription,
 ): () => void {
-  let isComplete = true;
-  let recordUpdates: RecordUpdates = {};
+  const eventReference = doc(firestore, 'events', eventId);
+  const recordListener = new RecordListener(eventReference, subscription.lastCommitTime);
   let latestExport: ExportSnapshot | null = null;
   const group = createGroup(firestore, subscription, (cursors) => {
-    const snapshot = { isComplete, recordUpdates, latestExport, cursors };
-    isComplete = false;
-    recordUpdates = {};
+    const snapshot = { ...recordListener.takeUpdates(), latestExport, cursors };
+    if (recordListener.countOldDocuments() > MAX_OLD_DOCUMENT_COUNT) {
+      unsubscribe();
+      const { lastCommitTime } = snapshot;
+      unsubscribe = subscribeToPlan(firestore, eventId, { ...subscription, lastCommitTime });
+    }
     return snapshot;
   });
+  let unsubscribe: () => void = group.close;
 
-  for (const name of COLLECTION_NAMES) {
-    group.addQuery(collection(firestore, 'events', eventId, name), (snapshot) => {
-      const updates: Record<string, object | null> = (recordUpdates[name] ??= {});
-      for (const change of snapshot.docChanges()) {
-        updates[change.doc.id] = change.type === 'removed' ? null : toRecord<object>(change.doc);
-      }
-    });
-  }
+  recordListener.addQueries(group);
   group.addQuery(
-    query(
-      collection(firestore, 'events', eventId, 'exportSnapshots'),
-      orderBy('exportedAt', 'desc'),
-      limit(1),
-    ),
+    query(collection(eventReference, 'exportSnapshots'), orderBy('exportedAt', 'desc'), limit(1)),
     (snapshot) => {
       latestExport = (snapshot.docs[0]?.data() as ExportSnapshot | undefined) ?? null;
     },
   );
-  return group.close;
+  return () => unsubscribe();
 }

@@ -1,5 +1,11 @@
 import { difference, isEqual, omit, union } from 'es-toolkit';
-import { doc, type DocumentReference, type Transaction } from 'firebase/firestore';
+import {
+  collection,
+  doc,
+  type DocumentReference,
+  serverTimestamp,
+  type Transaction,
+} from 'firebase/firestore';
 
 import { COLLECTION_NAMES } from '@/lib/changes/inspectOperation';
 import { mergeOperations } from '@/lib/changes/mergeOperations';
@@ -9,7 +15,7 @@ import type { WriteMetadata } from '@/types/seatingPlan';
 
 import type { PlanRecords } from './readPlanRecords';
 
-/** Merges `payload` into `records`, and writes the records, seat maps and quota that it changed. */
+/** Merges `payload` into `records`, and writes the changed records, seat maps, tombstones and quota. */
 export function writePlanChange(
   transaction: Transaction,
   eventReference: DocumentReference,
@@ -33,9 +39,18 @@ export function writePlanChange(
       const fields = {
         ...omit(record, ['id']),
         ...(name === 'tables' && { guestIdBySeatIndex: draft.getSeatMap(id) }),
+        committedAt: serverTimestamp(),
       };
       if (id in serverPlan[name]) transaction.update(reference, fields);
       else transaction.set(reference, fields);
+    }
+    const recordIds = payload.operations
+      .filter((operation) => operation.collection === name && operation.type === 'delete')
+      .map(({ id }) => id)
+      .filter((id) => !(id in mergedPlan[name]));
+    if (recordIds.length > 0) {
+      const tombstone = { collection: name, recordIds, committedAt: serverTimestamp() };
+      transaction.set(doc(collection(eventReference, 'deletions')), tombstone);
     }
   }
 

@@ -1,4 +1,5 @@
 import type { CDPSession, Locator, Page } from '@playwright/test';
+import { delay } from 'es-toolkit';
 
 export interface ScreenPoint {
   x: number;
@@ -10,10 +11,13 @@ export type TouchTarget = Locator | ScreenPoint;
 export interface ActiveTouch {
   moveTo(target: TouchTarget): Promise<void>;
   moveBy(offset: ScreenPoint): Promise<void>;
+  /** Sends events at a touchscreen's rate, without waiting for the page to handle each. */
+  sweepBy(offset: ScreenPoint, durationMs: number): Promise<void>;
   release(): Promise<void>;
 }
 
 const MOVE_STEP_COUNT = 10;
+const TOUCH_SAMPLE_INTERVAL_MS = 8;
 const LONG_PRESS_DURATION_MS = 800;
 const STABLE_FRAME_COUNT = 5;
 
@@ -41,18 +45,22 @@ async function dispatchTouch(
   await session.send('Input.dispatchTouchEvent', { type, touchPoints });
 }
 
-/** Starts a one-finger touch on `target` and keeps it active until `release`. */
-export async function startTouch(page: Page, target: TouchTarget): Promise<ActiveTouch> {
+/** Touches `target` until `release`, while other fingers rest on `stationaryPoints`. */
+export async function startTouch(
+  page: Page,
+  target: TouchTarget,
+  stationaryPoints: ScreenPoint[] = [],
+): Promise<ActiveTouch> {
   const session = await page.context().newCDPSession(page);
   let position = await getCenter(target);
-  await dispatchTouch(session, 'touchStart', [position]);
+  await dispatchTouch(session, 'touchStart', [position, ...stationaryPoints]);
 
   async function moveBy(offset: ScreenPoint): Promise<void> {
     const start = position;
     for (let step = 1; step <= MOVE_STEP_COUNT; step += 1) {
       const fraction = step / MOVE_STEP_COUNT;
       position = { x: start.x + offset.x * fraction, y: start.y + offset.y * fraction };
-      await dispatchTouch(session, 'touchMove', [position]);
+      await dispatchTouch(session, 'touchMove', [position, ...stationaryPoints]);
     }
   }
 
@@ -61,6 +69,14 @@ export async function startTouch(page: Page, target: TouchTarget): Promise<Activ
     async moveTo(nextTarget) {
       const end = await getCenter(nextTarget);
       await moveBy({ x: end.x - position.x, y: end.y - position.y });
+    },
+    async sweepBy(offset, durationMs) {
+      const stepCount = Math.ceil(durationMs / TOUCH_SAMPLE_INTERVAL_MS);
+      for (let step = 0; step < stepCount; step += 1) {
+        position = { x: position.x + offset.x / stepCount, y: position.y + offset.y / stepCount };
+        void dispatchTouch(session, 'touchMove', [position, ...stationaryPoints]);
+        await delay(TOUCH_SAMPLE_INTERVAL_MS);
+      }
     },
     release: () => dispatchTouch(session, 'touchEnd'),
   };

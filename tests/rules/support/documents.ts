@@ -1,4 +1,5 @@
 import { omit } from 'es-toolkit';
+import { serverTimestamp } from 'firebase/firestore';
 
 import {
   buildConstraint,
@@ -32,8 +33,13 @@ export function buildRecordFields(collectionName: CollectionName, overrides: Fie
   return {
     ...omit(RECORD_BY_COLLECTION[collectionName], ['id']),
     updatedBy: 'owner',
+    committedAt: serverTimestamp(),
     ...overrides,
   };
+}
+
+export function buildTombstoneFields(overrides: Fields = {}): Fields {
+  return { collection: 'guests', recordIds: ['ann'], committedAt: serverTimestamp(), ...overrides };
 }
 
 export function buildEventFields(ownerId: string, overrides: Fields = {}): Fields {

@@ -84,6 +84,7 @@ export function createMockDatabase({ events = [], ...seed }: MockDatabaseSeed = 
         onSnapshot({
           isComplete: true,
           recordUpdates: getPlan(eventId),
+          lastCommitTime: Date.now(),
           latestExport: state.exportByEventId[eventId] ?? null,
           cursors,
         }),
