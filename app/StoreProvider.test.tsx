@@ -4,6 +4,7 @@ import { Text } from 'react-native';
 import { TEST_USER_ID } from '@/tests/support/builders';
 import { createMockStorage, type MockStorage } from '@/tests/support/mocks/storage';
 import { createMockServices } from '@/tests/support/mockServices';
+import { pressButton } from '@/tests/support/userActions';
 
 import { PlatformProviders } from './PlatformProviders';
 import { StoreProvider } from './StoreProvider';
@@ -36,8 +37,8 @@ describe('StoreProvider with unreadable storage', () => {
     await storage.setItem(`sitwell/users/${TEST_USER_ID}/manifest`, 'not JSON');
     renderProvider(storage);
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Start afresh' }));
-    fireEvent.press(screen.getByRole('button', { name: 'Download again' }));
+    await pressButton('Start afresh');
+    await pressButton('Download again');
 
     expect(await screen.findByText('The app')).toBeOnTheScreen();
   });

@@ -1,14 +1,14 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { ServiceError } from '@/lib/errors';
 import { createMockAuth } from '@/tests/support/mocks/auth';
 import { createMockDatabase } from '@/tests/support/mocks/database';
 import { renderApp } from '@/tests/support/renderApp';
-import { pressButton } from '@/tests/support/userActions';
+import { enterText, pressButton } from '@/tests/support/userActions';
 
 async function submitName(displayName: string) {
   const app = await renderApp({ profile: { displayName: '' }, event: null });
-  fireEvent.changeText(screen.getByLabelText('Your name'), displayName);
+  await enterText('Your name', displayName);
   await pressButton('Continue');
   return app;
 }

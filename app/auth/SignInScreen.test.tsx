@@ -1,10 +1,10 @@
-import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 import { AppleAuthenticationButton } from 'expo-apple-authentication';
 
 import { ServiceError } from '@/lib/errors';
 import { createMockSocialSignIn } from '@/tests/support/mocks/socialSignIn';
 import { renderApp } from '@/tests/support/renderApp';
-import { pressButton } from '@/tests/support/userActions';
+import { enterText, pressButton } from '@/tests/support/userActions';
 
 jest.mock('expo-apple-authentication', () => ({
   ...jest.requireActual('expo-apple-authentication'),
@@ -12,7 +12,7 @@ jest.mock('expo-apple-authentication', () => ({
 }));
 
 async function submitEmail(email: string) {
-  fireEvent.changeText(screen.getByLabelText('Email'), email);
+  await enterText('Email', email);
   await pressButton('Email me a code');
 }
 

@@ -1,7 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { VIEWER_EVENT } from '@/tests/support/builders';
 import { buildKeepApartPlan } from '@/tests/support/constraintPlan';
 import { renderApp } from '@/tests/support/renderApp';
+import { pressButton } from '@/tests/support/userActions';
 
 describe('ConstraintsScreen', () => {
   const seatingPlan = buildKeepApartPlan('table-1');
@@ -15,7 +17,7 @@ describe('ConstraintsScreen', () => {
   it('removes a constraint', async () => {
     const { getSeatingPlan } = await renderApp({ route: 'Constraints', seatingPlan });
 
-    fireEvent.press(screen.getByRole('button', { name: 'Remove rule for Ann Lind and Bo Berg' }));
+    await pressButton('Remove rule for Ann Lind and Bo Berg');
 
     await screen.findByText('No seating rules yet');
     expect(getSeatingPlan().constraints).toEqual({});
@@ -27,9 +29,9 @@ describe('ConstraintsScreen', () => {
       seatingPlan: { ...seatingPlan, constraints: {} },
     });
 
-    fireEvent.press(screen.getByRole('button', { name: 'Sit together' }));
-    fireEvent.press(await screen.findByRole('button', { name: /^Ann Lind/ }));
-    fireEvent.press(await screen.findByRole('button', { name: /^Bo Berg/ }));
+    await pressButton('Sit together');
+    await pressButton(/^Ann Lind/);
+    await pressButton(/^Bo Berg/);
 
     await screen.findByText('Ann Lind and Bo Berg');
     expect(Object.values(getSeatingPlan().constraints)).toMatchObject([
@@ -38,7 +40,7 @@ describe('ConstraintsScreen', () => {
   });
 
   it('shows a viewer no edit control', async () => {
-    await renderApp({ route: 'Constraints', seatingPlan, event: { ownerId: 'another-user' } });
+    await renderApp({ route: 'Constraints', seatingPlan, event: VIEWER_EVENT });
 
     expect(
       screen.queryByRole('button', { name: /Remove rule|Sit together|Keep apart/ }),

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { ServiceError } from '@/lib/errors';
 import type { ProviderCredential } from '@/services/interfaces/socialSignIn';
@@ -6,7 +6,7 @@ import { TEST_USER_ID } from '@/tests/support/builders';
 import { createMockListSubscriber, createMockSharing } from '@/tests/support/mocks/sharing';
 import { createMockSocialSignIn } from '@/tests/support/mocks/socialSignIn';
 import { renderApp, type RenderAppOptions } from '@/tests/support/renderApp';
-import { pressButton } from '@/tests/support/userActions';
+import { enterText, pressButton } from '@/tests/support/userActions';
 import type { Membership } from '@/types/event';
 
 async function renderScreen(options: RenderAppOptions = {}) {
@@ -14,7 +14,7 @@ async function renderScreen(options: RenderAppOptions = {}) {
 }
 
 async function submitConfirmation(text: string) {
-  fireEvent.changeText(screen.getByLabelText('Type DELETE to confirm'), text);
+  await enterText('Type DELETE to confirm', text);
   await pressButton('Delete my account');
 }
 

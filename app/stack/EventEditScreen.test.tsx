@@ -1,10 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildEvent, TEST_EVENT_ID } from '@/tests/support/builders';
-import { doublePressButton } from '@/tests/support/doublePressButton';
 import { createMockDatePicker } from '@/tests/support/mocks/datePicker';
 import { renderApp, type RenderAppOptions } from '@/tests/support/renderApp';
-import { pressButton } from '@/tests/support/userActions';
+import { doublePressButton, enterText, pressButton } from '@/tests/support/userActions';
 
 describe('a new event', () => {
   async function renderForm(name: string, options: RenderAppOptions = {}) {
@@ -14,7 +13,7 @@ describe('a new event', () => {
       event: null,
       ...options,
     });
-    fireEvent.changeText(screen.getByLabelText('Event name'), name);
+    await enterText('Event name', name);
     return () => Object.values(database.getServerState().eventsById);
   }
 

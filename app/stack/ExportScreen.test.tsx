@@ -1,9 +1,10 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { TEST_USER_ID } from '@/tests/support/builders';
+import { VIEWER_EVENT } from '@/tests/support/builders';
 import { buildSmallPlan } from '@/tests/support/exportFixtures';
 import { createMockDocuments } from '@/tests/support/mocks/documents';
 import { renderApp, type RenderAppOptions } from '@/tests/support/renderApp';
+import { doublePressButton, pressButton, pressControl } from '@/tests/support/userActions';
 
 async function renderExportScreen(options: RenderAppOptions = {}) {
   const documents = createMockDocuments();
@@ -17,12 +18,8 @@ async function renderExportScreen(options: RenderAppOptions = {}) {
   return { ...app, documents };
 }
 
-function pressControl(role: string, name: string | RegExp): void {
-  fireEvent.press(screen.getByRole(role, { name }));
-}
-
 async function exportFile(buttonName = 'Export PDF'): Promise<void> {
-  pressControl('button', buttonName);
+  await pressButton(buttonName);
   await screen.findByText(/^Last exported/);
 }
 
@@ -36,8 +33,8 @@ describe('ExportScreen', () => {
   it('shares a PDF with the chosen format and paper size', async () => {
     const { documents } = await renderExportScreen();
 
-    pressControl('radio', 'List by guest');
-    pressControl('radio', 'A4');
+    await pressControl('radio', 'List by guest');
+    await pressControl('radio', 'A4');
     await exportFile();
 
     expect(documents.sharePdf).toHaveBeenCalledWith(
@@ -49,7 +46,7 @@ describe('ExportScreen', () => {
   it('omits tags when their switch is off', async () => {
     const { documents } = await renderExportScreen();
 
-    pressControl('switch', /^Include tags/);
+    await pressControl('switch', /^Include tags/);
     await exportFile();
 
     expect(documents.sharePdf.mock.lastCall?.[1].body.markup).not.toContain('Vegan');
@@ -57,10 +54,10 @@ describe('ExportScreen', () => {
 
   it('shares a CSV for a viewer', async () => {
     const { documents } = await renderExportScreen({
-      event: { ownerId: 'user-2', memberIds: ['user-2', TEST_USER_ID] },
+      event: VIEWER_EVENT,
     });
 
-    pressControl('radio', 'Spreadsheet');
+    await pressControl('radio', 'Spreadsheet');
     await exportFile('Export CSV');
 
     expect(documents.shareCsv).toHaveBeenCalledWith(
@@ -72,27 +69,34 @@ describe('ExportScreen', () => {
   it('exports once on a double tap', async () => {
     const { documents } = await renderExportScreen();
 
-    pressControl('button', 'Export PDF');
-    await exportFile();
+    await doublePressButton('Export PDF');
+    await screen.findByText(/^Last exported/);
 
     expect(documents.sharePdf).toHaveBeenCalledTimes(1);
   });
 
-  it('reports a failed export and records no snapshot', async () => {
-    const { documents } = await renderExportScreen();
-    documents.sharePdf.mockRejectedValue(new Error('Disk full'));
+  describe('after a failed export', () => {
+    beforeEach(async () => {
+      const { documents } = await renderExportScreen();
+      documents.sharePdf.mockRejectedValue(new Error('Disk full'));
+      await pressButton('Export PDF');
+      await waitFor(() => expect(documents.sharePdf).toHaveBeenCalled());
+    });
 
-    pressControl('button', 'Export PDF');
+    it('reports the failure', async () => {
+      expect(await screen.findByText(/The export didn’t work/)).toBeOnTheScreen();
+    });
 
-    expect(await screen.findByText(/The export didn’t work/)).toBeOnTheScreen();
-    expect(screen.queryByText(/^Last exported/)).toBeNull();
+    it('records no snapshot', () => {
+      expect(screen.queryByText(/^Last exported/)).toBeNull();
+    });
   });
 
   it('shares the floor plan as an image', async () => {
     const { documents } = await renderExportScreen();
 
-    pressControl('button', /^Share as image/);
-    fireEvent.press(await screen.findByRole('button', { name: 'Share image' }));
+    await pressButton(/^Share as image/);
+    await pressButton('Share image');
 
     await waitFor(() =>
       expect(documents.shareViewImage.mock.lastCall?.[0]).toBe('Spring Dinner - Floor plan'),
@@ -102,7 +106,7 @@ describe('ExportScreen', () => {
   it('explains that a plan without tables has no image', async () => {
     await renderExportScreen({ seatingPlan: undefined });
 
-    pressControl('button', /^Share as image/);
+    await pressButton(/^Share as image/);
 
     expect(await screen.findByText(/^Add tables to your plan/)).toBeOnTheScreen();
   });

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { ServiceError } from '@/lib/errors';
@@ -8,15 +8,16 @@ import {
   buildSeatingPlan,
   TEST_EVENT_ID,
   TEST_USER_ID,
+  VIEWER_EVENT,
 } from '@/tests/support/builders';
 import { buildNameCsv, readImportFixture } from '@/tests/support/importFiles';
 import { createMockFilePicker } from '@/tests/support/mocks/filePicker';
 import { createMockOnlineContacts } from '@/tests/support/mocks/onlineContacts';
 import { createMockPhoneContacts } from '@/tests/support/mocks/phoneContacts';
 import { renderApp, type RenderAppOptions, type RenderedApp } from '@/tests/support/renderApp';
+import { enterText, pressControls } from '@/tests/support/userActions';
 import type { ImportSource } from '@/types/navigation';
 
-const SHARED_EVENT = { ownerId: 'owner', memberIds: ['owner', TEST_USER_ID] };
 const FREE_ACCOUNT = { profile: { plan: 'free' }, event: { ownerPlan: 'free' } } as const;
 const planWithAnn = buildSeatingPlan({ guests: [buildGuest()] });
 
@@ -31,19 +32,12 @@ function renderFileImport(content: string | Uint8Array, options: RenderAppOption
   });
 }
 
-async function pressControl(label: string | RegExp) {
-  const control = await screen.findByLabelText(label);
-  await act(async () => {
-    fireEvent.press(control);
-  });
-}
-
 function getGuestNames({ getSeatingPlan }: RenderedApp) {
   return Object.values(getSeatingPlan().guests).map(formatGuestName);
 }
 
 it('offers a viewer no source', async () => {
-  await renderImport(undefined, { event: SHARED_EVENT });
+  await renderImport(undefined, { event: VIEWER_EVENT });
 
   expect(screen.getByText('You’re a viewer of this event')).toBeVisible();
   expect(screen.queryByText('Phone contacts')).toBeNull();
@@ -70,7 +64,7 @@ describe('file', () => {
     await screen.findByText('Which of these looks right?');
     expect(screen.queryByLabelText(/^Preview/)).toBeNull();
 
-    await pressControl(/^Größler, Jürgen.*Western$/);
+    await pressControls(/^Größler, Jürgen.*Western$/);
 
     expect(screen.getByLabelText('Preview 7 guests')).toBeEnabled();
   });
@@ -78,10 +72,7 @@ describe('file', () => {
   it('imports with a changed mapping', async () => {
     const app = await renderFileImport('Name\nLind Ann');
 
-    await pressControl('Name: Full name');
-    await pressControl(/^Last, first/);
-    await pressControl('Preview 1 guest');
-    await pressControl('Add 1 guest');
+    await pressControls('Name: Full name', /^Last, first/, 'Preview 1 guest', 'Add 1 guest');
 
     await screen.findByText('1 added');
     expect(getGuestNames(app)).toEqual(['Ann Lind']);
@@ -90,9 +81,7 @@ describe('file', () => {
   it('adds a duplicate that the user keeps', async () => {
     const app = await renderFileImport('Name\nAnn Lind', { seatingPlan: planWithAnn });
 
-    await pressControl('Preview 1 guest');
-    await pressControl(/^Ann Lind, Already on your list/);
-    await pressControl('Add 1 guest');
+    await pressControls('Preview 1 guest', /^Ann Lind, Already on your list/, 'Add 1 guest');
 
     await screen.findByText('1 added');
     expect(getGuestNames(app)).toEqual(['Ann Lind', 'Ann Lind']);
@@ -101,7 +90,7 @@ describe('file', () => {
   it('lists a skipped row with its number and reason', async () => {
     await renderFileImport('First name,Last name\nAnn,Lind\n,Marsh');
 
-    await pressControl('Preview 1 guest');
+    await pressControls('Preview 1 guest');
 
     expect(screen.getByText('No first name')).toBeVisible();
     expect(screen.getByText('Row 3')).toBeVisible();
@@ -112,28 +101,35 @@ describe('free limit', () => {
   it('announces the cut-off before the import', async () => {
     await renderFileImport(buildNameCsv(34), FREE_ACCOUNT);
 
-    await pressControl('Preview 34 guests');
+    await pressControls('Preview 34 guests');
 
     expect(screen.getByText(/4 guests will be left out/)).toBeVisible();
     expect(screen.getByLabelText('Upgrade to Pro')).toBeVisible();
   });
 
-  it('stops at the limit and reports how many were left out', async () => {
+  it('stops at the limit', async () => {
     const app = await renderFileImport(buildNameCsv(34), FREE_ACCOUNT);
 
-    await pressControl('Preview 34 guests');
-    await pressControl('Add 30 guests');
+    await pressControls('Preview 34 guests', 'Add 30 guests');
+
+    await screen.findByText(/^30 added/);
+    expect(getGuestNames(app)).toHaveLength(30);
+  });
+
+  it('reports how many guests were left out', async () => {
+    await renderFileImport(buildNameCsv(34), FREE_ACCOUNT);
+
+    await pressControls('Preview 34 guests', 'Add 30 guests');
 
     expect(await screen.findByText('30 added, 4 left out by the free limit')).toBeVisible();
-    expect(getGuestNames(app)).toHaveLength(30);
   });
 
   it('tells a collaborator that the owner needs Pro', async () => {
     await renderFileImport(buildNameCsv(34), {
-      event: { ...SHARED_EVENT, collaboratorIds: [TEST_USER_ID], ownerPlan: 'free' },
+      event: { ...VIEWER_EVENT, collaboratorIds: [TEST_USER_ID], ownerPlan: 'free' },
     });
 
-    await pressControl('Preview 34 guests');
+    await pressControls('Preview 34 guests');
 
     expect(screen.getByText(/owner needs Pro/)).toBeVisible();
     expect(screen.queryByLabelText('Upgrade to Pro')).toBeNull();
@@ -147,7 +143,7 @@ describe('phone contacts', () => {
     await screen.findByText('Pick guests from your contacts');
     expect(phoneContacts.requestAccess).not.toHaveBeenCalled();
 
-    await pressControl('Continue');
+    await pressControls('Continue');
 
     expect(phoneContacts.requestAccess).toHaveBeenCalledTimes(1);
   });
@@ -169,7 +165,7 @@ describe('phone contacts', () => {
     phoneContacts.listContacts.mockResolvedValueOnce([]);
     await renderImport('phone', { services: { phoneContacts } });
 
-    await pressControl('Share more contacts');
+    await pressControls('Share more contacts');
 
     expect(phoneContacts.extendLimitedAccess).toHaveBeenCalled();
     expect(await screen.findByText('5 contacts')).toBeVisible();
@@ -178,7 +174,7 @@ describe('phone contacts', () => {
   it('leaves existing guests out of Select all', async () => {
     await renderImport('phone', { seatingPlan: planWithAnn });
 
-    await pressControl('Select all');
+    await pressControls('Select all');
 
     expect(screen.getByLabelText('Ann Lind, Already on your list')).not.toBeChecked();
     expect(screen.getByLabelText('Preview 4 guests')).toBeVisible();
@@ -191,7 +187,7 @@ describe('online contacts', () => {
     onlineContacts.fetchAddressBook.mockResolvedValue(null);
     await renderImport('online', { services: { onlineContacts } });
 
-    await pressControl('Connect Google');
+    await pressControls('Connect Google');
 
     expect(screen.getByLabelText('Connect Google')).toBeEnabled();
     expect(screen.queryByText('We couldn’t get your contacts')).toBeNull();
@@ -201,10 +197,10 @@ describe('online contacts', () => {
     const onlineContacts = createMockOnlineContacts();
     onlineContacts.fetchAddressBook.mockRejectedValueOnce(new ServiceError('rate-limited', '429'));
     await renderImport('online', { services: { onlineContacts } });
-    await pressControl('Connect Google');
+    await pressControls('Connect Google');
     await screen.findByText(/too many requests/);
 
-    await pressControl('Try again');
+    await pressControls('Try again');
 
     expect(await screen.findByText('4 contacts')).toBeVisible();
   });
@@ -221,10 +217,10 @@ describe('online contacts', () => {
 describe('pasted list', () => {
   it('keeps the text after returning from the preview', async () => {
     await renderImport('paste');
-    fireEvent.changeText(screen.getByLabelText('Guest list'), 'Ann & Bo Lind');
-    await pressControl('Continue');
+    await enterText('Guest list', 'Ann & Bo Lind');
+    await pressControls('Continue');
 
-    await pressControl('Back');
+    await pressControls('Back');
 
     expect(screen.getByLabelText('Guest list')).toHaveDisplayValue('Ann & Bo Lind');
   });
@@ -233,16 +229,16 @@ describe('pasted list', () => {
     const { services } = await renderImport('paste');
     jest.mocked(services.links.readClipboardText).mockRejectedValue(new Error('Access denied'));
 
-    await pressControl('Paste from clipboard');
+    await pressControls('Paste from clipboard');
 
     expect(screen.getByText(/^We couldn’t read what you copied/)).toBeVisible();
   });
 
   it('asks before discarding the text', async () => {
     await renderImport('paste');
-    fireEvent.changeText(screen.getByLabelText('Guest list'), 'Ann Lind');
+    await enterText('Guest list', 'Ann Lind');
 
-    await pressControl('Back');
+    await pressControls('Back');
 
     expect(screen.getByText('Discard your changes?')).toBeVisible();
   });

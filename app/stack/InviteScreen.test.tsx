@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { ServiceError } from '@/lib/errors';
 import type { Services } from '@/services/interfaces/services';
@@ -11,8 +11,8 @@ import {
   TEST_INVITE_TOKEN,
   TEST_INVITE_URL,
 } from '@/tests/support/mocks/sharing';
-import { pressButton } from '@/tests/support/pressButton';
 import { renderApp } from '@/tests/support/renderApp';
+import { enterText, pressButton } from '@/tests/support/userActions';
 import type { InviteLookup } from '@/types/invite';
 
 const MEMBER_LOOKUP: InviteLookup = {
@@ -130,7 +130,7 @@ describe('from Events', () => {
     await renderApp({ route: 'Events' });
 
     await pressButton('Paste an invite link');
-    fireEvent.changeText(screen.getByLabelText('Invite link'), 'https://example.com');
+    await enterText('Invite link', 'https://example.com');
     await pressButton('View invite');
 
     expect(await screen.findByText(/^That isn’t a Sitwell invite link/)).toBeOnTheScreen();

@@ -6,19 +6,14 @@ import {
   buildGuest,
   buildSeatingPlan,
   buildTable,
-  TEST_USER_ID,
+  VIEWER_EVENT,
 } from '@/tests/support/builders';
 import { buildOneTablePlan, buildThreeTablePlan } from '@/tests/support/planFixtures';
+import { performAccessibilityAction } from '@/tests/support/planGestures';
 import { renderApp } from '@/tests/support/renderApp';
-
-const VIEWER_EVENT = { ownerId: 'owner', memberIds: ['owner', TEST_USER_ID] };
 
 function getButton(name: string | RegExp) {
   return screen.getByRole('button', { name });
-}
-
-function performAccessibilityAction(name: string | RegExp, actionName = 'activate') {
-  fireEvent(getButton(name), 'accessibilityAction', { nativeEvent: { actionName } });
 }
 
 afterEach(() => jest.restoreAllMocks());

@@ -2,14 +2,14 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { ServiceError } from '@/lib/errors';
 import type { SharingService } from '@/services/interfaces/sharing';
-import { TEST_EVENT_ID, TEST_USER_ID } from '@/tests/support/builders';
+import { TEST_EVENT_ID, TEST_USER_ID, VIEWER_EVENT } from '@/tests/support/builders';
 import {
   createMockListSubscriber,
   createMockSharing,
   TEST_INVITE_URL,
 } from '@/tests/support/mocks/sharing';
-import { pressButton } from '@/tests/support/pressButton';
 import { renderApp } from '@/tests/support/renderApp';
+import { enterText, pressButton } from '@/tests/support/userActions';
 import type { Membership, SeatingEvent } from '@/types/event';
 import type { Invite } from '@/types/invite';
 
@@ -28,9 +28,8 @@ const INVITE: Invite = {
   status: 'pending',
   expiresAt: Date.now() + 3_600_000,
 };
-const SHARED_EVENT = {
-  ownerId: 'noor',
-  memberIds: ['noor', TEST_USER_ID],
+const COLLABORATOR_EVENT = {
+  ...VIEWER_EVENT,
   collaboratorIds: [TEST_USER_ID],
 };
 
@@ -45,7 +44,7 @@ function renderShare(overrides: Partial<SharingService> = {}, event?: Partial<Se
 
 async function submitInvite(email: string): Promise<void> {
   await pressButton('Invite someone');
-  fireEvent.changeText(screen.getByLabelText('Email'), email);
+  await enterText('Email', email);
   fireEvent.press(screen.getByRole('radio', { name: /^Viewer/ }));
   await pressButton('Send invite');
 }
@@ -155,14 +154,14 @@ describe('a member', () => {
 
 describe('for a collaborator', () => {
   it('has no control over invites or members', async () => {
-    await renderShare({}, SHARED_EVENT);
+    await renderShare({}, COLLABORATOR_EVENT);
     await screen.findByText('Jonas Berg');
 
     expect(screen.queryByRole('button', { name: /Invite someone|Jonas Berg|venue@/ })).toBeNull();
   });
 
   it('leaves the event', async () => {
-    const { services } = await renderShare({}, SHARED_EVENT);
+    const { services } = await renderShare({}, COLLABORATOR_EVENT);
 
     await pressButton('Leave event');
     await pressButton('Leave');
@@ -171,7 +170,10 @@ describe('for a collaborator', () => {
   });
 
   it('explains a removal that follows a failure to leave', async () => {
-    const { database } = await renderShare({ removeMember: createUnreachableMock() }, SHARED_EVENT);
+    const { database } = await renderShare(
+      { removeMember: createUnreachableMock() },
+      COLLABORATOR_EVENT,
+    );
     await pressButton('Leave event');
     await pressButton('Leave');
 
@@ -181,7 +183,7 @@ describe('for a collaborator', () => {
   });
 
   it('reports a failure to leave', async () => {
-    await renderShare({ removeMember: createUnreachableMock() }, SHARED_EVENT);
+    await renderShare({ removeMember: createUnreachableMock() }, COLLABORATOR_EVENT);
 
     await pressButton('Leave event');
     await pressButton('Leave');

@@ -1,10 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { TEST_USER_ID } from '@/tests/support/builders';
-import { doublePressButton } from '@/tests/support/doublePressButton';
+import { VIEWER_EVENT } from '@/tests/support/builders';
 import { GUEST_LIST_PLAN } from '@/tests/support/guestListPlan';
 import { renderApp, type RenderAppOptions } from '@/tests/support/renderApp';
-import { enterText, pressButton, pressControl } from '@/tests/support/userActions';
+import {
+  doublePressButton,
+  enterText,
+  pressButton,
+  pressControl,
+} from '@/tests/support/userActions';
 
 function renderTags(options: RenderAppOptions = {}) {
   return renderApp({ route: 'Tags', seatingPlan: GUEST_LIST_PLAN, ...options });
@@ -59,7 +63,7 @@ it('removes a deleted tag from its guests', async () => {
 });
 
 it('shows a viewer no button except Back', async () => {
-  await renderTags({ event: { ownerId: 'owner', memberIds: ['owner', TEST_USER_ID] } });
+  await renderTags({ event: VIEWER_EVENT });
 
   expect(screen.getByRole('button')).toHaveAccessibleName('Back');
 });

@@ -10,12 +10,10 @@ import {
   buildSeatingPlan,
   buildTable,
   TEST_USER_ID,
+  VIEWER_EVENT,
 } from '@/tests/support/builders';
-import { doublePressButton } from '@/tests/support/doublePressButton';
 import { renderApp } from '@/tests/support/renderApp';
-import { pressButton, pressControl } from '@/tests/support/userActions';
-
-const VIEWED_EVENT = { ownerId: 'other-user', memberIds: ['other-user', TEST_USER_ID] };
+import { doublePressButton, pressButton, pressControl } from '@/tests/support/userActions';
 
 const table = buildTable();
 const seatingPlan = buildSeatingPlan({
@@ -42,7 +40,7 @@ describe('the list', () => {
   });
 
   it('labels a card with its seated count and the user’s role', async () => {
-    await renderApp({ seatingPlan, event: VIEWED_EVENT });
+    await renderApp({ seatingPlan, event: VIEWER_EVENT });
 
     expect(screen.getByLabelText('Open Spring Dinner, 1 of 2 seated, viewer')).toBeOnTheScreen();
   });
@@ -75,7 +73,7 @@ describe('the list', () => {
 
 describe('the menu', () => {
   it('offers a viewer no edit action', async () => {
-    await renderApp({ event: VIEWED_EVENT });
+    await renderApp({ event: VIEWER_EVENT });
 
     await pressButton('Options for Spring Dinner');
 
@@ -116,7 +114,7 @@ describe('duplicating', () => {
   it('offers Pro when the guests exceed the copier’s free limit', async () => {
     await renderApp({
       profile: { plan: 'free' },
-      event: { ...VIEWED_EVENT, collaboratorIds: [TEST_USER_ID] },
+      event: { ...VIEWER_EVENT, collaboratorIds: [TEST_USER_ID] },
       seatingPlan: buildSeatingPlan({
         guests: range(FREE_GUEST_LIMIT + 1).map(() => buildGuest()),
       }),

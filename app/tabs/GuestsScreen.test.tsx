@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { NO_SEAT } from '@/lib/seating/seatMoves';
-import { buildEvent, TEST_USER_ID } from '@/tests/support/builders';
+import { buildEvent, VIEWER_EVENT } from '@/tests/support/builders';
 import { GUEST_LIST_PLAN } from '@/tests/support/guestListPlan';
 import { renderApp, type RenderAppOptions } from '@/tests/support/renderApp';
 import { enterText, pressButton, pressControl } from '@/tests/support/userActions';
@@ -185,16 +185,14 @@ describe('a selection', () => {
 });
 
 describe('a viewer', () => {
-  const event = { ownerId: 'owner', memberIds: ['owner', TEST_USER_ID] };
-
   it('sees no edit control in the list', async () => {
-    await renderGuests({ event });
+    await renderGuests({ event: VIEWER_EVENT });
 
     expect(screen.queryAllByLabelText(/^(Select|Add guest|Import guests|Tags|More)$/)).toEqual([]);
   });
 
   it('opens a read-only card', async () => {
-    await renderGuests({ event });
+    await renderGuests({ event: VIEWER_EVENT });
 
     await pressButton('Ann Lind');
 

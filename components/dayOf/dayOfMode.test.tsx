@@ -4,20 +4,17 @@ import { mapValues } from 'es-toolkit';
 import { applyChange } from '@/lib/changes/applyChange';
 import { serializeExportedPlan } from '@/lib/dayOf/exportedPlan';
 import { assignSeat } from '@/lib/seating/seatMoves';
-import { TEST_USER_ID } from '@/tests/support/builders';
+import { VIEWER_EVENT } from '@/tests/support/builders';
 import { buildSmallPlan } from '@/tests/support/exportFixtures';
 import { createMockDocuments } from '@/tests/support/mocks/documents';
 import { renderApp, type RenderAppOptions } from '@/tests/support/renderApp';
+import { pressButton, pressControl } from '@/tests/support/userActions';
 
 const plan = buildSmallPlan();
 const MOVED_AFTER_EXPORT = {
   seatingPlan: applyChange(plan, assignSeat(plan, 'ann', { tableId: 'table-3', seatIndex: 0 })),
   latestExport: { exportedAt: 5000, content: serializeExportedPlan(plan) },
 };
-
-async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
 
 async function renderDayOfMode(options: RenderAppOptions = {}) {
   const documents = createMockDocuments();
@@ -27,13 +24,13 @@ async function renderDayOfMode(options: RenderAppOptions = {}) {
     services: { documents },
     ...options,
   });
-  await pressControl('More');
-  await pressControl(/^Day-of mode/, 'switch');
+  await pressButton('More');
+  await pressControl('switch', /^Day-of mode/);
   return { ...app, documents };
 }
 
 async function searchForGuest(query: string): Promise<void> {
-  await pressControl('Find a guest’s table');
+  await pressButton('Find a guest’s table');
   fireEvent.changeText(await screen.findByLabelText('Guest’s name'), query);
 }
 
@@ -52,7 +49,7 @@ describe('DayOfSearch', () => {
     const { getSeatingPlan } = await renderDayOfMode();
 
     await searchForGuest('ann');
-    await pressControl('Check in Ann Lind', 'checkbox');
+    await pressControl('checkbox', 'Check in Ann Lind');
 
     await screen.findByText('1 of 7 arrived');
     expect(getSeatingPlan().guests.ann?.isCheckedIn).toBe(true);
@@ -63,7 +60,7 @@ describe('DayOfSearch', () => {
     await renderDayOfMode({ seatingPlan: { ...plan, guests } });
 
     await searchForGuest('lind');
-    await pressControl('Check in all 2');
+    await pressButton('Check in all 2');
 
     expect(await screen.findByText('2 of 7 arrived')).toBeOnTheScreen();
   });
@@ -72,8 +69,8 @@ describe('DayOfSearch', () => {
     await renderDayOfMode();
 
     await searchForGuest('');
-    await pressControl('Check in Ann Lind', 'checkbox');
-    await pressControl('Only those still to arrive', 'switch');
+    await pressControl('checkbox', 'Check in Ann Lind');
+    await pressControl('switch', 'Only those still to arrive');
 
     expect(screen.queryByText('Ann Lind')).toBeNull();
   });
@@ -82,14 +79,14 @@ describe('DayOfSearch', () => {
     await renderDayOfMode();
 
     await searchForGuest('');
-    await pressControl('Walk-in');
-    await pressControl('Add and choose a table');
+    await pressButton('Walk-in');
+    await pressButton('Add and choose a table');
 
     expect(await screen.findByText('Enter a first name.')).toBeOnTheScreen();
   });
 
   it('shows a viewer no check-in or walk-in control', async () => {
-    await renderDayOfMode({ event: { ownerId: 'user-2', memberIds: ['user-2', TEST_USER_ID] } });
+    await renderDayOfMode({ event: VIEWER_EVENT });
 
     await searchForGuest('ann');
 
@@ -102,7 +99,7 @@ describe('DayOfActions', () => {
   it('says that nothing has been sent before the first export', async () => {
     await renderDayOfMode();
 
-    await pressControl('Nothing sent yet');
+    await pressButton('Nothing sent yet');
 
     expect(await screen.findByText('Nothing has been sent yet')).toBeOnTheScreen();
   });
@@ -110,7 +107,7 @@ describe('DayOfActions', () => {
   it('lists the changes since the last export', async () => {
     await renderDayOfMode(MOVED_AFTER_EXPORT);
 
-    await pressControl('1 change');
+    await pressButton('1 change');
 
     expect(await screen.findByText('Ann Lind: Table 2 → Table 3')).toBeOnTheScreen();
   });
@@ -119,7 +116,7 @@ describe('DayOfActions', () => {
     const { documents } = await renderDayOfMode(MOVED_AFTER_EXPORT);
     documents.sharePdf.mockRejectedValue(new Error('Disk full'));
 
-    await pressControl('Send update');
+    await pressButton('Send update');
 
     await screen.findByText(/The export didn’t work/);
     expect(screen.getByRole('button', { name: '1 change' })).toBeOnTheScreen();
@@ -130,13 +127,13 @@ describe('DayOfActions', () => {
     ['Spreadsheet', 'Spring Dinner - List by table (update)'],
   ])('sends an update after choosing %s as %s', async (formatName, expectedBaseName) => {
     const { documents } = await renderDayOfMode(MOVED_AFTER_EXPORT);
-    await pressControl('1 change');
-    await pressControl(/^Change format/);
-    await pressControl(formatName, 'radio');
-    await pressControl('Back');
-    await pressControl('Close');
+    await pressButton('1 change');
+    await pressButton(/^Change format/);
+    await pressControl('radio', formatName);
+    await pressButton('Back');
+    await pressButton('Close');
 
-    await pressControl('Send update');
+    await pressButton('Send update');
 
     await screen.findByRole('button', { name: 'No changes' });
     expect(documents.sharePdf.mock.lastCall?.[0]).toBe(expectedBaseName);

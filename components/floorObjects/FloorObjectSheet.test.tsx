@@ -2,12 +2,11 @@ import { screen } from '@testing-library/react-native';
 
 import { buildFloorObject, buildSeatingPlan, buildTable } from '@/tests/support/builders';
 import {
-  activatePlanItem,
-  fillField,
   findNonWorkletGestureCalls,
-  pressControls,
-} from '@/tests/support/planSheets';
+  performAccessibilityAction,
+} from '@/tests/support/planGestures';
 import { renderApp } from '@/tests/support/renderApp';
+import { enterText, pressControls } from '@/tests/support/userActions';
 
 const danceFloor = buildFloorObject({ y: 320, width: 360, height: 360 });
 const seatingPlan = buildSeatingPlan({ tables: [buildTable()], floorObjects: [danceFloor] });
@@ -15,7 +14,7 @@ const seatingPlan = buildSeatingPlan({ tables: [buildTable()], floorObjects: [da
 it('resizes a floor object without a gesture', async () => {
   const { getSeatingPlan } = await renderApp({ route: 'Plan', seatingPlan });
 
-  activatePlanItem('Dance floor');
+  performAccessibilityAction('Dance floor');
   await pressControls('Increase width', 'Decrease depth', 'Save');
 
   expect(getSeatingPlan().floorObjects[danceFloor.id]).toMatchObject({ width: 380, height: 340 });
@@ -24,7 +23,7 @@ it('resizes a floor object without a gesture', async () => {
 it('calls only worklets from its resize gesture', async () => {
   await renderApp({ route: 'Plan', seatingPlan });
 
-  activatePlanItem('Dance floor');
+  performAccessibilityAction('Dance floor');
 
   expect(findNonWorkletGestureCalls()).toEqual([]);
 });
@@ -33,7 +32,7 @@ it('adds a custom label', async () => {
   const { getSeatingPlan } = await renderApp({ route: 'Plan', seatingPlan });
 
   await pressControls('More', /^Add to the room/, /^Your own label/);
-  await fillField('Name', 'Cake');
+  await enterText('Name', 'Cake');
   await pressControls('Add label');
 
   expect(Object.values(getSeatingPlan().floorObjects)).toContainEqual(

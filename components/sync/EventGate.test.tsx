@@ -1,12 +1,13 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildEvent } from '@/tests/support/builders';
 import { renderApp } from '@/tests/support/renderApp';
+import { pressButton } from '@/tests/support/userActions';
 
 async function openUnstoredEvent() {
   const app = await renderApp({ otherEvents: [buildEvent({ id: 'gala', name: 'Gala' })] });
   app.database.subscribeToPlan.mockReturnValue(jest.fn());
-  fireEvent.press(await screen.findByRole('button', { name: /^Open Gala/ }));
+  await pressButton(/^Open Gala/);
   return app;
 }
 

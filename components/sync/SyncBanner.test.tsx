@@ -1,9 +1,10 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { submitChange } from '@/store/thunks/planEdits';
 import { buildUserProfile, TEST_EVENT_ID } from '@/tests/support/builders';
 import { buildAddGuestsChange } from '@/tests/support/changes';
 import { renderApp, type RenderedApp } from '@/tests/support/renderApp';
+import { pressButton } from '@/tests/support/userActions';
 
 async function addGuests({ store }: RenderedApp, guestCount = 1): Promise<void> {
   await act(async () => {
@@ -15,7 +16,7 @@ async function openSheetWithRefusedGuest(): Promise<RenderedApp> {
   const app = await renderApp({ route: 'Events', profile: { plan: 'free' } });
   app.database.sendChange.mockResolvedValueOnce({ status: 'refused', reason: 'guestLimit' });
   await addGuests(app);
-  fireEvent.press(await screen.findByRole('button', { name: /1 change couldn’t be saved/ }));
+  await pressButton(/1 change couldn’t be saved/);
   return app;
 }
 
@@ -60,7 +61,7 @@ describe('FailedChangesSheet', () => {
     const { database } = await openSheetWithRefusedGuest();
     act(() => database.updateServerState({ profile: buildUserProfile({ plan: 'pro' }) }));
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Try again' }));
+    await pressButton('Try again');
 
     await waitFor(() => {
       const serverPlan = database.getServerState().planByEventId[TEST_EVENT_ID];
@@ -71,8 +72,8 @@ describe('FailedChangesSheet', () => {
   it('removes a refused change once its discard is confirmed', async () => {
     const { store } = await openSheetWithRefusedGuest();
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Discard Add 1 guest' }));
-    fireEvent.press(await screen.findByRole('button', { name: 'Discard' }));
+    await pressButton('Discard Add 1 guest');
+    await pressButton('Discard');
 
     await waitFor(() => expect(store.getState().pendingChanges).toEqual([]));
   });

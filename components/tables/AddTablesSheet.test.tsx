@@ -3,9 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { getSortedTables } from '@/lib/seating/queries';
 import { buildParty } from '@/tests/support/autoSeat';
 import { buildSeatingPlan } from '@/tests/support/builders';
-import { doublePressButton } from '@/tests/support/doublePressButton';
-import { fillField, pressControls } from '@/tests/support/planSheets';
 import { renderApp } from '@/tests/support/renderApp';
+import { doublePressButton, enterText, pressControls } from '@/tests/support/userActions';
 
 it('summarizes the tables as the fields change', async () => {
   await renderApp({ route: 'Plan' });
@@ -19,8 +18,8 @@ it('adds tables with the chosen style and first number', async () => {
   const { getSeatingPlan } = await renderApp({ route: 'Plan' });
   await pressControls('Add many', 'Rectangle', /^Seats on one side/);
 
-  await fillField('Tables', '2');
-  await fillField('First table number', '21');
+  await enterText('Tables', '2');
+  await enterText('First table number', '21');
   await pressControls('Add 2 tables');
 
   expect(getSortedTables(getSeatingPlan())).toMatchObject([
@@ -46,7 +45,7 @@ describe('with 60 guests and no tables', () => {
   });
 
   it('recalculates the suggested table count when the seats per table change', async () => {
-    await fillField('Seats per table', '10');
+    await enterText('Seats per table', '10');
 
     expect(screen.getByText('Tables 1–6 · 60 seats')).toBeVisible();
   });
@@ -54,7 +53,7 @@ describe('with 60 guests and no tables', () => {
   it('keeps an edited table count and reports its shortfall', async () => {
     await pressControls('5 tables');
 
-    await fillField('Seats per table', '10');
+    await enterText('Seats per table', '10');
 
     expect(screen.getByText('Tables 1–5 · 50 seats · 10 more needed')).toBeVisible();
   });

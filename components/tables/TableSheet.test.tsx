@@ -2,15 +2,14 @@ import { screen } from '@testing-library/react-native';
 
 import { deleteTable, updateTable } from '@/lib/tables/tableEdits';
 import { applyRemoteChange } from '@/tests/support/applyRemoteChange';
-import { buildGuest, buildSeatingPlan, buildTable, TEST_USER_ID } from '@/tests/support/builders';
+import { buildGuest, buildSeatingPlan, buildTable, VIEWER_EVENT } from '@/tests/support/builders';
 import {
-  activatePlanItem,
-  fillField,
   findNonWorkletGestureCalls,
-  pressControls,
-} from '@/tests/support/planSheets';
+  performAccessibilityAction,
+} from '@/tests/support/planGestures';
 import { renderApp, type RenderAppOptions, type RenderedApp } from '@/tests/support/renderApp';
 import { buildSeatedGuests, getSeatedNames } from '@/tests/support/seatedGuests';
+import { enterText, pressControls } from '@/tests/support/userActions';
 
 const table = buildTable({ seatCount: 4 });
 const otherTable = buildTable({ label: '2', number: 2, seatCount: 1, y: 300 });
@@ -25,15 +24,15 @@ const seatingPlan = buildSeatingPlan({
 
 async function renderSheet(options: RenderAppOptions = {}): Promise<RenderedApp> {
   const app = await renderApp({ route: 'Plan', seatingPlan, ...options });
-  activatePlanItem(/^Table 1,/);
+  performAccessibilityAction(/^Table 1,/);
   return app;
 }
 
 it('saves every field', async () => {
   const { getSeatingPlan } = await renderSheet();
 
-  await fillField('Name or number', ' Head table ');
-  await fillField('Rotation', '37');
+  await enterText('Name or number', ' Head table ');
+  await enterText('Rotation', '37');
   await pressControls('Increase seats', 'Rectangle', /^Seats on one side/, /^Reserved/, 'Save');
 
   expect(getSeatingPlan().tables[table.id]).toMatchObject({
@@ -50,7 +49,7 @@ it('saves every field', async () => {
 it('rejects an empty label', async () => {
   const { getSeatingPlan } = await renderSheet();
 
-  await fillField('Name or number', ' ');
+  await enterText('Name or number', ' ');
   await pressControls('Save');
 
   expect(screen.getByText('Enter a name or a number.')).toBeVisible();
@@ -68,7 +67,7 @@ it('shrinks without a question when every guest has a seat', async () => {
 it('changes nothing when the overflow question is cancelled', async () => {
   const { getSeatingPlan } = await renderSheet();
 
-  await fillField('Seats', '1');
+  await enterText('Seats', '1');
   await pressControls('Save', 'Cancel');
 
   expect(getSeatedNames(getSeatingPlan(), table.id)).toEqual(['Ann', null, null, 'Bo']);
@@ -116,12 +115,18 @@ it('clears the table', async () => {
   expect(getSeatedNames(getSeatingPlan(), table.id)).toEqual([null, null, null, null]);
 });
 
-it('swaps guests with a smaller table after naming the overflow', async () => {
-  const { getSeatingPlan } = await renderSheet();
+it('names the overflow before a swap with a smaller table', async () => {
+  await renderSheet();
 
   await pressControls(/^Swap guests/, /^Table 2,/);
+
   expect(screen.getByText(/Bo Lind will go back to unseated/)).toBeVisible();
-  await pressControls('Unseat and swap');
+});
+
+it('swaps guests with a smaller table', async () => {
+  const { getSeatingPlan } = await renderSheet();
+
+  await pressControls(/^Swap guests/, /^Table 2,/, 'Unseat and swap');
 
   expect(getSeatedNames(getSeatingPlan(), table.id)).toEqual(['Cy', null, null, null]);
   expect(getSeatedNames(getSeatingPlan(), otherTable.id)).toEqual(['Ann']);
@@ -143,7 +148,7 @@ it('calls only worklets from its drag gestures', async () => {
 
 it('merges a remote edit to another field', async () => {
   const app = await renderSheet();
-  await fillField('Name or number', 'Family');
+  await enterText('Name or number', 'Family');
 
   await applyRemoteChange(app, updateTable(seatingPlan, table.id, { seatCount: 6 }));
   await pressControls('Save');
@@ -169,7 +174,7 @@ it('reports a remote deletion', async () => {
 });
 
 it('shows a viewer the close-up without edit controls', async () => {
-  await renderSheet({ event: { ownerId: 'owner', memberIds: ['owner', TEST_USER_ID] } });
+  await renderSheet({ event: VIEWER_EVENT });
 
   await pressControls('Seat 1, Ann Lind');
 

@@ -3,6 +3,7 @@ import { TextInput } from 'react-native';
 
 import { buildThreeTablePlan } from '@/tests/support/planFixtures';
 import { renderApp } from '@/tests/support/renderApp';
+import { enterText } from '@/tests/support/userActions';
 
 async function openSearchSheet() {
   const app = await renderApp({ route: 'Plan', seatingPlan: buildThreeTablePlan() });
@@ -42,7 +43,7 @@ it('never renders an input with the text from before a keystroke', async () => {
     return renderInput.call(this);
   });
 
-  fireEvent.changeText(screen.getByLabelText('Search guests'), 'A');
+  await enterText('Search guests', 'A');
 
   expect(new Set(renderedValues)).toEqual(new Set(['A']));
 });

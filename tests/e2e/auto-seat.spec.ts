@@ -10,7 +10,7 @@ import { expect, test } from './support/fixtures';
 import { getSeat, getTable, openDrawer, startDrawerDrag } from './support/plan';
 import { getButton, openSeededEvent } from './support/session';
 
-function buildOneTablePlan(guestCount: number) {
+function buildOnePartyPlan(guestCount: number) {
   return buildSeatingPlan({ tables: [buildTable()], guests: buildParty('Choir', guestCount) });
 }
 
@@ -27,7 +27,7 @@ test('seats every guest of the wedding on the server', async ({ page }) => {
 });
 
 test('discards a cancelled preview', async ({ page }) => {
-  await openSeededEvent(page, { seatingPlan: buildOneTablePlan(5) });
+  await openSeededEvent(page, { seatingPlan: buildOnePartyPlan(5) });
   await getButton(page, 'Auto-seat').tap();
   await expect(page.getByTestId('plan-canvas').getByText('5/8')).toBeVisible();
 
@@ -37,7 +37,7 @@ test('discards a cancelled preview', async ({ page }) => {
 });
 
 test('undoes an applied result in one step', async ({ page }) => {
-  await openSeededEvent(page, { seatingPlan: buildOneTablePlan(5) });
+  await openSeededEvent(page, { seatingPlan: buildOnePartyPlan(5) });
   await getButton(page, 'Auto-seat').tap();
   await getButton(page, 'Apply').tap();
 
@@ -47,7 +47,7 @@ test('undoes an applied result in one step', async ({ page }) => {
 });
 
 test('seats the remaining guests when tables are added during the preview', async ({ page }) => {
-  await openSeededEvent(page, { seatingPlan: buildOneTablePlan(12) });
+  await openSeededEvent(page, { seatingPlan: buildOnePartyPlan(12) });
   await getButton(page, 'Auto-seat').tap();
   await expect(page.getByText('4 guests don’t fit. Add a table?')).toBeVisible();
 

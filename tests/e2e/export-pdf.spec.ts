@@ -6,7 +6,7 @@ import { buildPrintDocument } from '@/lib/export/buildPrintDocument';
 import type { ExportSource } from '@/lib/export/exportSource';
 import { serializeDocument } from '@/lib/export/printDocument';
 import { EMPTY_SEATING_PLAN } from '@/lib/seating/emptySeatingPlan';
-import { buildExportSource, buildFullPlan, UNUSUAL_NAMES } from '@/tests/support/exportFixtures';
+import { buildExportSource, buildGridPlan, UNUSUAL_NAMES } from '@/tests/support/exportFixtures';
 import type { PdfFormat } from '@/types/export';
 
 import { printPdf, readPageTexts } from './support/pdf';
@@ -67,7 +67,7 @@ for (const format of PDF_FORMATS) {
     test('prints markup, 60-character and non-Latin names as typed', async ({ page }) => {
       const text = await printText(page, {
         format,
-        seatingPlan: buildFullPlan([{}], UNUSUAL_NAMES, 1),
+        seatingPlan: buildGridPlan([{}], UNUSUAL_NAMES, 1),
       });
 
       for (const part of EXTRACTABLE_NAME_PARTS)
@@ -75,7 +75,7 @@ for (const format of PDF_FORMATS) {
     });
 
     test('prints no blank page for 120 guests', async ({ page }) => {
-      const seatingPlan = buildFullPlan(
+      const seatingPlan = buildGridPlan(
         range(15).map(() => ({})),
         UNUSUAL_NAMES,
       );
@@ -124,7 +124,7 @@ test('listByTable splits no table across pages, even 30 seats of the longest nam
   page,
 }) => {
   const tables = [30, 8, 30, 12, 8, 20, 8].map((seatCount) => ({ seatCount }));
-  const seatingPlan = buildFullPlan(tables, [
+  const seatingPlan = buildGridPlan(tables, [
     { firstName: 'W'.repeat(60), lastName: `${'M'.repeat(59)}§` },
   ]);
 
@@ -147,7 +147,7 @@ test('listByGuest orders guests by last name under letter headings', async ({ pa
 });
 
 test('tableView prints a floor plan of 200 tables on the first page', async ({ page }) => {
-  const seatingPlan = buildFullPlan(
+  const seatingPlan = buildGridPlan(
     range(200).map(() => ({ seatCount: 10 })),
     SINGLE_NAME,
   );
@@ -158,7 +158,7 @@ test('tableView prints a floor plan of 200 tables on the first page', async ({ p
 });
 
 test('tableView uses a landscape page for a wide room', async ({ page }) => {
-  const seatingPlan = buildFullPlan([{}, { x: 2000 }], SINGLE_NAME);
+  const seatingPlan = buildGridPlan([{}, { x: 2000 }], SINGLE_NAME);
 
   expect(await readPageSize(await printSource(page, { format: 'tableView', seatingPlan }))).toEqual(
     [842, 595],
@@ -182,7 +182,7 @@ test('catering lists where each tagged guest sits', async ({ page }) => {
 });
 
 test('placeCards prints six cards a page, with the name on both faces', async ({ page }) => {
-  const seatingPlan = buildFullPlan([{}], SINGLE_NAME);
+  const seatingPlan = buildGridPlan([{}], SINGLE_NAME);
 
   const pageTexts = await printPageTexts(page, { format: 'placeCards', seatingPlan });
 

@@ -3,9 +3,10 @@ import { readServerPlan } from '@/tests/support/readServerPlan';
 import type { FloorObject } from '@/types/seatingPlan';
 
 import { expect, test } from './support/fixtures';
+import { getTextbox } from './support/guests';
 import { getTable } from './support/plan';
 import { getButton, openSeededEvent } from './support/session';
-import { dragWithoutFling, getField, openItemSheet, openRoomSheet } from './support/tables';
+import { dragWithoutFling, openItemSheet, openRoomSheet } from './support/tables';
 import { getCenter } from './support/touch';
 
 const danceFloor = buildFloorObject({ y: 400, width: 320, height: 320 });
@@ -33,7 +34,7 @@ test('renames, resizes and rotates a floor object', async ({ page }) => {
 
   const corner = await getCenter(sheet.getByTestId('resize-handle'));
   await dragWithoutFling(page, corner, { x: corner.x + 42, y: corner.y - 21 });
-  await getField(sheet, 'Name').fill('Ceilidh');
+  await getTextbox(sheet, 'Name').fill('Ceilidh');
   await getButton(sheet, 'Decrease rotation').tap();
   await getButton(sheet, 'Save').tap();
 

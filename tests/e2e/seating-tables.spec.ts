@@ -3,9 +3,10 @@ import { readServerPlan } from '@/tests/support/readServerPlan';
 import { buildSeatedGuests, getSeatedNames } from '@/tests/support/seatedGuests';
 
 import { expect, test } from './support/fixtures';
+import { getTextbox } from './support/guests';
 import { getTable } from './support/plan';
 import { getButton, openSeededEvent } from './support/session';
-import { dragWithoutFling, getField, openItemSheet } from './support/tables';
+import { dragWithoutFling, openItemSheet } from './support/tables';
 
 const table = buildTable({ seatCount: 6 });
 const initialNames = ['Ann', 'Bo', null, 'Cy', null, 'Di'];
@@ -25,9 +26,9 @@ test('adds 5 round tables of 8 seats labelled 1 to 5', async ({ page }) => {
 
   await getButton(page, 'Add many').tap();
   const sheet = page.getByRole('dialog', { name: 'Add tables' });
-  await getField(sheet, 'Tables').fill('5');
-  await getField(sheet, 'Seats per table').fill('8');
-  await getField(sheet, 'First table number').fill('1');
+  await getTextbox(sheet, 'Tables').fill('5');
+  await getTextbox(sheet, 'Seats per table').fill('8');
+  await getTextbox(sheet, 'First table number').fill('1');
   await sheet.getByRole('radio', { name: 'Round' }).tap();
   await getButton(sheet, 'Add 5 tables').tap();
 
@@ -102,7 +103,7 @@ test('shrinking fills free seats and asks only about the overflow', async ({ pag
   const { eventId } = await openSeededEvent(page, { seatingPlan });
   const sheet = await openItemSheet(page, 'Table 1');
 
-  await getField(sheet, 'Seats').fill('3');
+  await getTextbox(sheet, 'Seats').fill('3');
   await getButton(sheet, 'Save').tap();
   const dialog = page.getByRole('alertdialog', { name: 'Unseat 1 guest?' });
   await expect(dialog).toContainText('Di Lind will go back to unseated.');

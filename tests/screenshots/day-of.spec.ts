@@ -14,7 +14,7 @@ import { test } from '@/tests/e2e/support/fixtures';
 import { tapForDownload } from '@/tests/e2e/support/pdf';
 import { getButton, openSeededEvent } from '@/tests/e2e/support/session';
 import { createAccount } from '@/tests/support/accounts';
-import { buildFullPlan, UNUSUAL_NAMES } from '@/tests/support/exportFixtures';
+import { buildGridPlan, UNUSUAL_NAMES } from '@/tests/support/exportFixtures';
 
 import { captureState } from './captureState';
 
@@ -54,7 +54,7 @@ test('day-of mode', async ({ page }) => {
 
 test('day-of search for a viewer, with long names', async ({ page }) => {
   const [owner, viewer] = await Promise.all([createAccount(), createAccount()]);
-  const plan = buildFullPlan([{ label: 'The Wonderful Grandparents Row' }], UNUSUAL_NAMES);
+  const plan = buildGridPlan([{ label: 'The Wonderful Grandparents Row' }], UNUSUAL_NAMES);
   const seatingPlan = applyChange(
     plan,
     setCheckedIn(plan, Object.keys(plan.guests).slice(0, 2), true),

@@ -4,8 +4,9 @@ import { buildSamplePlan } from '@/dev/seed/buildSamplePlan';
 import { WEDDING } from '@/dev/seed/wedding';
 import { writeEvent } from '@/dev/seed/writeEvent';
 import { test } from '@/tests/e2e/support/fixtures';
+import { getTextbox } from '@/tests/e2e/support/guests';
 import { getButton, openEvent, openSeededEvent, signIn } from '@/tests/e2e/support/session';
-import { getField, openItemSheet, openRoomSheet } from '@/tests/e2e/support/tables';
+import { openItemSheet, openRoomSheet } from '@/tests/e2e/support/tables';
 import { createAccount } from '@/tests/support/accounts';
 import { buildGuest, buildSeatingPlan, buildTable } from '@/tests/support/builders';
 
@@ -51,10 +52,10 @@ test('Table Edit warnings', async ({ page }) => {
   await getButton(sheet, 'Delete table').tap();
   await captureState(page, 'tables-delete');
   await getButton(page, 'Cancel').tap();
-  await getField(sheet, 'Seats').fill('6');
-  await getField(sheet, 'Name or number').fill('');
+  await getTextbox(sheet, 'Seats').fill('6');
+  await getTextbox(sheet, 'Name or number').fill('');
   await captureState(page, 'tables-edit-warnings');
-  await getField(sheet, 'Name or number').fill('Top table');
+  await getTextbox(sheet, 'Name or number').fill('Top table');
   await getButton(sheet, 'Save').tap();
   await captureState(page, 'tables-overflow');
 });

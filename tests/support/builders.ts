@@ -18,6 +18,9 @@ import type {
 export const TEST_USER_ID = 'user-1';
 export const TEST_EVENT_ID = 'event-1';
 
+/** Event fields that make the test user a viewer. */
+export const VIEWER_EVENT = { ownerId: 'owner', memberIds: ['owner', TEST_USER_ID] };
+
 const METADATA = { updatedAt: 1000, updatedBy: TEST_USER_ID };
 
 let idCount = 0;

@@ -77,7 +77,7 @@ export function buildSmallPlan(): SeatingPlan {
 }
 
 /** Returns full tables on a grid. Guests cycle through `names`, and one in `tagInterval` is tagged. */
-export function buildFullPlan(
+export function buildGridPlan(
   tableOverrides: Partial<Table>[],
   names: GuestName[],
   tagInterval = 4,

@@ -27,10 +27,6 @@ export async function openItemSheet(page: Page, name: string): Promise<Locator> 
   return sheet;
 }
 
-export function getField(sheet: Locator, name: string): Locator {
-  return sheet.getByRole('textbox', { name, exact: true });
-}
-
 export async function openRoomSheet(page: Page): Promise<void> {
   await getButton(page, 'More').tap();
   await getButton(page, /^Add to the room/).tap();

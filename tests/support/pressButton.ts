@@ -1,9 +1,0 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-
-/** Waits for the button called `name`, presses it and lets its promises settle. */
-export async function pressButton(name: string | RegExp): Promise<void> {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => {
-    fireEvent.press(button);
-  });
-}
