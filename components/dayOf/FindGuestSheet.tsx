@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -23,6 +23,8 @@ import { ArrivalRow } from './ArrivalRow';
 interface FindGuestSheetProps {
   eventId: string;
   search: GuestSearch;
+  showsAbsentOnly: boolean;
+  onFilterChange: (showsAbsentOnly: boolean) => void;
   onSelect: (guestId: string) => void;
   onAddWalkIn: () => void;
   onClose: () => void;
@@ -31,6 +33,8 @@ interface FindGuestSheetProps {
 export function FindGuestSheet({
   eventId,
   search: { query, setQuery, matches },
+  showsAbsentOnly,
+  onFilterChange,
   onSelect,
   onAddWalkIn,
   onClose,
@@ -39,7 +43,7 @@ export function FindGuestSheet({
   const { canEdit } = useEvent(eventId);
   const seatingPlan = useSeatingPlan(eventId);
   const { submitChange, getSeatingPlan } = usePlanEditor(eventId);
-  const [showsAbsentOnly, setShowsAbsentOnly] = useState(false);
+
   const hasQuery = query.trim() !== '';
   const guests = showsAbsentOnly && !hasQuery ? matches.filter(isAbsent) : matches;
   const partyMembers = canEdit && hasQuery ? getAbsentPartyMembers(matches) : [];
@@ -93,7 +97,7 @@ export function FindGuestSheet({
             <SwitchRow
               title="Only those still to arrive"
               value={showsAbsentOnly}
-              onChange={setShowsAbsentOnly}
+              onChange={onFilterChange}
               style={styles.filter}
             />
           ) : (

@@ -25,6 +25,7 @@ export function GuestFinder({ eventId, onShowGuest, onClose }: GuestFinderProps)
   const { canEdit } = useEvent(eventId);
   const seatingPlan = useSeatingPlan(eventId);
   const search = useGuestSearch(seatingPlan);
+  const [showsAbsentOnly, setShowsAbsentOnly] = useState(false);
   const [step, setStep] = useState<FinderStep>({ name: 'search' });
   const guest = seatingPlan.guests[step.guestId ?? ''];
   const showSearch = (): void => setStep({ name: 'search' });
@@ -67,6 +68,8 @@ export function GuestFinder({ eventId, onShowGuest, onClose }: GuestFinderProps)
     <FindGuestSheet
       eventId={eventId}
       search={search}
+      showsAbsentOnly={showsAbsentOnly}
+      onFilterChange={setShowsAbsentOnly}
       onSelect={showGuestCard}
       onAddWalkIn={() => setStep({ name: 'walkIn' })}
       onClose={onClose}

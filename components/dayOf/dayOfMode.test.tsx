@@ -75,6 +75,17 @@ describe('DayOfSearch', () => {
     expect(screen.queryByText('Ann Lind')).toBeNull();
   });
 
+  it('keeps the filter after a guest’s card is closed', async () => {
+    await renderDayOfMode();
+    await searchForGuest('');
+    await pressControl('switch', 'Only those still to arrive');
+
+    await pressButton(/^Ann Lind/);
+    await pressButton('Close');
+
+    expect(screen.getByRole('switch', { name: 'Only those still to arrive' })).toBeChecked();
+  });
+
   it('refuses a walk-in without a first name', async () => {
     await renderDayOfMode();
 

@@ -7,8 +7,8 @@ import { Chip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import type { Tone } from '@/constants/theme';
-import { formatShortGuestName, formatTableName } from '@/lib/seating/names';
-import { formatList } from '@/lib/text/formatText';
+import { formatTableName } from '@/lib/seating/names';
+import { formatSeatedNames } from '@/lib/tables/tableMessages';
 import type { Guest, Table } from '@/types/seatingPlan';
 
 interface TableOptionRowProps {
@@ -60,7 +60,7 @@ export function TableOptionRow({
           {table.isReserved && <Badge label="Reserved" tone="info" />}
         </View>
         <AppText variant="caption" color="textSecondary" numberOfLines={1}>
-          {formatList(seatedGuests.map(formatShortGuestName), 2) || 'Nobody here yet'}
+          {formatSeatedNames(seatedGuests)}
         </AppText>
         {warning ? (
           <View style={styles.warning}>

@@ -9,10 +9,9 @@ import { SearchField } from '@/components/ui/SearchField';
 import { Sheet } from '@/components/ui/Sheet';
 import { GUTTER } from '@/constants/theme';
 import { searchTables } from '@/lib/guests/searchGuests';
-import { formatShortGuestName, formatTableName } from '@/lib/seating/names';
+import { formatTableName } from '@/lib/seating/names';
 import { getSeatOccupants } from '@/lib/seating/queries';
-import { formatOccupancy } from '@/lib/tables/tableMessages';
-import { formatList } from '@/lib/text/formatText';
+import { formatOccupancy, formatSeatedNames } from '@/lib/tables/tableMessages';
 import type { SeatingPlan, Table } from '@/types/seatingPlan';
 
 interface TableListSheetProps {
@@ -42,7 +41,7 @@ export function TableListSheet({
     return (
       <ListRow
         title={formatTableName(table)}
-        subtitle={formatList(guests.map(formatShortGuestName), 2) || 'Nobody here yet'}
+        subtitle={formatSeatedNames(guests)}
         aria-label={`${formatTableName(table)}, ${formatOccupancy(occupants)}`}
         trailing={<Badge label={`${guests.length}/${table.seatCount}`} />}
         onPress={() => {

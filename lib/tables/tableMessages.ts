@@ -1,4 +1,4 @@
-import { formatGuestName } from '@/lib/seating/names';
+import { formatGuestName, formatShortGuestName } from '@/lib/seating/names';
 import { formatCount, formatList } from '@/lib/text/formatText';
 import type { Guest } from '@/types/seatingPlan';
 
@@ -12,4 +12,9 @@ export function formatOccupancy(occupants: readonly (Guest | null)[]): string {
 export function formatOverflowMessage(overflowGuests: readonly Guest[]): string {
   const names = formatList(overflowGuests.map(formatGuestName), overflowGuests.length);
   return `${names} will go back to unseated.`;
+}
+
+/** Returns the short names of the first `seatedGuests`, or says that there are none. */
+export function formatSeatedNames(seatedGuests: readonly Guest[]): string {
+  return formatList(seatedGuests.map(formatShortGuestName), 2) || 'Nobody here yet';
 }
