@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { PlanThumbnail } from '@/components/drawing/PlanThumbnail';
 import { MemberRoleBadge } from '@/components/sharing/MemberRoleBadge';
-import { PlanThumbnail } from '@/components/tables/PlanThumbnail';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';

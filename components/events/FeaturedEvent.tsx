@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { PlanThumbnail } from '@/components/drawing/PlanThumbnail';
 import { ICON_BY_ROLE } from '@/components/sharing/MemberRoleBadge';
-import { PlanThumbnail } from '@/components/tables/PlanThumbnail';
 import { BrandBadge, BrandCard, BrandDetail, BrandText } from '@/components/ui/BrandCard';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { BRAND_COLORS } from '@/constants/brand';

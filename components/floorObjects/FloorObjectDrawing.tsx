@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 
-import { DrawingCaption, ICON_PLACEHOLDER } from '@/components/tables/DrawingCaption';
-import { type DetailLevel, DrawingFrame } from '@/components/tables/DrawingFrame';
+import { DrawingCaption, ICON_PLACEHOLDER } from '@/components/drawing/DrawingCaption';
+import { type DetailLevel, DrawingFrame } from '@/components/drawing/DrawingFrame';
 import { Icon } from '@/components/ui/Icon';
 import { useTheme } from '@/hooks/useTheme';
 import {

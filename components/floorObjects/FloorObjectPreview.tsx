@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 
-import { PlanThumbnail } from '@/components/tables/PlanThumbnail';
-import { PreviewPanel } from '@/components/tables/PreviewPanel';
-import { ScaledOrigin } from '@/components/tables/ScaledOrigin';
+import { PlanThumbnail } from '@/components/drawing/PlanThumbnail';
+import { PreviewPanel } from '@/components/drawing/PreviewPanel';
+import { ScaledOrigin } from '@/components/drawing/ScaledOrigin';
 import { usePreviewSize } from '@/hooks/tables/usePreviewSize';
 import { getFloorObjectBounds, getTableBounds } from '@/lib/geometry/planBounds';
 import {

@@ -4,7 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { getBoxStyle } from '@/components/tables/DrawingFrame';
+import { getBoxStyle } from '@/components/drawing/DrawingFrame';
 import { Icon } from '@/components/ui/Icon';
 import { MIN_TOUCH_TARGET, RADIUS } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';

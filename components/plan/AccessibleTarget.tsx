@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { getBoxStyle } from '@/components/tables/DrawingFrame';
+import { getBoxStyle } from '@/components/drawing/DrawingFrame';
 import type { Box } from '@/lib/geometry/primitives';
 
 import { buildAccessibilityActions, type SecondaryAction } from './accessibilityActions';

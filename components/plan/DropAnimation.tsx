@@ -8,7 +8,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import type { DetailLevel } from '@/components/tables/DrawingFrame';
+import type { DetailLevel } from '@/components/drawing/DrawingFrame';
 import type { CompletedDrop } from '@/hooks/plan/useGuestMoves';
 import { getSeatCenter } from '@/lib/canvas/scene';
 import { ORIGIN, type Point } from '@/lib/geometry/primitives';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { DetailLevel } from '@/components/tables/DrawingFrame';
+import type { DetailLevel } from '@/components/drawing/DrawingFrame';
 import { useTheme } from '@/hooks/useTheme';
 import type { DropPreview } from '@/lib/canvas/dropPreview';
 import { getSeatCenter } from '@/lib/canvas/scene';

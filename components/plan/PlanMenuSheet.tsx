@@ -5,10 +5,10 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { type MenuItem, MenuSheet } from '@/components/ui/MenuSheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import type { PlanState } from '@/hooks/plan/usePlanState';
+import { useRenumberTables } from '@/hooks/tables/useRenumberTables';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useEvent } from '@/hooks/useEvent';
 import { useEventPreferences } from '@/hooks/useEventPreferences';
-import { useRenumberTables } from '@/hooks/useRenumberTables';
 
 interface PlanMenuSheetProps {
   state: PlanState;

@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { getBoxStyle } from '@/components/drawing/DrawingFrame';
 import { FloorObjectDrawing } from '@/components/floorObjects/FloorObjectDrawing';
-import { getBoxStyle } from '@/components/tables/DrawingFrame';
 import type { RenderWindow } from '@/lib/canvas/renderWindow';
 import { buildTableView, type GuestEmphasis } from '@/lib/canvas/tableView';
 import { getFloorObjectBounds, getTableBounds } from '@/lib/geometry/planBounds';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type DetailLevel, getBoxStyle } from '@/components/tables/DrawingFrame';
-import { DrawingText } from '@/components/tables/DrawingText';
+import { type DetailLevel, getBoxStyle } from '@/components/drawing/DrawingFrame';
+import { DrawingText } from '@/components/drawing/DrawingText';
 import { useTheme } from '@/hooks/useTheme';
 import { buildCenteredBox, type Point } from '@/lib/geometry/primitives';
 import { SEAT_RADIUS, SEAT_SIZE } from '@/lib/geometry/tableLayout';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getBoxStyle } from '@/components/tables/DrawingFrame';
+import { getBoxStyle } from '@/components/drawing/DrawingFrame';
 import {
   buildCenteredBox,
   expandBox,

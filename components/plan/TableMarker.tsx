@@ -2,7 +2,7 @@ import { clamp } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DrawingText } from '@/components/tables/DrawingText';
+import { DrawingText } from '@/components/drawing/DrawingText';
 import { RADIUS } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 

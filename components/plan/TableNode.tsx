@@ -2,7 +2,7 @@ import { compact } from 'es-toolkit';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type DetailLevel, getBoxStyle } from '@/components/tables/DrawingFrame';
+import { type DetailLevel, getBoxStyle } from '@/components/drawing/DrawingFrame';
 import { TableDrawing } from '@/components/tables/TableDrawing';
 import { useTheme } from '@/hooks/useTheme';
 import type { CanvasTarget } from '@/lib/canvas/hitTesting';

@@ -2,13 +2,13 @@ import { range } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { PlanThumbnail } from '@/components/drawing/PlanThumbnail';
+import { PreviewPanel } from '@/components/drawing/PreviewPanel';
+import { ScaledOrigin } from '@/components/drawing/ScaledOrigin';
 import { usePreviewSize } from '@/hooks/tables/usePreviewSize';
 import { fitTableWithoutNames } from '@/lib/geometry/closeUpLayout';
 import type { RecordFields, SeatingPlan } from '@/types/seatingPlan';
 
-import { PlanThumbnail } from './PlanThumbnail';
-import { PreviewPanel } from './PreviewPanel';
-import { ScaledOrigin } from './ScaledOrigin';
 import { TableDrawing } from './TableDrawing';
 
 interface AddTablesPreviewProps {

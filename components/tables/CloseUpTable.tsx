@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
+import { getBoxStyle } from '@/components/drawing/DrawingFrame';
+import { ScaledOrigin } from '@/components/drawing/ScaledOrigin';
 import { RADIUS } from '@/constants/theme';
 import { useSeatDrag } from '@/hooks/tables/useSeatDrag';
 import { useTheme } from '@/hooks/useTheme';
@@ -11,8 +13,6 @@ import { getTableLayout } from '@/lib/geometry/tableLayout';
 import { STRAIGHT_SEAT_PITCH } from '@/lib/geometry/tableShapes';
 import { formatGuestName, formatSeatName } from '@/lib/seating/names';
 
-import { getBoxStyle } from './DrawingFrame';
-import { ScaledOrigin } from './ScaledOrigin';
 import { SeatDragOverlay } from './SeatDragOverlay';
 import { TableDrawing, type TableDrawingProps } from './TableDrawing';
 

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
+import { getBoxStyle } from '@/components/drawing/DrawingFrame';
+import { DrawingText } from '@/components/drawing/DrawingText';
 import { RADIUS } from '@/constants/theme';
 import type { SeatDrag } from '@/hooks/tables/useSeatDrag';
 import { useTheme } from '@/hooks/useTheme';
@@ -9,9 +11,6 @@ import { buildCenteredBox, expandBox, ORIGIN, type Point } from '@/lib/geometry/
 import { SEAT_SIZE } from '@/lib/geometry/tableLayout';
 import { formatInitials } from '@/lib/seating/names';
 import type { Guest } from '@/types/seatingPlan';
-
-import { getBoxStyle } from './DrawingFrame';
-import { DrawingText } from './DrawingText';
 
 interface SeatDragOverlayProps extends Pick<SeatDrag, 'chipCenter' | 'targetSeatIndex'> {
   guest: Guest;

@@ -2,13 +2,12 @@ import { groupBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { Path, type PathProps } from 'react-native-svg';
 
+import type { DetailLevel } from '@/components/drawing/DrawingFrame';
 import type { ThemeColors } from '@/constants/theme';
 import { type Point, rotatePoint, translatePoint } from '@/lib/geometry/primitives';
 import { buildCirclesPath, buildPolylinePath } from '@/lib/geometry/svgPaths';
 import { SEAT_DOT_RADIUS, SEAT_RADIUS } from '@/lib/geometry/tableLayout';
 import type { Guest, Tag } from '@/types/seatingPlan';
-
-import type { DetailLevel } from './DrawingFrame';
 
 export interface DrawnSeat extends Point {
   guest: Guest | null;

@@ -2,6 +2,8 @@ import { clamp } from 'es-toolkit';
 import { Fragment, type ReactElement } from 'react';
 import type { TextStyle } from 'react-native';
 
+import { getBoxStyle } from '@/components/drawing/DrawingFrame';
+import { DrawingText } from '@/components/drawing/DrawingText';
 import type { ThemeColors } from '@/constants/theme';
 import { CAPTION_LINE_HEIGHT } from '@/lib/geometry/caption';
 import type { NameLabel } from '@/lib/geometry/nameLabels';
@@ -11,8 +13,6 @@ import { estimateTextWidth } from '@/lib/geometry/textWidth';
 import { formatInitials, formatShortGuestName } from '@/lib/seating/names';
 import type { Guest } from '@/types/seatingPlan';
 
-import { getBoxStyle } from './DrawingFrame';
-import { DrawingText } from './DrawingText';
 import type { DrawnSeat } from './SeatShapes';
 
 interface SeatTextsProps {

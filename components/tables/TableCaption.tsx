@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
 
+import { DrawingCaption, ICON_PLACEHOLDER } from '@/components/drawing/DrawingCaption';
+import type { DetailLevel } from '@/components/drawing/DrawingFrame';
+import { DrawingText } from '@/components/drawing/DrawingText';
 import { Icon } from '@/components/ui/Icon';
 import type { ThemeColors } from '@/constants/theme';
 import { type CaptionFontSizes, fitCaption } from '@/lib/geometry/caption';
 import type { Outline } from '@/lib/geometry/primitives';
 import { parseTableNumber } from '@/lib/tables/tableNumbers';
 import type { Table } from '@/types/seatingPlan';
-
-import { DrawingCaption, ICON_PLACEHOLDER } from './DrawingCaption';
-import type { DetailLevel } from './DrawingFrame';
-import { DrawingText } from './DrawingText';
 
 interface TableCaptionProps {
   table: Pick<Table, 'label' | 'seatCount' | 'isReserved'>;

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
+import { PreviewPanel } from '@/components/drawing/PreviewPanel';
 import { Button } from '@/components/ui/Button';
 import { MIN_TOUCH_TARGET } from '@/constants/theme';
 import { usePreviewSize } from '@/hooks/tables/usePreviewSize';
@@ -13,7 +14,6 @@ import type { Guest, SeatingPlan, Table } from '@/types/seatingPlan';
 
 import { CloseUpTable } from './CloseUpTable';
 import { SelectedGuestBar, ShiftBar } from './CloseUpToolbar';
-import { PreviewPanel } from './PreviewPanel';
 
 export interface CloseUpActions {
   moveGuest: (guestId: string, seatIndex: number) => void;

@@ -1,10 +1,10 @@
 import { render, screen } from '@testing-library/react-native';
 import Svg, { Path } from 'react-native-svg';
 
+import { MAX_SVG_HALF_PERIMETER } from '@/components/drawing/DrawingFrame';
 import { buildGuest, buildTable } from '@/tests/support/builders';
 import { TABLE_VARIANTS } from '@/tests/support/tableGeometries';
 
-import { MAX_SVG_HALF_PERIMETER } from './DrawingFrame';
 import { TableDrawing, type TableDrawingProps } from './TableDrawing';
 
 function renderDrawing(props: Partial<TableDrawingProps>): void {

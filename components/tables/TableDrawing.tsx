@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 import { shallowEqual } from 'react-redux';
 
+import { type DetailLevel, DrawingFrame } from '@/components/drawing/DrawingFrame';
 import { useTheme } from '@/hooks/useTheme';
 import { getNameLabels } from '@/lib/geometry/nameLabels';
 import { expandBox, getDistance } from '@/lib/geometry/primitives';
@@ -9,7 +10,6 @@ import { buildPolylinePath, buildTablePath } from '@/lib/geometry/svgPaths';
 import { getTableLayout, type TableGeometry } from '@/lib/geometry/tableLayout';
 import type { Guest, Table, Tag } from '@/types/seatingPlan';
 
-import { type DetailLevel, DrawingFrame } from './DrawingFrame';
 import { type DrawnSeat, SEAT_DECORATION_MARGIN, SeatShapes } from './SeatShapes';
 import { SeatTexts } from './SeatTexts';
 import { TableCaption } from './TableCaption';

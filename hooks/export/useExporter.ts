@@ -3,8 +3,6 @@ import { useState } from 'react';
 
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useEvent } from '@/hooks/useEvent';
-import { useExportOptions } from '@/hooks/useExportOptions';
-import { useExportSnapshot } from '@/hooks/useExportSnapshot';
 import { useSeatingPlan } from '@/hooks/useSeatingPlan';
 import { useServices } from '@/hooks/useServices';
 import { useToast } from '@/hooks/useToast';
@@ -18,6 +16,8 @@ import { getDefaultPaperSize } from '@/lib/export/printDocument';
 import type { EventDetails } from '@/types/event';
 import type { ExportFormat, ExportOptions, PdfFormat } from '@/types/export';
 
+import { useExportOptions } from './useExportOptions';
+import { useExportSnapshot } from './useExportSnapshot';
 import type { LastExport } from './useLastExport';
 
 interface Exporter {

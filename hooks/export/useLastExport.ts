@@ -1,7 +1,8 @@
 import { useMemo } from 'react';
 
-import { useExportSnapshot } from '@/hooks/useExportSnapshot';
 import { type ExportedPlan, parseExportedPlan } from '@/lib/dayOf/exportedPlan';
+
+import { useExportSnapshot } from './useExportSnapshot';
 
 export interface LastExport {
   exportedAt: number;

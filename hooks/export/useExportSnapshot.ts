@@ -1,10 +1,9 @@
 import { useCallback } from 'react';
 
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectLatestExport } from '@/store/selectors/plans';
 import { recordExport } from '@/store/thunks/recordExport';
 import type { ExportSnapshot } from '@/types/event';
-
-import { useAppDispatch, useAppSelector } from './useStore';
 
 export interface ExportSnapshotAccess {
   /** The newest export by any member, or null before the first. */

@@ -1,9 +1,8 @@
 import { useCallback } from 'react';
 
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { exportOptionsUpdated } from '@/store/slices/preferences';
 import type { ExportOptions } from '@/types/export';
-
-import { useAppDispatch, useAppSelector } from './useStore';
 
 interface StoredExportOptions {
   /** Holds only the choices that the user has made. */

@@ -1,9 +1,8 @@
+import { usePlanEditor } from '@/hooks/usePlanEditor';
+import { useToast } from '@/hooks/useToast';
+import { useUndoableChange } from '@/hooks/useUndoableChange';
 import { renumberTables } from '@/lib/tables/tableEdits';
 import { formatCount } from '@/lib/text/formatText';
-
-import { usePlanEditor } from './usePlanEditor';
-import { useToast } from './useToast';
-import { useUndoableChange } from './useUndoableChange';
 
 /** Returns a function that renumbers the tables in reading order and reports the result. */
 export function useRenumberTables(eventId: string): () => void {
