@@ -100,6 +100,14 @@ describe('warnings', () => {
     ]);
   });
 
+  it('shortens a 30,000-character cell of prose instead of splitting it into names', () => {
+    const { entries } = previewCsv(`Name\n"${'Ana y '.repeat(5000)}Luis, Eva"`);
+
+    expect(entries).toMatchObject([
+      { warnings: [expect.stringContaining('First name shortened')] },
+    ]);
+  });
+
   it('lists the columns, title rows and honorifics that are not imported', () => {
     expect(previewCsv('Harbor Gala\nName,Email\nDr. Ann Lind,ann@example.com').omissions).toEqual([
       'Skipped columns: Email',

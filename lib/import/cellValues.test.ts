@@ -27,6 +27,17 @@ describe('parseTags', () => {
 });
 
 describe('parseRsvp', () => {
+  it.each(['Attending, can’t eat nuts', 'Accepts (sorry for the late reply)'])(
+    'reports %j as unclear, not as declined',
+    (cell) => {
+      expect(parseRsvp(cell)).toBeNull();
+    },
+  );
+
+  it('reads a regret after a wish to attend as declined', () => {
+    expect(parseRsvp('Would love to be there, but sadly can’t')).toBe('declined');
+  });
+
   it.each(['keine Zusage', 'aucune confirmation'])(
     'reads the negated acceptance %j as pending',
     (cell) => {

@@ -8,6 +8,7 @@ import { VALUE_TERMS } from './vocabulary/values';
 
 /** A separator outside parentheses. Google Contacts separates labels with ":::". */
 const TAG_SEPARATOR = /(?:[,;|\n]| ::: | \/ )(?![^(]*\))/;
+const CLAUSE_SEPARATOR = /[,;.!(]| [-–] /;
 const GOOGLE_SYSTEM_LABEL = /^(my ?contacts|starred( in android)?|imported on .*)$/i;
 
 /** Returns `text` without an ending such as "(optional)" or "+1". */
@@ -40,7 +41,7 @@ export function parseCount(cell: string): number | null {
   return digits === undefined ? null : Number(digits);
 }
 
-/** Returns null for an answer that the vocabulary does not cover. */
+/** Returns null for an answer that is ambiguous or outside the vocabulary. */
 export function parseRsvp(cell: string): RsvpStatus | null {
   const key = buildTermKey(cell);
   const { yes, no, placeholder, negatedNoun, pending, attendingWithNegation, declined, attending } =
@@ -52,7 +53,11 @@ export function parseRsvp(cell: string): RsvpStatus | null {
   if ((startsWithWord && yes.isPrefixOf(key)) || attendingWithNegation.occursIn(key))
     return 'attending';
   if (pending.occursIn(key)) return 'pending';
-  if ((startsWithWord && no.isPrefixOf(key)) || declined.occursIn(key)) return 'declined';
+  if ((startsWithWord && no.isPrefixOf(key)) || declined.occursIn(key)) {
+    // In "Attending, can't eat nuts" the negation need not refer to attendance.
+    const [firstClause = ''] = cell.split(CLAUSE_SEPARATOR);
+    return attending.equals(buildTermKey(firstClause)) ? null : 'declined';
+  }
   return attending.occursIn(key) ? 'attending' : null;
 }
 

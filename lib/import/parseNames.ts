@@ -26,6 +26,9 @@ const REMARK = / ?\(([^()]*)\)| <([^<>]*)>| [-–—] (.*)$/g;
 const LINE_BETWEEN_FULL_NAMES = /( \S+) *\n(?=\S+ \S)/g;
 const FIRST_NAME_FORMAT: NameFormat = { order: 'firstOnly', hasTwoLastNames: false };
 
+/** A longer cell is prose, and splitting it takes quadratic time. */
+const MAX_SPLIT_CELL_LENGTH = 1000;
+
 /** Returns whether `text` is only words of one name, which needs none of the splitting below. */
 function isPlainName(text: string): boolean {
   return (
@@ -72,7 +75,7 @@ function splitAtConjunctions(text: string, format: NameFormat): string[] {
 
 /** Returns whether `text` reads as "Lind, Ann" or "Lind, Ann & Bo" rather than as a list. */
 export function isReversedName(text: string): boolean {
-  if (!text.includes(',')) return false;
+  if (!text.includes(',') || text.length > MAX_SPLIT_CELL_LENGTH) return false;
   const [firstPerson = '', ...otherPeople] = splitAtConjunctions(text, FIRST_NAME_FORMAT);
   return (
     splitAtCommas(firstPerson).length === 2 &&
@@ -175,6 +178,9 @@ function extractAnnotations(cell: string): NameCell & { text: string } {
 
 export function parseNameCell(cell: string, format: NameFormat): NameCell {
   if (cell === '') return { people: [], remarks: [] };
+  if (cell.length > MAX_SPLIT_CELL_LENGTH) {
+    return { people: [{ ...UNNAMED_PERSON, firstName: collapseWhitespace(cell) }], remarks: [] };
+  }
   if (isPlainName(cell)) return { people: [splitName(cell, format)], remarks: [] };
   const { text, people: plusOnes, remarks } = extractAnnotations(cell);
   const isReversed =
