@@ -18,9 +18,10 @@ import { readServerPlan } from '@/tests/support/readServerPlan';
 
 import { createEvent, openTab, setFakeSetting, signUp, submitGuestName } from './support/account';
 import { expect, test } from './support/fixtures';
-import { getTextbox, openGuestsTab } from './support/guests';
+import { openGuestsTab } from './support/guests';
 import { chooseCsvFile } from './support/import';
-import { getButton, openSeededEvent, signIn } from './support/session';
+import { getButton, getTextbox } from './support/locators';
+import { openSeededEvent, signIn } from './support/session';
 
 /** Opens the Guests tab of a free account's event, and returns the event's id. */
 async function openFreeEvent(page: Page, guestCount: number): Promise<string> {

@@ -7,8 +7,9 @@ import { buildKeepApartPlan } from '@/tests/support/constraintPlan';
 import { readServerPlan } from '@/tests/support/readServerPlan';
 
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 import { getSeat, getTable, openDrawer, startDrawerDrag } from './support/plan';
-import { getButton, openSeededEvent } from './support/session';
+import { openSeededEvent } from './support/session';
 
 function buildOnePartyPlan(guestCount: number) {
   return buildSeatingPlan({ tables: [buildTable()], guests: buildParty('Choir', guestCount) });

@@ -13,8 +13,9 @@ import {
   toggleDayOfMode,
 } from './support/dayOf';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 import { tapForDownload, tapForPdf } from './support/pdf';
-import { getButton, openSeededEvent } from './support/session';
+import { openSeededEvent } from './support/session';
 
 /** Opens day-of mode for the owner and another member, after the owner's first export. */
 async function openExportedEvent(

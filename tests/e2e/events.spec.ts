@@ -19,9 +19,9 @@ import {
   submitGuestName,
 } from './support/account';
 import { expect, test } from './support/fixtures';
-import { getTextbox } from './support/guests';
+import { getButton, getTextbox } from './support/locators';
 import { dragFromDrawer, getSeat, getTable, openDrawer, zoomToTable } from './support/plan';
-import { getButton, openEvent, signIn } from './support/session';
+import { openEvent, signIn } from './support/session';
 
 function buildNamedPlan(label: string, firstName: string): SeatingPlan {
   return buildSeatingPlan({

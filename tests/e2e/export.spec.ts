@@ -6,9 +6,10 @@ import { buildSmallPlan } from '@/tests/support/exportFixtures';
 
 import { getChangedTables, moveGuestBySearch, toggleDayOfMode } from './support/dayOf';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 import { tapForDownload, tapForPdf } from './support/pdf';
 import { getSeat, zoomToTable } from './support/plan';
-import { getButton, openEvent, openSeededEvent, signIn } from './support/session';
+import { openEvent, openSeededEvent, signIn } from './support/session';
 import { getCenter, startTouch } from './support/touch';
 
 test('a list export shows guests by table in seat order with tags, and clears the markers', async ({

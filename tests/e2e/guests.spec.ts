@@ -8,9 +8,11 @@ import { buildGuest, buildSeatingPlan } from '@/tests/support/builders';
 import { GUEST_LIST_PLAN } from '@/tests/support/guestListPlan';
 import { readServerPlan } from '@/tests/support/readServerPlan';
 
+import { openTab } from './support/account';
 import { expect, test } from './support/fixtures';
-import { getCheckbox, getTextbox, openGuestsTab } from './support/guests';
-import { getButton, openSeededEvent } from './support/session';
+import { openGuestsTab } from './support/guests';
+import { getButton, getCheckbox, getTextbox } from './support/locators';
+import { openSeededEvent } from './support/session';
 import { longPress } from './support/touch';
 
 function getGuestRows(page: Page): Locator {
@@ -100,7 +102,7 @@ test('the switcher shows only the guests of the chosen event', async ({ page }) 
   await writeEvent({ owner, name: 'Harbor Gala', seatingPlan: buildSeatingPlan({ guests }) });
   await openSeededEvent(page, { owner, seatingPlan: GUEST_LIST_PLAN });
   await getButton(page, 'Back').tap();
-  await page.getByRole('tab', { name: 'Guests' }).tap();
+  await openTab(page, 'Guests');
 
   await getButton(page, /Spring Dinner, switch event/).tap();
   await page.getByRole('radio', { name: 'Harbor Gala' }).tap();

@@ -6,7 +6,8 @@ import { readServerPlan } from '@/tests/support/readServerPlan';
 
 import { expect, test } from './support/fixtures';
 import { chooseCsvFile, openImport, setContactsAccess } from './support/import';
-import { getButton, openSeededEvent } from './support/session';
+import { getButton } from './support/locators';
+import { openSeededEvent } from './support/session';
 
 let eventId: string;
 

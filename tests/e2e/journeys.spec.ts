@@ -6,11 +6,11 @@ import { WEDDING } from '@/dev/seed/wedding';
 import { formatGuestName } from '@/lib/seating/names';
 
 import { expect, test } from './support/fixtures';
-import { getCheckbox } from './support/guests';
 import { chooseCsvFile } from './support/import';
+import { getButton, getCheckbox } from './support/locators';
 import { tapForPdf } from './support/pdf';
 import { dragFromDrawer, getTable, openDrawer } from './support/plan';
-import { getButton, openSeededEvent } from './support/session';
+import { openSeededEvent } from './support/session';
 import { openItemSheet } from './support/tables';
 import { dragTo } from './support/touch';
 

@@ -6,8 +6,9 @@ import { readServerPlan } from '@/tests/support/readServerPlan';
 
 import { createEvent } from './support/account';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 import { dragFromDrawer, getDrawerRow, getSeat, getTable, openDrawer } from './support/plan';
-import { getButton, openEvent, openSeededEvent, signIn } from './support/session';
+import { openEvent, openSeededEvent, signIn } from './support/session';
 
 const seatingPlan = buildSeatingPlan({
   tables: [buildTable({ id: 'table-1' })],

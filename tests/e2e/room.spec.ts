@@ -3,9 +3,9 @@ import { readServerPlan } from '@/tests/support/readServerPlan';
 import type { FloorObject } from '@/types/seatingPlan';
 
 import { expect, test } from './support/fixtures';
-import { getTextbox } from './support/guests';
+import { getButton, getTextbox } from './support/locators';
 import { getTable } from './support/plan';
-import { getButton, openSeededEvent } from './support/session';
+import { openSeededEvent } from './support/session';
 import { dragWithoutFling, openItemSheet, openRoomSheet } from './support/tables';
 import { getCenter } from './support/touch';
 

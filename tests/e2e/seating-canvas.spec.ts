@@ -2,8 +2,9 @@ import { buildThreeTablePlan } from '@/tests/support/planFixtures';
 import { readServerPlan } from '@/tests/support/readServerPlan';
 
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 import { getSeat, getTable } from './support/plan';
-import { getButton, openSeededEvent } from './support/session';
+import { openSeededEvent } from './support/session';
 import { doubleTap, dragTo, getCenter, pinch, startTouch } from './support/touch';
 
 /** Between the four items of the fitted plan. */

@@ -3,9 +3,9 @@ import { readServerPlan } from '@/tests/support/readServerPlan';
 import { buildSeatedGuests, getSeatedNames } from '@/tests/support/seatedGuests';
 
 import { expect, test } from './support/fixtures';
-import { getTextbox } from './support/guests';
+import { getButton, getTextbox } from './support/locators';
 import { getTable } from './support/plan';
-import { getButton, openSeededEvent } from './support/session';
+import { openSeededEvent } from './support/session';
 import { dragWithoutFling, openItemSheet } from './support/tables';
 
 const table = buildTable({ seatCount: 6 });

@@ -2,6 +2,7 @@ import { buildOneTablePlan, buildThreeTablePlan } from '@/tests/support/planFixt
 import { readServerPlan } from '@/tests/support/readServerPlan';
 
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 import {
   dragFromDrawer,
   getDrawer,
@@ -12,7 +13,7 @@ import {
   startDrawerDrag,
   zoomToTable,
 } from './support/plan';
-import { getButton, openSeededEvent } from './support/session';
+import { openSeededEvent } from './support/session';
 import { dragTo, getCenter, longPress, startTouch } from './support/touch';
 
 test.describe('zoomed in', () => {

@@ -7,8 +7,9 @@ import { readServerPlan } from '@/tests/support/readServerPlan';
 
 import { chooseEventOption, submitDisplayName } from './support/account';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 import { dragFromDrawer, getSeat, getTable, openDrawer } from './support/plan';
-import { getButton, openEvent, openSeededEvent, signIn, submitSignInCode } from './support/session';
+import { openEvent, openSeededEvent, signIn, submitSignInCode } from './support/session';
 import { followAppLink, openInvitePage, sendInvite } from './support/sharing';
 import { dragTo } from './support/touch';
 

@@ -7,12 +7,8 @@ import { createAccount, createUniqueEmail } from '@/tests/support/accounts';
 
 import { openTab, setFakeSetting, signUp } from './support/account';
 import { expect, test } from './support/fixtures';
-import { getButton, signIn, submitSignInCode } from './support/session';
-
-async function requestCode(page: Page, email: string): Promise<void> {
-  await page.getByRole('textbox', { name: 'Email' }).fill(email);
-  await getButton(page, 'Email me a code').tap();
-}
+import { getButton } from './support/locators';
+import { requestSignInCode, signIn, submitSignInCode } from './support/session';
 
 async function enterCode(page: Page, code: string): Promise<void> {
   await page.getByRole('textbox', { name: 'Sign-in code' }).pressSequentially(code);
@@ -35,7 +31,7 @@ test('a new user is asked their name only once', async ({ page, openSecondDevice
 test('a wrong code is refused and the right one still works', async ({ page }) => {
   const { email } = await createAccount();
   await page.goto('/');
-  await requestCode(page, email);
+  await requestSignInCode(page, email);
   const code = await takeSignInCode(email);
 
   await enterCode(page, code === '000000' ? '000001' : '000000');
@@ -49,7 +45,7 @@ test('an expired code is refused and a resent one works', async ({ page }) => {
   const { email } = await createAccount();
   await page.clock.install();
   await page.goto('/');
-  await requestCode(page, email);
+  await requestSignInCode(page, email);
   const expiredCode = await takeSignInCode(email);
   await getSignInCodeRef(email).update({ expiresAt: 0 });
 
@@ -68,7 +64,7 @@ test('an unreachable service offers a retry', async ({ page, context }) => {
   await expect(getButton(page, 'Email me a code')).toBeVisible();
   await context.setOffline(true);
 
-  await requestCode(page, createUniqueEmail());
+  await requestSignInCode(page, createUniqueEmail());
   await expect(page.getByRole('alert')).toContainText('We couldn’t reach Sitwell');
   await context.setOffline(false);
   await getButton(page, 'Try again').tap();

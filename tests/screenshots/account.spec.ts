@@ -13,7 +13,8 @@ import {
   submitDisplayName,
 } from '@/tests/e2e/support/account';
 import { expect, test } from '@/tests/e2e/support/fixtures';
-import { getButton, signIn, submitSignInCode } from '@/tests/e2e/support/session';
+import { getButton } from '@/tests/e2e/support/locators';
+import { signIn, submitSignInCode } from '@/tests/e2e/support/session';
 import { createAccount, createUniqueEmail } from '@/tests/support/accounts';
 
 import { captureState } from './captureState';

@@ -1,7 +1,8 @@
 import { buildSamplePlan } from '@/dev/seed/buildSamplePlan';
 import { WEDDING } from '@/dev/seed/wedding';
 import { test } from '@/tests/e2e/support/fixtures';
-import { getButton, openSeededEvent } from '@/tests/e2e/support/session';
+import { getButton } from '@/tests/e2e/support/locators';
+import { openSeededEvent } from '@/tests/e2e/support/session';
 import { buildKeepApartPlan } from '@/tests/support/constraintPlan';
 
 import { captureState } from './captureState';

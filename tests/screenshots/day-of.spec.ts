@@ -11,8 +11,9 @@ import {
   toggleDayOfMode,
 } from '@/tests/e2e/support/dayOf';
 import { test } from '@/tests/e2e/support/fixtures';
+import { getButton } from '@/tests/e2e/support/locators';
 import { tapForDownload } from '@/tests/e2e/support/pdf';
-import { getButton, openSeededEvent } from '@/tests/e2e/support/session';
+import { openSeededEvent } from '@/tests/e2e/support/session';
 import { createAccount } from '@/tests/support/accounts';
 import { buildGridPlan, UNUSUAL_NAMES } from '@/tests/support/exportFixtures';
 

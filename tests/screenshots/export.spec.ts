@@ -1,8 +1,9 @@
 import { buildSamplePlan } from '@/dev/seed/buildSamplePlan';
 import { WEDDING } from '@/dev/seed/wedding';
 import { test } from '@/tests/e2e/support/fixtures';
+import { getButton } from '@/tests/e2e/support/locators';
 import { tapForDownload } from '@/tests/e2e/support/pdf';
-import { getButton, openSeededEvent } from '@/tests/e2e/support/session';
+import { openSeededEvent } from '@/tests/e2e/support/session';
 
 import { captureState } from './captureState';
 

@@ -1,9 +1,11 @@
 import { buildSamplePlan } from '@/dev/seed/buildSamplePlan';
 import { WEDDING } from '@/dev/seed/wedding';
+import { openTab } from '@/tests/e2e/support/account';
 import { expect, test } from '@/tests/e2e/support/fixtures';
-import { getCheckbox, getTextbox, openGuestsTab } from '@/tests/e2e/support/guests';
+import { openGuestsTab } from '@/tests/e2e/support/guests';
+import { getButton, getCheckbox, getTextbox } from '@/tests/e2e/support/locators';
 import { getSeat } from '@/tests/e2e/support/plan';
-import { getButton, openSeededEvent, signIn } from '@/tests/e2e/support/session';
+import { openSeededEvent, signIn } from '@/tests/e2e/support/session';
 import { getCenter } from '@/tests/e2e/support/touch';
 import { createAccount } from '@/tests/support/accounts';
 import {
@@ -140,7 +142,7 @@ test('viewer with long names', async ({ page }) => {
 
 test('no event', async ({ page }) => {
   await signIn(page, (await createAccount()).email);
-  await page.getByRole('tab', { name: 'Guests' }).tap();
+  await openTab(page, 'Guests');
   await expect(getButton(page, 'Create an event')).toBeVisible();
   await captureState(page, 'guests-no-event');
 });

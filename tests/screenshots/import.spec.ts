@@ -1,6 +1,7 @@
 import { expect, test } from '@/tests/e2e/support/fixtures';
 import { chooseCsvFile, openImport, setContactsAccess } from '@/tests/e2e/support/import';
-import { getButton, openSeededEvent } from '@/tests/e2e/support/session';
+import { getButton } from '@/tests/e2e/support/locators';
+import { openSeededEvent } from '@/tests/e2e/support/session';
 import { createAccount } from '@/tests/support/accounts';
 import { buildGuest, buildSeatingPlan } from '@/tests/support/builders';
 import { buildNameCsv, readImportFixture } from '@/tests/support/importFiles';

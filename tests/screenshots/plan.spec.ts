@@ -2,6 +2,7 @@ import { buildSamplePlan } from '@/dev/seed/buildSamplePlan';
 import { WEDDING } from '@/dev/seed/wedding';
 import { writeEvent } from '@/dev/seed/writeEvent';
 import { expect, test } from '@/tests/e2e/support/fixtures';
+import { getButton } from '@/tests/e2e/support/locators';
 import {
   closeDrawer,
   getDrawerRow,
@@ -11,7 +12,7 @@ import {
   startDrawerDrag,
   zoomToTable,
 } from '@/tests/e2e/support/plan';
-import { getButton, openEvent, openSeededEvent, signIn } from '@/tests/e2e/support/session';
+import { openEvent, openSeededEvent, signIn } from '@/tests/e2e/support/session';
 import { longPress, startTouch } from '@/tests/e2e/support/touch';
 import { createAccount } from '@/tests/support/accounts';
 import { buildConstraint } from '@/tests/support/builders';

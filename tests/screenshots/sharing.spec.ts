@@ -5,7 +5,8 @@ import { queryInvites } from '@/functions/src/documents';
 import { buildSignInEmail } from '@/functions/src/mail/emails';
 import { chooseEventOption } from '@/tests/e2e/support/account';
 import { expect, test } from '@/tests/e2e/support/fixtures';
-import { getButton, signIn } from '@/tests/e2e/support/session';
+import { getButton } from '@/tests/e2e/support/locators';
+import { signIn } from '@/tests/e2e/support/session';
 import { openInvitePage, sendInvite } from '@/tests/e2e/support/sharing';
 import { createAccount, createUniqueEmail } from '@/tests/support/accounts';
 

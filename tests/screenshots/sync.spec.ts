@@ -2,8 +2,9 @@ import { getEmulatorAdmin } from '@/dev/backend/emulatorAdmin';
 import { writeEvent } from '@/dev/seed/writeEvent';
 import { createEvent } from '@/tests/e2e/support/account';
 import { expect, test } from '@/tests/e2e/support/fixtures';
+import { getButton } from '@/tests/e2e/support/locators';
 import { dragFromDrawer, getSeat, openDrawer } from '@/tests/e2e/support/plan';
-import { getButton, openSeededEvent, signIn } from '@/tests/e2e/support/session';
+import { openSeededEvent, signIn } from '@/tests/e2e/support/session';
 import { createAccount } from '@/tests/support/accounts';
 import { buildOneTablePlan } from '@/tests/support/planFixtures';
 

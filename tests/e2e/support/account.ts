@@ -2,7 +2,8 @@ import { expect, type Page } from '@playwright/test';
 
 import type { FakeSettings } from '@/dev/fakes/fakeSettings';
 
-import { getButton, submitSignInCode } from './session';
+import { getButton } from './locators';
+import { submitSignInCode } from './session';
 
 /** Chooses the result of the sign-in or billing fake on a loaded page. */
 export async function setFakeSetting<Name extends keyof FakeSettings>(

@@ -1,6 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import { getButton, openEvent, signIn } from './session';
+import { getButton } from './locators';
+import { openEvent, signIn } from './session';
 
 export async function toggleDayOfMode(page: Page): Promise<void> {
   await getButton(page, 'More').tap();

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { CONTACTS_ACCESS_KEY } from '@/dev/fakes/phoneContacts';
 import type { ContactsAccess } from '@/services/interfaces/phoneContacts';
 
-import { getButton } from './session';
+import { getButton } from './locators';
 
 /** Opens the source choice from the Plan. */
 export async function openImport(page: Page): Promise<void> {

@@ -1,7 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import { escapeRegExp } from 'es-toolkit';
 
-import { getButton } from './session';
+import { getButton } from './locators';
 import { type ActiveTouch, startTouch, type TouchTarget } from './touch';
 
 function getButtonByPrefix(scope: Locator, prefix: string): Locator {

@@ -1,19 +1,20 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { takeSignInCode } from '@/dev/backend/inbox';
 import { type EventSeed, writeEvent } from '@/dev/seed/writeEvent';
 import { createAccount } from '@/tests/support/accounts';
 import type { UserProfile } from '@/types/account';
 
-/** Returns the button whose accessible name equals a string or matches a pattern. */
-export function getButton(scope: Page | Locator, name: string | RegExp): Locator {
-  return scope.getByRole('button', { name, exact: true });
+import { getButton } from './locators';
+
+export async function requestSignInCode(page: Page, email: string): Promise<void> {
+  await page.getByRole('textbox', { name: 'Email' }).fill(email);
+  await getButton(page, 'Email me a code').tap();
 }
 
 /** Completes the emailed-code flow from the sign-in screen. */
 export async function submitSignInCode(page: Page, email: string): Promise<void> {
-  await page.getByRole('textbox', { name: 'Email' }).fill(email);
-  await getButton(page, 'Email me a code').tap();
+  await requestSignInCode(page, email);
   await page.getByRole('textbox', { name: 'Sign-in code' }).fill(await takeSignInCode(email));
 }
 

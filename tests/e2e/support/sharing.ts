@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import { type InboxEmail, takeEmail } from '@/dev/backend/inbox';
 
-import { getButton } from './session';
+import { getButton } from './locators';
 
 /** Sends an invite from the Share screen and returns its email. The result sheet stays open. */
 export async function sendInvite(

@@ -1,7 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
+import { getButton } from './locators';
 import { getTable } from './plan';
-import { getButton } from './session';
 import { startTouch, type TouchTarget } from './touch';
 
 /** Chromium treats an earlier release as a fling, and ignores the tap that follows one. */
