@@ -1,4 +1,4 @@
-/** At four UTF-8 bytes each, this leaves room for a title within the 255-byte file name limit. */
+/** At four UTF-8 bytes each, the name and a title fit within the 255-byte file name limit. */
 const MAX_EVENT_NAME_CODE_POINTS = 50;
 
 const UNSAFE_CHARACTERS = /[^\p{L}\p{M}\p{N}&'’,()+!_-]+/gu;

@@ -52,7 +52,7 @@ export function searchTables(seatingPlan: SeatingPlan, query: string): Table[] {
  */
 export function searchGuests(seatingPlan: SeatingPlan, query: string): readonly Guest[] {
   const guests = getSortedGuests(seatingPlan);
-  // Built for a blank query too, so that opening a list pays for it and not the first keystroke.
+  // Built for a blank query too, so that the first keystroke finds the index cached.
   let matches = getSearchIndex(guests);
   const terms = splitQuery(query);
   if (terms.length === 0) return guests;

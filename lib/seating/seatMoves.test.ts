@@ -89,7 +89,12 @@ describe('moveGuestsToTable', () => {
     const move = moveGuestsToTable(seatingPlan, ['zoe', 'celia', 'dev'], 'table6');
 
     expect(formatSeatsAfter(move.change)).toBe('ann zoe bo celia | - dev');
-    expect(getIds(move.overflowGuests)).toEqual(['dev']);
+  });
+
+  it('reports the guests who do not fit', () => {
+    const { overflowGuests } = moveGuestsToTable(seatingPlan, ['zoe', 'celia', 'dev'], 'table6');
+
+    expect(getIds(overflowGuests)).toEqual(['dev']);
   });
 
   it('keeps the seats of guests who are already at the table', () => {
@@ -102,7 +107,12 @@ describe('moveGuestsToTable', () => {
     const move = moveGuestsToTable(seatingPlan, ['kit', 'zoe'], 'table6');
 
     expect(formatSeatsAfter(move.change)).toBe('ann zoe bo - | celia dev');
-    expect(getIds(move.declinedGuests)).toEqual(['kit']);
+  });
+
+  it('reports declined guests', () => {
+    const { declinedGuests } = moveGuestsToTable(seatingPlan, ['kit', 'zoe'], 'table6');
+
+    expect(getIds(declinedGuests)).toEqual(['kit']);
   });
 });
 

@@ -59,7 +59,7 @@ export function restoreEvent(event: SeatingEvent): AppThunk<FailureReason | null
     const deletion = selectQueuedChanges(state).findLast(
       ({ payload }) => payload.type === 'deleteEvent' && payload.eventId === event.id,
     );
-    // Cancelling an unsent deletion spares other members the event's removal.
+    // An unsent deletion is discarded, so that other members never lose the event.
     if (deletion && deletion.id !== state.session.lastAttemptedChangeId) {
       dispatch(changesDiscarded([deletion.id]));
     } else {

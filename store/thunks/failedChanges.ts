@@ -21,7 +21,7 @@ export function dismissFailedChanges(changes: PendingChange[]): AppThunk {
   };
 }
 
-/** Queues `changes` again with their original time, so that they do not beat later edits. */
+/** Queues `changes` again with their original `createdAt`, so that later edits supersede them. */
 function requeueAction(changes: FailedAction): AppThunk<FailureReason | null> {
   return (dispatch, getState) => {
     const [{ description, payload, createdAt }] = changes;

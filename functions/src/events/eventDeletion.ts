@@ -27,7 +27,7 @@ export async function deleteEvent(
   });
 }
 
-/** Reverts `deleteEvent` if the owner's quota has room. Idempotent, since clients replay it. */
+/** Reverts `deleteEvent` within the owner's event limit. Idempotent, since clients replay it. */
 export async function restoreEvent(
   { eventId }: CallableInput<'restoreEvent'>,
   { userId }: Caller,

@@ -65,7 +65,7 @@ async function prepareChange(
 
 /**
  * Commits `change` with its client's cursor, unless the cursor shows that it is committed already.
- * Only a transaction will do: other writes wait offline in the SDK's own queue and land later.
+ * It must be a transaction: the SDK queues any other write while offline and commits it later.
  */
 export function commitChange(
   client: FirebaseClient,

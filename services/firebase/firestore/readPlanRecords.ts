@@ -89,7 +89,7 @@ export async function readPlanRecords(
     records.quotaGuestIds = snapshot.get('guestIds') ?? [];
   }
 
-  // The quota lists every guest, so it stands in for a read of each new one and of their tags.
+  // The quota lists every guest, so new guests and their guestTags need no reads of their own.
   const newGuestIds = new Set(operations.filter(isGuestCreation).map(({ id }) => id));
   const unreadIds = new Set(newGuestIds);
   for (const operation of operations) {
