@@ -14,7 +14,8 @@ import type { Guest, Table } from '@/types/seatingPlan';
 interface TableOptionRowProps {
   table: Table;
   seatedGuests: readonly Guest[];
-  /** The number of selected guests who are not at `table` yet. */
+  movingGuestCount: number;
+  /** The number of moving guests who are not at `table` yet. */
   requiredSeatCount: number;
   /** The seating rule that the move would break. */
   warning?: string;
@@ -38,6 +39,7 @@ function getAvailability(
 export function TableOptionRow({
   table,
   seatedGuests,
+  movingGuestCount,
   requiredSeatCount,
   warning,
   onPress,
@@ -45,7 +47,15 @@ export function TableOptionRow({
 }: TableOptionRowProps): ReactElement {
   const tableName = formatTableName(table);
   const availability = getAvailability(table.seatCount - seatedGuests.length, requiredSeatCount);
-  const labelParts = [tableName, availability.label, table.isReserved && 'Reserved', warning];
+  const presentCount = movingGuestCount - requiredSeatCount;
+  const presentLabel = presentCount > 0 && requiredSeatCount > 0 && `${presentCount} already here`;
+  const labelParts = [
+    tableName,
+    availability.label,
+    presentLabel,
+    table.isReserved && 'Reserved',
+    warning,
+  ];
   return (
     <View style={styles.row}>
       <Touchable
@@ -57,6 +67,7 @@ export function TableOptionRow({
         <View style={styles.title}>
           <AppText weight="semibold">{tableName}</AppText>
           <Badge {...availability} />
+          {presentLabel && <Badge label={presentLabel} tone="primary" />}
           {table.isReserved && <Badge label="Reserved" tone="info" />}
         </View>
         <AppText variant="caption" color="textSecondary" numberOfLines={1}>

@@ -70,6 +70,7 @@ export function TablePickerSheet({
       <TableOptionRow
         table={table}
         seatedGuests={seatedGuests}
+        movingGuestCount={guests.length}
         requiredSeatCount={requiredSeatCount}
         warning={warningByTableId.get(table.id)}
         onChooseSeat={openSeatList}

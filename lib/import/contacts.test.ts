@@ -35,3 +35,9 @@ it('matches every word of a query, ignoring case and accents', () => {
 
   expect(filterContacts(options, 'RUIZ elo', null)).toMatchObject([{ id: '0' }]);
 });
+
+it('orders names that start with the words of a query before other matches', () => {
+  const options = buildOptions({ displayName: 'Ann Castell' }, { displayName: 'Ann Lind' });
+
+  expect(filterContacts(options, 'ann l', null)).toMatchObject([{ id: '1' }, { id: '0' }]);
+});

@@ -1,3 +1,5 @@
+import { partition } from 'es-toolkit';
+
 import { getNameKey } from '@/lib/guests/nameKey';
 import { formatGuestName, type GuestName } from '@/lib/seating/names';
 import { foldText, sortByKey } from '@/lib/text/compareText';
@@ -48,19 +50,24 @@ export function listContactGroups(options: readonly ContactOption[]): string[] {
   return sortByKey([...new Set(options.flatMap(({ groups }) => groups))], foldText);
 }
 
-/** Returns the `options` in `group` whose name contains every word of `query`. */
+/**
+ * Returns the `options` in `group` whose name contains every word of `query`. Those whose names
+ * start with the words come first.
+ */
 export function filterContacts(
   options: readonly ContactOption[],
   query: string,
   group: string | null,
 ): readonly ContactOption[] {
-  return foldText(query)
-    .split(' ')
-    .filter(Boolean)
-    .reduce(
-      (matches, term) => matches.filter(({ searchText }) => searchText.includes(term)),
-      group === null ? options : options.filter(({ groups }) => groups.includes(group)),
-    );
+  const terms = foldText(query).split(' ').filter(Boolean);
+  const allMatches = terms.reduce(
+    (matches, term) => matches.filter(({ searchText }) => searchText.includes(term)),
+    group === null ? options : options.filter(({ groups }) => groups.includes(group)),
+  );
+  const [prefixMatches, otherMatches] = partition(allMatches, ({ searchText }) =>
+    terms.every((term) => searchText.startsWith(term) || searchText.includes(` ${term}`)),
+  );
+  return prefixMatches.concat(otherMatches);
 }
 
 export function buildContactBatch(
