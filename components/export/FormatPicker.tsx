@@ -61,9 +61,7 @@ export function FormatPicker({ value, onChange }: FormatPickerProps): ReactEleme
           );
         })}
       </View>
-      <AppText aria-live="polite" color="textSecondary">
-        {APPEARANCE_BY_FORMAT[value].description}
-      </AppText>
+      <AppText color="textSecondary">{APPEARANCE_BY_FORMAT[value].description}</AppText>
     </View>
   );
 }

@@ -84,7 +84,6 @@ export const FilteredGuestList = memo(function FilteredGuestList({
         header={
           <View style={styles.summary}>
             <AppText
-              aria-live="polite"
               variant="caption"
               weight="medium"
               color="textSecondary"

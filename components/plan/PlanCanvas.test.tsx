@@ -130,3 +130,21 @@ it('calls only worklets from the gesture callbacks of the canvas and the drawer'
   expect(callbacks.length).toBeGreaterThan(20);
   expect(callbacks.flatMap((callback) => findNonWorkletCalls(callback))).toEqual([]);
 });
+
+it.each(['useAnimatedStyle', 'useAnimatedReaction', 'useFrameCallback'])(
+  'calls only worklets from the callbacks of %s during drags',
+  async (hookName) => {
+    const hook = jest.spyOn(jest.requireMock('react-native-reanimated'), hookName);
+    await renderZoomedPlan();
+
+    for (const startPoint of [FIRST_SEAT_OF_TABLE_1, CENTER_OF_TABLE_3]) {
+      await startPan(startPoint);
+      await firePanEvent('onChange', CENTER_OF_TABLE_3);
+      await firePanEvent('onEnd', CENTER_OF_TABLE_3);
+    }
+
+    const callbacks = hook.mock.calls.flat().filter((value) => typeof value === 'function');
+    expect(callbacks).not.toEqual([]);
+    expect(callbacks.flatMap((callback) => findNonWorkletCalls(callback))).toEqual([]);
+  },
+);

@@ -69,6 +69,8 @@ export const TableNode = memo(function TableNode({
 
   return (
     <View
+      // A collapsible view would reparent its native children whenever its opacity changes.
+      collapsable={false}
       style={[
         getBoxStyle(getTableBounds(table)),
         styles.node,

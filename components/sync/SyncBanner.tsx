@@ -1,9 +1,11 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { GUTTER, MIN_TOUCH_TARGET } from '@/constants/theme';
 import { useAppSelector } from '@/hooks/useStore';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
@@ -47,7 +49,7 @@ function BannerRow({ icon, tone, message, onPress }: BannerRowProps): ReactEleme
       <Icon name="chevron-right" size={16} color={tone} />
     </Touchable>
   ) : (
-    <View role="status" aria-live="polite" style={rowStyle}>
+    <View role="status" style={rowStyle}>
       {content}
     </View>
   );
@@ -62,10 +64,12 @@ export function SyncBanner(): ReactElement {
   if (isSheetOpen && failedCount === 0) setIsSheetOpen(false);
 
   const problem = isOnline ? 'Can’t reach Sitwell.' : 'You’re offline.';
+  const isDisconnected = !isOnline || (isServerUnreachable && unsentCount > 0);
+  useAnnouncement(useIsFocused() && isDisconnected ? problem : undefined);
   const changes = unsentCount > 0 ? formatCount(unsentCount, 'change') : 'Changes';
   return (
     <>
-      {(!isOnline || (isServerUnreachable && unsentCount > 0)) && (
+      {isDisconnected && (
         <BannerRow
           icon="cloud-off"
           tone="warning"

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { formatGuestName, formatSeatName } from '@/lib/seating/names';
 import type { Guest, Tag } from '@/types/seatingPlan';
 
@@ -31,9 +32,10 @@ export function SelectedGuestBar({
   onUnseat,
 }: SelectedGuestBarProps): ReactElement {
   const instruction = onUnseat ? 'Tap their new seat' : formatSeatName(seatIndex);
+  useAnnouncement(`${formatGuestName(guest)}. ${instruction}`);
   return (
     <View style={styles.bar}>
-      <View aria-live="polite" style={styles.text}>
+      <View style={styles.text}>
         <AppText weight="semibold" numberOfLines={onUnseat ? 1 : undefined}>
           {formatGuestName(guest)}
         </AppText>

@@ -24,8 +24,10 @@ export function findNonWorkletCalls(callback: object, name = 'callback'): string
   const { __closure: closure, __initData: initData } = callback as WorkletMetadata;
   if (!closure || !initData) return [name];
   return listCapturedValues(closure).flatMap(([capturedName, value]) => {
+    const isCalled = initData.code.includes(`${capturedName}(`);
+    // Worklets are not hoisted, so one that is declared after its caller is captured as undefined.
+    if (value === undefined && isCalled) return [capturedName];
     if (typeof value !== 'function' || LIBRARY_WORKLET_NAME.test(capturedName)) return [];
-    const mayRunOnUiThread = '__closure' in value || initData.code.includes(`${capturedName}(`);
-    return mayRunOnUiThread ? findNonWorkletCalls(value, capturedName) : [];
+    return isCalled || '__closure' in value ? findNonWorkletCalls(value, capturedName) : [];
   });
 }
