@@ -1,5 +1,5 @@
 import { groupGuestsByParty } from '@/lib/guests/parties';
-import { getGuestsByIds } from '@/lib/seating/queries';
+import { getGuestsByIds, isExpected } from '@/lib/seating/queries';
 import type { ConstraintType, Guest, SeatingPlan } from '@/types/seatingPlan';
 
 /** Guests joined by `sameTable` constraints; a guest with none is a unit of one. */
@@ -53,9 +53,7 @@ export function buildGuestGroups(
   seatingPlan: SeatingPlan,
   conflictsByGuest: ReadonlyMap<Guest, Guest[]>,
 ): GuestGroup[] {
-  const guests = Object.values(seatingPlan.guests).filter(
-    (guest) => guest.rsvpStatus !== 'declined',
-  );
+  const guests = Object.values(seatingPlan.guests).filter(isExpected);
 
   const unitByGuest = new Map(guests.map((guest) => [guest, [guest]]));
   for (const linkedGuests of getConstrainedGuestLists(seatingPlan, 'sameTable')) {

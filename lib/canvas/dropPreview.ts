@@ -1,3 +1,4 @@
+import { getSharedParty } from '@/lib/guests/parties';
 import {
   formatGuestName,
   formatGuestSelection,
@@ -36,9 +37,8 @@ export function getTableCapacity(
 
 /** Returns "Ann Lind", "Okafor family · 4" or "3 guests". */
 export function formatDragLabel(guests: readonly Guest[]): string {
-  const party = guests[0]?.party;
-  const isParty = guests.length > 1 && party && guests.every((guest) => guest.party === party);
-  return isParty ? `${party} · ${guests.length}` : formatGuestSelection(guests);
+  const party = getSharedParty(guests);
+  return party && guests.length > 1 ? `${party} · ${guests.length}` : formatGuestSelection(guests);
 }
 
 function formatSeatDrop(guest: Guest, occupant: Guest): string {

@@ -1,7 +1,8 @@
+import { getSeatingProgress } from '@/lib/events/seatingProgress';
 import type { SeatingCounts } from '@/lib/seating/queries';
 import { formatNumber } from '@/lib/text/formatText';
 
-export interface SaveState {
+interface SaveState {
   canEdit: boolean;
   isOnline: boolean;
   unsentCount: number;
@@ -17,12 +18,7 @@ function formatSaveState({ canEdit, isOnline, unsentCount, failedCount }: SaveSt
 
 /** Returns "72 of 84 seated · Saved". */
 export function formatSeatingStatus(counts: SeatingCounts, saveState: SaveState): string {
-  const { seatedCount, guestCount } = counts;
-  const seatedText =
-    guestCount === 0
-      ? 'No guests yet'
-      : `${formatNumber(seatedCount)} of ${formatNumber(guestCount)} seated`;
-  return `${seatedText} · ${formatSaveState(saveState)}`;
+  return `${getSeatingProgress(counts).seatedText} · ${formatSaveState(saveState)}`;
 }
 
 /** Returns "12 unseated" or "All seated". */

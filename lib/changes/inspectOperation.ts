@@ -1,7 +1,8 @@
 import { isEqual } from 'es-toolkit';
 
+import { getGuestSeat } from '@/lib/seating/queries';
 import type { RecordOperation } from '@/types/change';
-import type { CollectionName, Guest, Seat } from '@/types/seatingPlan';
+import type { CollectionName, Seat } from '@/types/seatingPlan';
 
 import type { SeatMap } from './PlanDraft';
 
@@ -27,22 +28,15 @@ export function getSeatKey({ tableId, seatIndex }: Seat): string {
   return `seats/${tableId}/${seatIndex}`;
 }
 
-/** Returns the seat that `fields` name, or null. */
-export function getSeat({ tableId, seatIndex }: Partial<Guest> = {}): Seat | null {
-  return typeof tableId === 'string' && typeof seatIndex === 'number'
-    ? { tableId, seatIndex }
-    : null;
-}
-
 export function getClaimedSeat(operation: RecordOperation): Seat | null {
   return operation.collection === 'guests' && operation.type !== 'delete'
-    ? getSeat(operation.after)
+    ? getGuestSeat(operation.after)
     : null;
 }
 
 export function getVacatedSeat(operation: RecordOperation): Seat | null {
   return operation.collection === 'guests' && operation.type !== 'create'
-    ? getSeat(operation.before)
+    ? getGuestSeat(operation.before)
     : null;
 }
 

@@ -12,7 +12,7 @@ import { PlanDraft, type SeatMap } from './PlanDraft';
 
 type RecordsById = Record<string, { id: string }>;
 
-/** Spares consecutive edits a scan of every guest. */
+/** Cached, so that consecutive edits do not scan every guest. */
 const seatMapsByGuests = new WeakMap<SeatingPlan['guests'], ReadonlyMap<string, SeatMap>>();
 
 /** Unseats each guest whose seat does not exist or is held by an earlier guest. */

@@ -1,6 +1,7 @@
 /** Conflict resolution. The replay transaction and the local plan share it, so they agree. */
 import { partition } from 'es-toolkit';
 
+import { getGuestSeat } from '@/lib/seating/queries';
 import { NO_SEAT } from '@/lib/seating/seatMoves';
 import type { RecordOperation } from '@/types/change';
 import type { Conflict, ConflictReason, PlanPayload } from '@/types/pendingChange';
@@ -12,7 +13,6 @@ import {
   getDisplacedGuestIds,
   getRequiredRecords,
   getResizedSeatCount,
-  getSeat,
   getVacatedSeat,
   hasFieldConflict,
   isGuestDeletion,
@@ -84,7 +84,7 @@ function findSupersededTagDeletions(
 }
 
 function releaseSeat({ draft, metadata }: MergeContext, guestId: string): void {
-  const seat = getSeat(draft.seatingPlan.guests[guestId]);
+  const seat = getGuestSeat(draft.seatingPlan.guests[guestId]);
   if (seat && draft.getSeatMap(seat.tableId)[seat.seatIndex] === guestId) {
     draft.setOccupant(seat, null, metadata);
   }
@@ -115,7 +115,7 @@ function writeOperation(context: MergeContext, operation: RecordOperation): void
 /** Enters `guestId` in the seat map for the seat on their record, or returns what prevents it. */
 function claimSeat({ draft, metadata }: MergeContext, guestId: string): ConflictReason | null {
   const guest = draft.seatingPlan.guests[guestId];
-  const seat = getSeat(guest);
+  const seat = getGuestSeat(guest);
   if (!seat || seat.seatIndex >= (draft.seatingPlan.tables[seat.tableId]?.seatCount ?? 0)) {
     return 'seatRemoved';
   }

@@ -1,5 +1,6 @@
 import { difference, omit } from 'es-toolkit';
 
+import { getGuestSeat } from '@/lib/seating/queries';
 import { NO_SEAT } from '@/lib/seating/seatMoves';
 import type { Change, RecordOperation } from '@/types/change';
 import type { SeatingPlan } from '@/types/seatingPlan';
@@ -9,7 +10,6 @@ import {
   findTagDeletions,
   getClaimedSeat,
   getRecordKey,
-  getSeat,
   getSeatKey,
   hasFieldConflict,
   isGuestDeletion,
@@ -47,7 +47,7 @@ function findInconsistentRecordKeys(
     ({ tableId }) => tableId !== null && affectedTableIds.has(tableId),
   );
   for (const guest of affectedGuests) {
-    const seat = getSeat(guest);
+    const seat = getGuestSeat(guest);
     if (!seat) continue;
     const occupantId = guestIdBySeatKey.get(getSeatKey(seat));
     guestIdBySeatKey.set(getSeatKey(seat), guest.id);

@@ -1,15 +1,11 @@
 import { buildChange, buildCreateOperation } from '@/lib/changes/operations';
 import { buildGuestFields } from '@/lib/guests/guestEdits';
+import { getSharedParty } from '@/lib/guests/parties';
 import { formatGuestName, type GuestName } from '@/lib/seating/names';
-import { getSeatingCounts } from '@/lib/seating/queries';
+import { getSeatingCounts, isExpected } from '@/lib/seating/queries';
 import { formatNumber } from '@/lib/text/formatText';
 import type { Change } from '@/types/change';
 import type { Guest, SeatingPlan } from '@/types/seatingPlan';
-
-/** Returns whether `guest` has not declined. */
-export function isExpected(guest: Guest): boolean {
-  return guest.rsvpStatus !== 'declined';
-}
 
 /** Returns "51 of 84 arrived". The total excludes declined guests. */
 export function formatArrivalCount(seatingPlan: SeatingPlan): string {
@@ -32,6 +28,5 @@ export function isAbsent(guest: Guest): boolean {
 
 /** Returns the absent guests among `guests` when all of `guests` share one party; otherwise none. */
 export function getAbsentPartyMembers(guests: readonly Guest[]): Guest[] {
-  const party = guests[0]?.party;
-  return party && guests.every((guest) => guest.party === party) ? guests.filter(isAbsent) : [];
+  return getSharedParty(guests) ? guests.filter(isAbsent) : [];
 }

@@ -3,15 +3,10 @@ import { countBy, isEqual } from 'es-toolkit';
 
 import { EMPTY_SEATING_PLAN } from '@/lib/seating/emptySeatingPlan';
 import { formatGuestName } from '@/lib/seating/names';
-import { getSeatedGuests } from '@/lib/seating/queries';
+import { getSeatedGuests, getTagNames } from '@/lib/seating/queries';
 import type { Guest, SeatingPlan, Table } from '@/types/seatingPlan';
 
-import {
-  buildExportedTable,
-  type ExportedPlan,
-  getTagNames,
-  matchesExportedValue,
-} from './exportedPlan';
+import { buildExportedTable, type ExportedPlan, matchesExportedValue } from './exportedPlan';
 
 const countGuestsByTableId = weakMapMemoize((exportedPlan: ExportedPlan) =>
   countBy([...exportedPlan.guests.values()], (guest) => guest.tableId ?? ''),

@@ -4,11 +4,9 @@ import { attempt } from 'es-toolkit';
 import { z } from 'zod';
 
 import { formatGuestName } from '@/lib/seating/names';
-import { getGuestTags } from '@/lib/seating/queries';
+import { getTagNames, isExpected } from '@/lib/seating/queries';
 import { hasSingleSeatRow } from '@/lib/tables/seatRow';
-import type { Guest, SeatingPlan, Table } from '@/types/seatingPlan';
-
-import { isExpected } from './arrivals';
+import type { SeatingPlan, Table } from '@/types/seatingPlan';
 
 export const MAX_SNAPSHOT_BYTE_COUNT = 900_000;
 
@@ -75,10 +73,6 @@ export function matchesExportedValue<Value extends string | string[]>(
     exportedValue.length === currentValue.length &&
     exportedValue.every((item, index) => item === currentValue[index])
   );
-}
-
-export function getTagNames(seatingPlan: SeatingPlan, guest: Guest): string[] {
-  return getGuestTags(seatingPlan, guest.id).map((tag) => tag.name);
 }
 
 export function buildExportedTable(table: Table): ExportedTable {

@@ -1,19 +1,18 @@
 import { compact, difference } from 'es-toolkit';
 
 import { formatGuestName, formatSeatName, formatTableName } from '@/lib/seating/names';
+import { getTagNames, isExpected } from '@/lib/seating/queries';
 import { listRecords } from '@/lib/seating/recordLists';
 import { buildSortKey, sortByKey } from '@/lib/text/compareText';
 import { formatCount } from '@/lib/text/formatText';
 import type { Guest, SeatingPlan, Table } from '@/types/seatingPlan';
 
-import { isExpected } from './arrivals';
 import { getGuestMatcher, matchesExportedTable } from './changedTables';
 import {
   buildExportedTable,
   type ExportedGuest,
   type ExportedPlan,
   type ExportedTable,
-  getTagNames,
   matchesExportedValue,
 } from './exportedPlan';
 

@@ -1,6 +1,6 @@
-import { isExpected } from '@/lib/dayOf/arrivals';
 import type { Size } from '@/lib/geometry/primitives';
 import { type Html, html } from '@/lib/html';
+import { isExpected } from '@/lib/seating/queries';
 import type { PdfFormat } from '@/types/export';
 
 import { renderCatering } from './catering';

@@ -1,11 +1,11 @@
 import { format } from 'date-fns';
 
-import { getTagNames } from '@/lib/dayOf/exportedPlan';
 import type { PlanDifference } from '@/lib/dayOf/planDifferences';
 import {
   getSeatedGuests,
   getSortedGuests,
   getSortedTables,
+  getTagNames,
   needsSeat,
 } from '@/lib/seating/queries';
 import type { EventDetails } from '@/types/event';

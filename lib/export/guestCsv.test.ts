@@ -1,11 +1,10 @@
 import { buildSamplePlan } from '@/dev/seed/buildSamplePlan';
 import { WEDDING } from '@/dev/seed/wedding';
 import { applyChange } from '@/lib/changes/applyChange';
-import { getTagNames } from '@/lib/dayOf/exportedPlan';
 import { buildImportChange } from '@/lib/import/buildImportChange';
 import { decodeFile } from '@/lib/import/decodeFile';
 import { EMPTY_SEATING_PLAN } from '@/lib/seating/emptySeatingPlan';
-import { getGuestTable } from '@/lib/seating/queries';
+import { getGuestTable, getTagNames } from '@/lib/seating/queries';
 import {
   buildGuest,
   buildGuestTag,

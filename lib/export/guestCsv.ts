@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 
 import { LABEL_BY_RSVP_STATUS } from '@/lib/guests/rsvp';
 import { formatTagList, FORMULA_PATTERN, SITWELL_CSV_HEADERS } from '@/lib/import/sitwellCsv';
-import { getGuestTable, getGuestTags, getSortedGuests } from '@/lib/seating/queries';
+import { getGuestTable, getSortedGuests, getTagNames } from '@/lib/seating/queries';
 import type { SeatingPlan } from '@/types/seatingPlan';
 
 type CsvRow = Record<(typeof SITWELL_CSV_HEADERS)[number], string | number | null | undefined>;
@@ -17,7 +17,7 @@ export function buildGuestCsv(seatingPlan: SeatingPlan): string {
     'Last name': guest.lastName,
     Party: guest.party,
     RSVP: LABEL_BY_RSVP_STATUS[guest.rsvpStatus],
-    Tags: formatTagList(getGuestTags(seatingPlan, guest.id).map((tag) => tag.name)),
+    Tags: formatTagList(getTagNames(seatingPlan, guest)),
     Table: getGuestTable(seatingPlan, guest)?.label,
     Seat: guest.seatIndex === null ? null : guest.seatIndex + 1,
     Notes: guest.notes,

@@ -1,6 +1,5 @@
-import { isExpected } from '@/lib/dayOf/arrivals';
 import { type Html, html } from '@/lib/html';
-import { getSortedGuests } from '@/lib/seating/queries';
+import { getSortedGuests, isExpected } from '@/lib/seating/queries';
 import { foldText, sortByKey } from '@/lib/text/compareText';
 import type { Guest } from '@/types/seatingPlan';
 

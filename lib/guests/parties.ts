@@ -4,7 +4,7 @@ import { memoizeByRecord } from '@/lib/seating/memoizeByRecord';
 import { buildEqualityKey, buildSortKey, foldText, sortByKey } from '@/lib/text/compareText';
 import type { Guest, SeatingPlan } from '@/types/seatingPlan';
 
-export interface PartyGroup {
+interface PartyGroup {
   /** Null for the guests without a party. */
   party: string | null;
   guests: Guest[];
@@ -42,6 +42,12 @@ export function groupGuestsByParty(guests: readonly Guest[]): PartyGroup[] {
     else groupsByParty.set(guest.party, { party: guest.party, guests: [guest] });
   }
   return sortByKey([...groupsByParty.values()], (group) => getPartySortKey(group.guests[0]!));
+}
+
+/** Returns the party that all of `guests` belong to, or null. */
+export function getSharedParty(guests: readonly Guest[]): string | null {
+  const party = guests[0]?.party ?? null;
+  return guests.every((guest) => guest.party === party) ? party : null;
 }
 
 /**

@@ -1,7 +1,7 @@
 /** The unsaved arrangement of guests at one table, resolved against the current plan. */
 import { sortBy, uniq } from 'es-toolkit';
 
-import { getSeatedGuests } from '@/lib/seating/queries';
+import { getSeatedGuests, isExpected } from '@/lib/seating/queries';
 import type { Change } from '@/types/change';
 import type { Guest, SeatingPlan, Table } from '@/types/seatingPlan';
 
@@ -28,7 +28,7 @@ export function arrangeSeats(
   const requestedGuests = Object.keys(seatRequests).flatMap((id) => seatingPlan.guests[id] ?? []);
   const getSeatIndex = (guest: Guest): number => seatRequests[guest.id] ?? guest.seatIndex ?? 0;
   const guests = uniq([...requestedGuests, ...getSeatedGuests(seatingPlan, table)]).filter(
-    (guest) => seatRequests[guest.id] !== null && guest.rsvpStatus !== 'declined',
+    (guest) => seatRequests[guest.id] !== null && isExpected(guest),
   );
 
   const occupants = new Array<Guest | null>(seatCount).fill(null);

@@ -4,11 +4,11 @@ import {
   getClaimedSeat,
   getRecordKey,
   getResizedSeatCount,
-  getSeat,
   getVacatedSeat,
 } from '@/lib/changes/inspectOperation';
 import { countActions } from '@/lib/changes/pendingChanges';
 import { buildSeatMaps } from '@/lib/changes/PlanDraft';
+import { getGuestSeat } from '@/lib/seating/queries';
 import { readServerPlan } from '@/tests/support/readServerPlan';
 import type { RecordOperation } from '@/types/change';
 import type { Seat, SeatingPlan } from '@/types/seatingPlan';
@@ -119,7 +119,7 @@ describe(`four devices after ${EDIT_COUNT} random edits with SIMULATION_SEED=${S
   });
 
   it('leave every seated guest alone in a seat that exists', () => {
-    const seats = Object.values(serverPlan.guests).flatMap((guest) => getSeat(guest) ?? []);
+    const seats = Object.values(serverPlan.guests).flatMap((guest) => getGuestSeat(guest) ?? []);
     const validSeatKeys = seats
       .filter(({ tableId, seatIndex }) => seatIndex < (serverPlan.tables[tableId]?.seatCount ?? 0))
       .map(({ tableId, seatIndex }) => `${tableId}/${seatIndex}`);
