@@ -132,7 +132,7 @@ service cloud.firestore {
           && record.keys().hasOnly(fieldNames.concat(['updatedAt', 'updatedBy', 'committedAt']))
           && record.updatedAt is int
           && record.updatedBy == request.auth.uid
-          && record.get('committedAt', request.time) == request.time;
+          && record.committedAt == request.time;
       }
 
       function hasValidPosition(record) {

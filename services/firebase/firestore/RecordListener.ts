@@ -17,6 +17,9 @@ import type { ListenerGroup } from './ListenerGroup';
 /** A server timestamp is taken when a commit arrives, so commits can finish out of that order. */
 const COMMIT_OVERLAP_MS = 60_000;
 
+/** A listener keeps its documents in memory, and downloads them again after 30 minutes offline. */
+const MAX_OLD_DOCUMENT_COUNT = 300;
+
 /** Collects the records of an event that were written or deleted since a commit time. */
 export class RecordListener {
   private readonly eventReference: DocumentReference;
@@ -59,10 +62,12 @@ export class RecordListener {
     return { isComplete, recordUpdates, lastCommitTime };
   }
 
-  /** Returns the number of held documents that a listener started now would leave out. */
-  countOldDocuments(): number {
+  /** Returns whether a new listener would drop many documents, and more than it downloads again. */
+  shouldRestart(): boolean {
     const startTime = this.getStartTime();
-    return [...this.commitTimeByPath.values()].filter((time) => time < startTime).length;
+    const commitTimes = [...this.commitTimeByPath.values()];
+    const oldCount = commitTimes.filter((time) => time < startTime).length;
+    return oldCount > Math.max(MAX_OLD_DOCUMENT_COUNT, commitTimes.length - oldCount);
   }
 
   private getStartTime(): number {

@@ -25,9 +25,6 @@ import { RecordListener } from './RecordListener';
 
 const MAX_IN_FILTER_LENGTH = 30;
 
-/** A listener keeps its documents in memory, and downloads them again after 30 minutes offline. */
-const MAX_OLD_DOCUMENT_COUNT = 300;
-
 /** Returns a group that listens to the cursors of `subscription` and reports its snapshots. */
 function createGroup<Snapshot>(
   firestore: Firestore,
@@ -84,7 +81,7 @@ export function subscribeToPlan(
   let latestExport: ExportSnapshot | null = null;
   const group = createGroup(firestore, subscription, (cursors) => {
     const snapshot = { ...recordListener.takeUpdates(), latestExport, cursors };
-    if (recordListener.countOldDocuments() > MAX_OLD_DOCUMENT_COUNT) {
+    if (recordListener.shouldRestart()) {
       unsubscribe();
       const { lastCommitTime } = snapshot;
       unsubscribe = subscribeToPlan(firestore, eventId, { ...subscription, lastCommitTime });
