@@ -68,6 +68,7 @@ test('takes a 120-guest wedding from an empty plan to a PDF in at most 18 gestur
     await dragTo(page, getButton(sheet, 'Seat 1, Li Chen'), getButton(sheet, 'Seat 2, Mei Chen'));
     await tapInViewport(getButton(sheet, 'Save'));
   });
+  await expect(page.getByText('2 of 120 seated · Saved')).toBeVisible({ timeout: 45_000 });
   await tapInViewport(getButton(page, 'Export'));
   const pdfText = (await tapForPdf(getButton(page, 'Export PDF'))).join(' ');
 
