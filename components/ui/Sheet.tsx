@@ -89,6 +89,9 @@ export function Sheet({
             accessibilityRole={null}
             animationConfigs={ANIMATION_CONFIG}
             enableContentPanningGesture={false}
+            // Over-drag adds padding below the content, which focusing an input can scroll into view.
+            enableOverDrag={false}
+            overDragResistanceFactor={0}
             enablePanDownToClose={!hasUnsavedChanges}
             onClose={onClose}
             backgroundComponent={SheetBackground}
