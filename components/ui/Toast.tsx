@@ -1,12 +1,9 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DARK_THEME, GUTTER, LIGHT_THEME, MIN_TOUCH_TARGET, RADIUS } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import type { ToastOptions } from '@/hooks/useToast';
-import type { ToastPosition } from '@/hooks/useToastPosition';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -14,64 +11,64 @@ import { Touchable } from './Touchable';
 
 interface ToastProps extends ToastOptions {
   message: string;
-  position: ToastPosition;
   onDismiss: () => void;
 }
 
+const MIN_DURATION_MS = 4000;
+const DURATION_PER_CHARACTER_MS = 80;
+
 /** Drawn in the opposite colour scheme. Touches pass through everything but its action. */
-export function Toast({ message, tone, action, position, onDismiss }: ToastProps): ReactElement {
+export function Toast({
+  message,
+  tone,
+  action,
+  durationMs = Math.max(MIN_DURATION_MS, message.length * DURATION_PER_CHARACTER_MS),
+  onDismiss,
+}: ToastProps): ReactElement {
   const { isDark, floatingShadow } = useTheme();
   const { colors } = isDark ? LIGHT_THEME : DARK_THEME;
-  const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
-  const offset =
-    position === 'top'
-      ? { top: insets.top + 4 }
-      : { bottom: keyboardHeight + Math.max(position, insets.bottom + GUTTER) };
+  const dismissToast = useEffectEvent(onDismiss);
+
+  useEffect(() => {
+    const timer = setTimeout(() => dismissToast(), durationMs);
+    return () => clearTimeout(timer);
+  }, [durationMs]);
+
   return (
-    <View style={[styles.container, offset]}>
-      <View
-        role="status"
-        style={[styles.toast, { backgroundColor: colors.surface, boxShadow: floatingShadow }]}
-      >
-        <View style={styles.content}>
-          {tone === 'error' && <Icon name="alert-circle" style={{ color: colors.error }} />}
-          <AppText
-            weight="medium"
-            maxFontSizeMultiplier={1.5}
-            style={[styles.message, { color: colors.text }]}
-          >
-            {message}
-          </AppText>
-        </View>
-        {action && (
-          <Touchable
-            aria-label={action.label}
-            // On Android, gestures pass through a view without a background to the canvas.
-            style={[styles.action, { backgroundColor: colors.surface }]}
-            onPress={() => {
-              onDismiss();
-              action.onPress();
-            }}
-          >
-            <AppText weight="bold" maxFontSizeMultiplier={1.5} style={{ color: colors.primary }}>
-              {action.label}
-            </AppText>
-          </Touchable>
-        )}
+    <View
+      role="status"
+      style={[styles.toast, { backgroundColor: colors.surface, boxShadow: floatingShadow }]}
+    >
+      <View style={styles.content}>
+        {tone === 'error' && <Icon name="alert-circle" style={{ color: colors.error }} />}
+        <AppText
+          weight="medium"
+          maxFontSizeMultiplier={1.5}
+          style={[styles.message, { color: colors.text }]}
+        >
+          {message}
+        </AppText>
       </View>
+      {action && (
+        <Touchable
+          aria-label={action.label}
+          // On Android, gestures pass through a view without a background to the canvas.
+          style={[styles.action, { backgroundColor: colors.surface }]}
+          onPress={() => {
+            onDismiss();
+            action.onPress();
+          }}
+        >
+          <AppText weight="bold" maxFontSizeMultiplier={1.5} style={{ color: colors.primary }}>
+            {action.label}
+          </AppText>
+        </Touchable>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: {
-    position: 'absolute',
-    left: GUTTER,
-    right: GUTTER,
-    alignItems: 'center',
-    pointerEvents: 'box-none',
-  },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',

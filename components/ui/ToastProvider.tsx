@@ -1,5 +1,5 @@
 import { omit } from 'es-toolkit';
-import { type ReactElement, type ReactNode, useCallback, useEffect, useState } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import { type ShowToast, ToastContext, type ToastOptions } from '@/hooks/useToast';
@@ -10,9 +10,14 @@ import {
 } from '@/hooks/useToastPosition';
 
 import { Toast } from './Toast';
+import { ToastStack } from './ToastStack';
 
-const MIN_DURATION_MS = 4000;
-const DURATION_PER_CHARACTER_MS = 80;
+interface VisibleToast extends ToastOptions {
+  id: number;
+  message: string;
+}
+
+let toastCount = 0;
 
 function resolvePosition(positions: ToastPosition[]): ToastPosition {
   const offsets = positions.filter((position) => position !== 'top');
@@ -20,11 +25,13 @@ function resolvePosition(positions: ToastPosition[]): ToastPosition {
 }
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
-  const [toast, setToast] = useState<(ToastOptions & { message: string }) | null>(null);
+  const [toasts, setToasts] = useState<VisibleToast[]>([]);
   const [positionById, setPositionById] = useState<Record<string, ToastPosition>>({});
 
   const showToast = useCallback<ShowToast>((message, options) => {
-    setToast({ message, ...options });
+    toastCount += 1;
+    const toast = { id: toastCount, message, ...options };
+    setToasts((current) => [...current.filter(({ durationMs }) => durationMs), toast]);
     AccessibilityInfo.announceForAccessibility(message);
   }, []);
 
@@ -33,24 +40,19 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
     return () => setPositionById((current) => omit(current, [id]));
   }, []);
 
-  useEffect(() => {
-    if (!toast) return;
-    const durationMs =
-      toast.durationMs ??
-      Math.max(MIN_DURATION_MS, toast.message.length * DURATION_PER_CHARACTER_MS);
-    const timer = setTimeout(() => setToast(null), durationMs);
-    return () => clearTimeout(timer);
-  }, [toast]);
+  function dismissToast(id: number): void {
+    setToasts((current) => current.filter((toast) => toast.id !== id));
+  }
 
   return (
     <ToastContext value={showToast}>
       <ToastPositionContext value={registerPosition}>{children}</ToastPositionContext>
-      {toast && (
-        <Toast
-          {...toast}
-          position={resolvePosition(Object.values(positionById))}
-          onDismiss={() => setToast(null)}
-        />
+      {toasts.length > 0 && (
+        <ToastStack position={resolvePosition(Object.values(positionById))}>
+          {toasts.map(({ id, ...toast }) => (
+            <Toast key={id} {...toast} onDismiss={() => dismissToast(id)} />
+          ))}
+        </ToastStack>
       )}
     </ToastContext>
   );

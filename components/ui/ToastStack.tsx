@@ -1,0 +1,34 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { GUTTER } from '@/constants/theme';
+import type { ToastPosition } from '@/hooks/useToastPosition';
+
+interface ToastStackProps {
+  position: ToastPosition;
+  children: ReactNode;
+}
+
+/** Positions toasts clear of the safe areas and the keyboard. */
+export function ToastStack({ position, children }: ToastStackProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const offset =
+    position === 'top'
+      ? { top: insets.top + 4 }
+      : { bottom: keyboardHeight + Math.max(position, insets.bottom + GUTTER) };
+  return <View style={[styles.stack, offset]}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  stack: {
+    position: 'absolute',
+    left: GUTTER,
+    right: GUTTER,
+    alignItems: 'center',
+    gap: 8,
+    pointerEvents: 'box-none',
+  },
+});
