@@ -20,6 +20,10 @@
         position: relative;
         overflow: clip;
       }
+      /* A browser scrolls `overflow: hidden` to reveal a focused table, which offsets hit testing. */
+      [data-testid='plan-canvas'] {
+        overflow: clip !important;
+      }
     </style>
   </head>
   <body>
