@@ -13,6 +13,7 @@ import {
   zoomToTable,
 } from '@/tests/e2e/support/plan';
 import { openEvent, openSeededEvent, signIn } from '@/tests/e2e/support/session';
+import { FLING_TIMEOUT_MS } from '@/tests/e2e/support/tables';
 import { longPress, startTouch } from '@/tests/e2e/support/touch';
 import { createAccount } from '@/tests/support/accounts';
 import { buildConstraint } from '@/tests/support/builders';
@@ -50,6 +51,7 @@ test('drags', async ({ page }) => {
   await tableTouch.moveBy({ x: 120, y: 2 });
   await page.screenshot({ path: getDragScreenshotPath('table-drag') });
   await tableTouch.moveBy({ x: -120, y: -2 });
+  await page.waitForTimeout(FLING_TIMEOUT_MS);
   await tableTouch.release();
 
   await openDrawer(page);

@@ -5,7 +5,7 @@ import { getTable } from './plan';
 import { startTouch, type TouchTarget } from './touch';
 
 /** Chromium treats an earlier release as a fling, and ignores the tap that follows one. */
-const FLING_TIMEOUT_MS = 200;
+export const FLING_TIMEOUT_MS = 200;
 
 export async function dragWithoutFling(
   page: Page,
