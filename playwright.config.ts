@@ -12,7 +12,7 @@ export default defineConfig({
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   workers: 2,
-  // During concurrent commits, the Firestore emulator can omit the message that completes a snapshot.
+  // The Firestore emulator can fail a commit when another test's listener closes.
   retries: 2,
   timeout: 180_000,
   expect: { timeout: 20_000 },

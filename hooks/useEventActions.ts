@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 
+import { eventPurged } from '@/store/actions';
 import { selectCanAddEvent, selectEvent } from '@/store/selectors/events';
 import { eventLeaveFailed, eventLeaveStarted } from '@/store/slices/session';
 import { createEvent, deleteEvent, restoreEvent, updateEvent } from '@/store/thunks/eventEdits';
@@ -19,7 +20,7 @@ interface EventActions {
   deleteEvent: (eventId: string) => void;
   /** Returns whether the account has room for another event, and offers Pro when it has not. */
   checkEventAllowance: () => boolean;
-  /** Runs `sendRequest`, which removes the user from `eventIds`, without reporting the removal. */
+  /** Runs `sendRequest`, which removes the user from `eventIds`, then purges them without a notice. */
   leaveEvents: (eventIds: string[], sendRequest: () => Promise<unknown>) => Promise<void>;
 }
 
@@ -67,6 +68,7 @@ export function useEventActions(): EventActions {
           for (const eventId of eventIds) dispatch(eventLeaveFailed(eventId));
           throw error;
         }
+        for (const eventId of eventIds) dispatch(eventPurged(eventId));
       },
     };
   }, [createId, dispatch, getState, showRefusal, showToast]);

@@ -169,6 +169,15 @@ describe('for a collaborator', () => {
     expect(services.sharing.removeMember).toHaveBeenCalledWith(TEST_EVENT_ID, TEST_USER_ID);
   });
 
+  it('purges a left event without waiting for a snapshot', async () => {
+    await renderShare({}, COLLABORATOR_EVENT);
+
+    await pressButton('Leave event');
+    await pressButton('Leave');
+
+    expect(await screen.findByText('Create your first event')).toBeOnTheScreen();
+  });
+
   it('explains a removal that follows a failure to leave', async () => {
     const { database } = await renderShare(
       { removeMember: createUnreachableMock() },

@@ -38,6 +38,7 @@ export const eventsSlice = createSlice({
         );
       })
       .addCase(eventPurged, (state, { payload: eventId }) => {
+        delete state.confirmedById[eventId];
         delete state.summaryById[eventId];
       }),
 });

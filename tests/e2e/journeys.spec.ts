@@ -11,8 +11,7 @@ import { getButton, getCheckbox } from './support/locators';
 import { tapForPdf } from './support/pdf';
 import { dragFromDrawer, getTable, openDrawer } from './support/plan';
 import { openSeededEvent } from './support/session';
-import { openItemSheet } from './support/tables';
-import { dragTo } from './support/touch';
+import { dragWithoutFling, openItemSheet } from './support/tables';
 
 const MAX_GESTURE_COUNT = 18;
 /** Choosing the file happens outside the page. */
@@ -65,7 +64,11 @@ test('takes a 120-guest wedding from an empty plan to a PDF in at most 18 gestur
   });
   await test.step('swap two guests', async () => {
     const sheet = await openItemSheet(page, 'Table 8');
-    await dragTo(page, getButton(sheet, 'Seat 1, Li Chen'), getButton(sheet, 'Seat 2, Mei Chen'));
+    await dragWithoutFling(
+      page,
+      getButton(sheet, 'Seat 1, Li Chen'),
+      getButton(sheet, 'Seat 2, Mei Chen'),
+    );
     await tapInViewport(getButton(sheet, 'Save'));
   });
   await expect(page.getByText('2 of 120 seated · Saved')).toBeVisible({ timeout: 45_000 });
