@@ -11,7 +11,8 @@ import type { SeatingPlan } from '@/types/seatingPlan';
 
 import { getEmulatorAdmin } from '../backend/emulatorAdmin';
 
-const COMMIT_RETRY_COUNT = 2;
+/** The emulator can fail a commit when a listener closes during it. */
+export const COMMIT_RETRY_COUNT = 2;
 
 export interface EventSeed extends Partial<EventDetails> {
   owner: UserProfile;
@@ -87,7 +88,6 @@ export async function writeEvent({
     }
   }
 
-  // The emulator fails a commit when another client's listener closes during it.
   await retry(() => batch.commit(), COMMIT_RETRY_COUNT);
   return eventId;
 }

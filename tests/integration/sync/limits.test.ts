@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { range } from 'es-toolkit';
+import { range, retry } from 'es-toolkit';
 
 import { FREE_GUEST_LIMIT, MAX_GUEST_COUNT } from '@/constants/limits';
 import { getEmulatorAdmin } from '@/dev/backend/emulatorAdmin';
-import { writeEvent } from '@/dev/seed/writeEvent';
+import { COMMIT_RETRY_COUNT, writeEvent } from '@/dev/seed/writeEvent';
 import { createGuest, deleteGuests, updateGuest } from '@/lib/guests/guestEdits';
 import { assignSeat } from '@/lib/seating/seatMoves';
 import { selectEvent } from '@/store/selectors/events';
@@ -36,7 +36,8 @@ async function openFreeEvent(guestCount: number): Promise<SharedEvent> {
 }
 
 async function writeAccountPlan({ account }: EmulatorDevice, plan: AccountPlan): Promise<void> {
-  await getEmulatorAdmin().firestore.doc(`users/${account.id}`).update({ plan });
+  const profileReference = getEmulatorAdmin().firestore.doc(`users/${account.id}`);
+  await retry(() => profileReference.update({ plan }), COMMIT_RETRY_COUNT);
 }
 
 async function upgradeAndRetry(device: EmulatorDevice): Promise<void> {
