@@ -2,13 +2,13 @@ import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { NavigationContext, useIsFocused } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useContext, useLayoutEffect } from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GUTTER, MAX_CONTENT_WIDTH, RADIUS } from '@/constants/theme';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useDiscardConfirmation } from '@/hooks/useDiscardGuard';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { useSheetRegistration } from '@/hooks/useSheetRegistration';
 import { useTheme } from '@/hooks/useTheme';
 import { useToastPosition } from '@/hooks/useToastPosition';
@@ -50,7 +50,7 @@ export function Sheet({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const keyboardHeight = useKeyboardHeight();
   const navigation = useContext(NavigationContext);
   const isFocused = useIsFocused();
   const confirmDiscard = useDiscardConfirmation();

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GUTTER } from '@/constants/theme';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import type { ToastPosition } from '@/hooks/useToastPosition';
 
 interface ToastStackProps {
@@ -14,7 +14,7 @@ interface ToastStackProps {
 /** Positions toasts clear of the safe areas and the keyboard. */
 export function ToastStack({ position, children }: ToastStackProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const keyboardHeight = useKeyboardHeight();
   const offset =
     position === 'top'
       ? { top: insets.top + 4 }
