@@ -37,7 +37,7 @@ export function isPlaceholder(cell: string): boolean {
 
 /** Returns the integer in "2", "+2", "2.0" or "2 people", or null. */
 export function parseCount(cell: string): number | null {
-  const digits = /^\+? ?(\d+)(?:[.,]0+)?(?: \D+)?$/.exec(cell)?.[1];
+  const digits = /^\+? ?(\d+)(?:[.,]0+)?(?: \D+)?$/.exec(cell.normalize('NFKC'))?.[1];
   return digits === undefined ? null : Number(digits);
 }
 
@@ -46,7 +46,8 @@ export function parseRsvp(cell: string): RsvpStatus | null {
   const key = buildTermKey(cell);
   const { yes, no, placeholder, negatedNoun, pending, attendingWithNegation, declined, attending } =
     VALUE_TERMS;
-  if (key === '' || placeholder.equals(key) || negatedNoun.equals(key)) return 'pending';
+  const isEmpty = key === '' || placeholder.equals(key) || negatedNoun.equals(key);
+  if (isEmpty && !declined.isPrefixOf(key)) return 'pending';
   if (/^\d\d?$/.test(key)) return Number(key) > 0 ? 'attending' : 'declined';
   // One-character answers such as "x" and "1" also start unrelated text.
   const startsWithWord = key[1] !== ' ';
@@ -58,16 +59,17 @@ export function parseRsvp(cell: string): RsvpStatus | null {
     const [firstClause = ''] = cell.split(CLAUSE_SEPARATOR);
     return attending.equals(buildTermKey(firstClause)) ? null : 'declined';
   }
-  return attending.occursIn(key) ? 'attending' : null;
+  return attending.occursIn(key) && !/\bnot\b/.test(key) ? 'attending' : null;
 }
 
 function canBeTag(text: string): boolean {
   const key = buildTermKey(text);
-  const { yes, absent } = VALUE_TERMS;
+  const { yes, absent, adult } = VALUE_TERMS;
   return !(
     isEmptyAnswer(key) ||
     yes.equals(key) ||
     absent.equals(key) ||
+    adult.equals(key) ||
     GOOGLE_SYSTEM_LABEL.test(text)
   );
 }
@@ -89,7 +91,7 @@ export function parseTags(cell: string, header: string): string[] {
 
 /** Returns "3" for "Table 3", "Tisch Nr. 03", "#3" or "3.0", and null for any other text. */
 function parseNumberedLabel(cell: string): string | null {
-  const match = /^(\D*)(\d+)(?:[.,]0+)?$/.exec(cell);
+  const match = /^(\D*)(\d+)(?:[.,]0+)?$/.exec(cell.normalize('NFKC'));
   if (!match) return null;
   const [, prefix = '', digits = ''] = match;
   const otherWords = HEADER_TERMS.numberSign.removeFrom(
@@ -104,9 +106,9 @@ export function parseTableLabel(cell: string): string | null {
     : (parseNumberedLabel(cell) ?? collapseWhitespace(cell));
 }
 
-/** Returns the table label of a heading such as "Table 3:" or "Head table", or null. */
+/** Returns the table label of a heading such as "Table 3 - Family" or "Head table:", or null. */
 export function parseTableHeading(cell: string): string | null {
-  const text = cell.replace(/:$/, '');
+  const text = cell.replace(/:$| [-–—] [^,]+$| \([^,]+\)$/, '');
   if (VALUE_TERMS.namedTable.equals(buildTermKey(text))) return text;
   return /^[^\d#]/.test(text) ? parseNumberedLabel(text) : null;
 }

@@ -22,7 +22,7 @@ import { NAME_TERMS } from './vocabulary/names';
 import { buildTermKey, consistsOfTerms, type Vocabulary } from './vocabulary/terms';
 import { VALUE_TERMS } from './vocabulary/values';
 
-export type ColumnKind = ColumnField | NameKind | 'unknown';
+export type ColumnKind = ColumnField | NameKind | 'company' | 'unknown';
 
 /** Returns whether more than half of `samples` satisfy `predicate`. */
 export function isMostly<Item>(
@@ -32,12 +32,17 @@ export function isMostly<Item>(
   return samples.filter(predicate).length * 2 > samples.length;
 }
 
-function isCount(cell: string): boolean {
+export function isCount(cell: string): boolean {
   return parseCount(cell) !== null;
 }
 
 function isYesOrNo(cell: string): boolean {
   return isYes(cell) || isPlaceholder(cell);
+}
+
+function isAgeGroup(cell: string): boolean {
+  const key = buildTermKey(removeRemark(cell));
+  return VALUE_TERMS.adult.equals(key) || VALUE_TERMS.child.equals(key);
 }
 
 export function hasNames({ samples }: SheetColumn): boolean {
@@ -113,6 +118,7 @@ function matchesValues(field: ColumnField, headerKey: string, column: SheetColum
   const { samples } = column;
   switch (field) {
     case 'rsvp':
+      if (HEADER_TERMS.receipt.occursIn(headerKey)) return hasRsvpWording(column);
       return samples.some((cell) => parseRsvp(cell) !== null && buildTermKey(cell) !== '');
     case 'seat':
       return isMostly(samples, isCount);
@@ -130,12 +136,35 @@ function matchesValues(field: ColumnField, headerKey: string, column: SheetColum
   }
 }
 
+/** Recognizes a column of ticks under one possible reply: "Yes", "No", "Not attending". */
+function classifyReply(headerKey: string, { samples }: SheetColumn): ColumnField | null {
+  if (!isMostly(samples, (cell) => isYesOrNo(cell) || /^\d$/.test(cell))) return null;
+  // "No" also heads a column of row numbers.
+  const isNo = VALUE_TERMS.no.equals(headerKey) && samples.every(isYes) && !samples.some(isCount);
+  if (isNo || HEADER_TERMS.declined.equals(headerKey)) return 'declined';
+  return headerKey.length > 1 && VALUE_TERMS.yes.equals(headerKey) ? 'rsvp' : null;
+}
+
+function isCompanyColumn(headerKey: string, column: SheetColumn): boolean {
+  const { company, filler, guest, name } = HEADER_TERMS;
+  return (
+    company.occursIn(headerKey) &&
+    consistsOfTerms(headerKey, [company, filler, guest, name]) &&
+    !/ (title|contact)$/.test(headerKey) &&
+    !column.samples.every(isYesOrNo)
+  );
+}
+
 export function classifyColumn(column: SheetColumn): ColumnKind {
   const headerKey = buildHeaderKey(column.header);
   const nameKind = getHeaderNameKind(column.header);
   const isIgnored = HEADER_TERMS.ignored.occursIn(buildHeaderKey(removeRemark(column.header)));
   const isNameColumn = nameKind !== null && nameKind !== 'guest';
+  if (isMostly(column.samples, isAgeGroup)) return 'tags';
   if ((isIgnored && !isNameColumn) || column.samples.length === 0) return 'skip';
+  if (isCompanyColumn(headerKey, column)) return 'company';
+  const replyField = classifyReply(headerKey, column);
+  if (replyField) return replyField;
 
   const keywordField = getKeywordFields(headerKey).find((field) =>
     matchesValues(field, headerKey, column),

@@ -9,13 +9,25 @@ export type NameKind = 'firstName' | 'lastName' | 'fullName' | 'reversedName' | 
 
 const { filler, guest, name, firstName, lastName, fullName } = HEADER_TERMS;
 
+/** Is a header whatever its qualifier: "Parent name", "Name des Kindes". */
+const QUALIFIED_NAME_HEADER = /. name$|^(name|nom|nombre|nome) d\w* ./;
+
 const KEYWORD_FIELDS = ['tags', 'notes', 'table', 'seat', 'rsvp', 'party'] as const;
-const VALUE_LIKE_KINDS = ['guest', 'party', 'child', 'partner', 'plusOne', 'personName'] as const;
+const VALUE_LIKE_KINDS = [
+  'guest',
+  'party',
+  'company',
+  'child',
+  'partner',
+  'plusOne',
+  'personName',
+] as const;
 const KNOWN_KINDS = [
   ...KEYWORD_FIELDS,
   ...VALUE_LIKE_KINDS,
   'adult',
   'partySize',
+  'declined',
   'ignored',
 ] as const;
 
@@ -54,7 +66,9 @@ export function countKnownHeaders(cells: readonly string[]): number {
     if (cell === '' || /@|\d\d/.test(cell) || isPlaceholder(cell)) return false;
     const key = HEADER_TERMS.count.removeFrom(buildHeaderKey(cell));
     return (
-      KNOWN_KINDS.some((kind) => HEADER_TERMS[kind].equals(key)) || getHeaderNameKind(cell) !== null
+      KNOWN_KINDS.some((kind) => HEADER_TERMS[kind].equals(key)) ||
+      getHeaderNameKind(cell) !== null ||
+      QUALIFIED_NAME_HEADER.test(key)
     );
   }).length;
 }
@@ -64,6 +78,7 @@ export function isAlsoValue(cell: string): boolean {
   const key = buildHeaderKey(cell);
   const isValue =
     VALUE_LIKE_KINDS.some((kind) => HEADER_TERMS[kind].equals(key)) ||
-    VALUE_TERMS.attending.equals(key);
+    VALUE_TERMS.attending.equals(key) ||
+    HEADER_TERMS.declined.equals(key);
   return isValue && !cell.endsWith('?');
 }

@@ -7,9 +7,7 @@ import { buildCandidate, type GuestCandidate } from './candidates';
 import type { SheetRow } from './parseRows';
 import type { Household } from './readHousehold';
 import type { RowDetails } from './rowReader';
-import { type PersonName, UNNAMED_PERSON } from './splitName';
-import { NAME_TERMS } from './vocabulary/names';
-import { buildTermKey } from './vocabulary/terms';
+import { isHouseholdName, type PersonName, UNNAMED_PERSON } from './splitName';
 
 /** A sheet row that holds at least one person. */
 export interface GuestRow {
@@ -23,12 +21,15 @@ function hasNamedPerson({ household }: GuestRow): boolean {
   return Boolean(household.people[0]?.firstName);
 }
 
-/** Returns "Ann & Bo Lind" for a couple, "Ann Lind" for one name, else "Ann Lind & family". */
+/** Returns "Ann & Bo Lind" for a couple, "Ann Lind" for one name, else "… & family" or "… & party". */
 function formatPartyName(people: readonly PersonName[]): string {
   const [first, second, ...others] = people.filter(({ firstName }) => firstName !== '');
   if (!first) return '';
   if (!second) return formatGuestName(first);
-  if (others.length > 0) return `${formatGuestName(first)} & family`;
+  if (others.length > 0) {
+    const isFamily = [second, ...others].some(({ lastName }) => lastName === first.lastName);
+    return `${formatGuestName(first)} & ${isFamily ? 'family' : 'party'}`;
+  }
   const start = first.lastName === second.lastName ? first.firstName : formatGuestName(first);
   return `${start} & ${formatGuestName(second)}`;
 }
@@ -69,11 +70,7 @@ export function buildRowCandidates(guestRow: GuestRow, hostRow: GuestRow): Guest
     ...details.warnings,
     ...remarks.map((remark) => `“${remark}” is kept in the notes.`),
   ];
-  if (
-    household.people.length === 1 &&
-    !host.lastName &&
-    NAME_TERMS.household.occursIn(buildTermKey(host.firstName))
-  ) {
+  if (household.people.length === 1 && !host.lastName && isHouseholdName(host.firstName)) {
     warnings.push('This looks like a household, and is added as one guest.');
   }
   const { party, rsvpStatus, tableLabel, tags, partnerTags } = details;

@@ -4,7 +4,15 @@ import { range } from 'es-toolkit';
 import { formatList } from '@/lib/text/formatText';
 
 import type { ImportBatch, SkippedRow, SkipReason } from './candidates';
-import { isSectionHeading, isTotalLabel, parseCount, parseTableHeading } from './cellValues';
+import {
+  isPlaceholder,
+  isSectionHeading,
+  isTotalLabel,
+  isYes,
+  parseCount,
+  parseTableHeading,
+  parseTableLabel,
+} from './cellValues';
 import { buildHeaderKey } from './classifyHeader';
 import { type ColumnMapping, COMPANION_FIELDS, providesFirstName } from './columnFields';
 import { buildRowCandidates, type GuestRow, linkHostRows } from './guestRows';
@@ -14,6 +22,8 @@ import { formatColumnName, type GuestSheet } from './readSheet';
 import { createRowReader, type RowReader } from './rowReader';
 import { isUnnamedGuest } from './splitName';
 import { HEADER_TERMS } from './vocabulary/headers';
+import { buildTermKey } from './vocabulary/terms';
+import { VALUE_TERMS } from './vocabulary/values';
 
 const MAX_LISTED_ITEM_COUNT = 6;
 const SKIPPED_ROW_CELL_COUNT = 3;
@@ -48,7 +58,7 @@ function getHouseholdOptions(
 /** Returns why `row` is structure rather than a guest, or null. */
 function getStructureReason(
   row: SheetRow,
-  { headerRow }: GuestSheet,
+  { headerRow, rows }: GuestSheet,
   reader: RowReader,
 ): SkipReason | null {
   const { getCell } = reader;
@@ -58,10 +68,47 @@ function getStructureReason(
     getCell(row, 'reversedName');
   const [firstCell = '', secondCell] = getFilledCells(row);
   if (isTotalLabel(/\D/.test(name) ? name : firstCell)) return 'total';
+  if (row === rows[0] && VALUE_TERMS.answerType.occursIn(buildTermKey(row.cells.join(' ')))) {
+    return 'heading';
+  }
   if (headerRow && row.cells.every((cell, index) => cell === (headerRow.cells[index] ?? ''))) {
     return isUnnamedGuest(name) && secondCell === undefined ? null : 'heading';
   }
   return secondCell === undefined && isSectionHeading(firstCell) ? 'heading' : null;
+}
+
+/**
+ * Returns whether the table column precedes the names and holds each label once, on the first row
+ * of its guests, which is how a spreadsheet saves merged cells.
+ */
+function hasMergedTableCells(
+  { rows }: GuestSheet,
+  mapping: ColumnMapping,
+  reader: RowReader,
+): boolean {
+  if (reader.isLiteral || mapping.indexOf('table') > mapping.findIndex(providesFirstName)) {
+    return false;
+  }
+  const cells = rows.map((row) => reader.getCell(row, 'table'));
+  const labels = cells.filter(Boolean);
+  return (
+    cells[0] !== '' &&
+    labels.length > 1 &&
+    labels.length * 2 <= cells.length &&
+    new Set(labels).size === labels.length
+  );
+}
+
+/** Moves the partner's name to an empty first-name cell, for a row such as ", Ann, Lind". */
+function promoteLonePartner(row: SheetRow, mapping: ColumnMapping): SheetRow {
+  const [firstIndex, partnerIndex] = [mapping.indexOf('firstName'), mapping.indexOf('partnerName')];
+  const partner = row.cells[partnerIndex] ?? '';
+  const hasOtherName = mapping.includes('partnerLastName') || mapping.includes('fullName');
+  if (row.cells[firstIndex] !== '' || hasOtherName || isPlaceholder(partner) || isYes(partner))
+    return row;
+  const cells = [...row.cells];
+  [cells[firstIndex], cells[partnerIndex]] = [partner, ''];
+  return { ...row, cells };
 }
 
 function buildSkippedRow(row: SheetRow, reason: SkipReason): SkippedRow {
@@ -106,18 +153,22 @@ export function readBatch(sheet: GuestSheet, mapping: ColumnMapping): ImportBatc
   const options = getHouseholdOptions(sheet, mapping, reader);
   const guestRows: GuestRow[] = [];
   const skippedRows: SkippedRow[] = [];
+  const isTableMerged = hasMergedTableCells(sheet, mapping, reader);
   let sectionTableLabel: string | null = null;
 
   for (const row of sheet.rows) {
     const reason = reader.isLiteral ? null : getStructureReason(row, sheet, reader);
     if (reason === 'heading') sectionTableLabel = parseTableHeading(getFilledCells(row)[0] ?? '');
-    const household = readHousehold(row, reader, options);
+    const mergedCell = isTableMerged ? reader.getCell(row, 'table') : '';
+    if (mergedCell !== '') sectionTableLabel = parseTableLabel(mergedCell);
+    const household = readHousehold(promoteLonePartner(row, mapping), reader, options);
     if (reason !== null || household.people.length === 0) {
       skippedRows.push(buildSkippedRow(row, reason ?? 'noFirstName'));
       continue;
     }
     const details = reader.readDetails(row);
-    details.tableLabel ??= sectionTableLabel;
+    details.tableLabel ??=
+      household.remarks.map(parseTableHeading).find(Boolean) ?? sectionTableLabel;
     guestRows.push({ id: guestRows.length, row, household, details });
   }
 

@@ -4,6 +4,7 @@ import { isTitle, parseTableHeading } from './cellValues';
 import { countKnownHeaders, getHeaderNameKind, isAlsoValue } from './classifyHeader';
 import { ImportError, MAX_ROW_COUNT, REFUSALS } from './importError';
 import { getFilledCells, HEADER_SEARCH_ROW_COUNT, parseRows, type SheetRow } from './parseRows';
+import { unpivotRows } from './unpivotRows';
 
 export interface SheetColumn {
   /** Empty when the sheet or the column has no header. */
@@ -103,22 +104,9 @@ function findHeaderIndex(rows: readonly SheetRow[]): number | undefined {
   return maxBy(candidates, ({ score }) => score)?.index;
 }
 
-/** Rewrites a sheet with one column per table as one row per guest; null for any other sheet. */
-function unpivotTableColumns([firstRow, ...rows]: readonly SheetRow[]): SheetRow[] | null {
-  if (!firstRow) return null;
-  const tableCount = firstRow.cells.filter((cell) => parseTableHeading(cell) !== null).length;
-  if (tableCount < 2) return null;
-  const guestRows = rows.flatMap(({ rowNumber, cells }) =>
-    cells.flatMap((cell, index) =>
-      /\D/.test(cell) ? [{ rowNumber, cells: [cell, firstRow.cells[index] ?? ''] }] : [],
-    ),
-  );
-  return [{ rowNumber: firstRow.rowNumber, cells: ['Name', 'Table'] }, ...guestRows];
-}
-
 function locateData(rows: SheetRow[]): GuestSheet {
   const titleRows = findTitleRows(rows);
-  const unpivotedRows = unpivotTableColumns(rows.slice(titleRows.length));
+  const unpivotedRows = unpivotRows(rows.slice(titleRows.length));
   if (unpivotedRows) return buildSheet([...titleRows, ...unpivotedRows], titleRows.length, true);
   const headerIndex = findHeaderIndex(rows);
   return buildSheet(rows, headerIndex ?? titleRows.length, headerIndex !== undefined);

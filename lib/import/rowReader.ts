@@ -2,6 +2,7 @@ import { mapValues, memoize } from 'es-toolkit';
 
 import { MAX_SEAT_COUNT } from '@/constants/limits';
 import { collapseWhitespace } from '@/lib/text/formatText';
+import type { RsvpStatus } from '@/types/seatingPlan';
 
 import type { GuestCandidate } from './candidates';
 import { isPlaceholder, parseCount, parseRsvp, parseTableLabel, parseTags } from './cellValues';
@@ -37,6 +38,14 @@ export interface RowReader {
     pairedField: ColumnField,
   ) => (string | undefined)[];
   readDetails: (row: SheetRow) => RowDetails;
+}
+
+/** Combines the RSVP column's `status` with a "Declined" column. Returns null when both are ticked. */
+function applyDeclinedCell(status: RsvpStatus | null, cell: string): RsvpStatus | null {
+  if (cell === '') return status;
+  if (!isPlaceholder(cell)) return status === 'attending' ? null : 'declined';
+  // Two unticked checkboxes are saved as "FALSE, FALSE".
+  return status === 'declined' ? 'pending' : status;
 }
 
 /** Reads rows by field. Cell parsers are memoized, since a column repeats few distinct values. */
@@ -95,7 +104,7 @@ export function createRowReader(sheet: GuestSheet, mapping: ColumnMapping): RowR
   function readDetails(row: SheetRow): RowDetails {
     const warnings: string[] = [];
     const rsvpCell = getCell(row, 'rsvp');
-    const rsvpStatus = readRsvp(rsvpCell);
+    const rsvpStatus = applyDeclinedCell(readRsvp(rsvpCell), getCell(row, 'declined'));
     if (rsvpStatus === null) warnings.push(`The reply “${rsvpCell}” isn’t clear, so it’s pending.`);
 
     const seatCell = getCell(row, 'seat');

@@ -89,6 +89,10 @@ export function isFirstNameOnly(text: string): boolean {
   return countGivenNameWords(words) >= words.length;
 }
 
+export function isHouseholdName(text: string): boolean {
+  return NAME_TERMS.household.occursIn(buildTermKey(text));
+}
+
 export function isUnnamedGuest(text: string): boolean {
   return NAME_TERMS.unnamedGuest.equals(buildTermKey(text));
 }

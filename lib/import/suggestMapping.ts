@@ -1,12 +1,14 @@
-import { maxBy } from 'es-toolkit';
+import { maxBy, partition } from 'es-toolkit';
 
-import { classifyColumn, type ColumnKind, hasNames, isMostly } from './classifyColumn';
+import { parseRsvp } from './cellValues';
+import { classifyColumn, type ColumnKind, hasNames, isCount, isMostly } from './classifyColumn';
 import { buildHeaderKey } from './classifyHeader';
 import { type ColumnField, type ColumnMapping, SINGLE_COLUMN_FIELDS } from './columnFields';
+import { endWithFirstNames, hasMoreFirstNames } from './nameOrder';
 import { isReversedName } from './parseNames';
 import type { GuestSheet, SheetColumn } from './readSheet';
 import { SITWELL_CSV_HEADERS } from './sitwellCsv';
-import { isFirstNameOnly } from './splitName';
+import { isFirstNameOnly, isHouseholdName } from './splitName';
 import { HEADER_TERMS } from './vocabulary/headers';
 
 interface ClassifiedColumn extends SheetColumn {
@@ -15,6 +17,14 @@ interface ClassifiedColumn extends SheetColumn {
 }
 
 const COMPARED_ROW_COUNT = 50;
+const MIN_ZERO_COUNT_RATIO = 0.2;
+
+const COMPANION_FIELD_BY_NAME_KIND: Partial<Record<ColumnKind, ColumnField>> = {
+  name: 'plusOne',
+  fullName: 'plusOne',
+  firstName: 'partnerName',
+  lastName: 'partnerLastName',
+};
 
 const FIELD_BY_SITWELL_HEADER: Record<string, ColumnField> = {
   'First name': 'firstName',
@@ -73,32 +83,98 @@ function resolveNameKind(
   return last ? 'firstName' : 'fullName';
 }
 
-/** Takes the first unclassified text columns as the names when no header identifies them. */
-function inferNameColumns(columns: ClassifiedColumn[]): void {
-  const filledColumns = columns.filter(({ samples }) => samples.length > 0);
-  const [first, second] =
-    filledColumns.length === 1
-      ? filledColumns.filter(({ kind }) => kind !== 'lastName')
-      : columns.filter((column) => column.kind === 'unknown' && hasNames(column));
-  if (!first) return;
+/** Turns "Guest name" beside "Name", or "Guest first name" beside "First name", into a companion. */
+function resolveCompanionNames(sheet: GuestSheet, columns: ClassifiedColumn[]): void {
+  const nameColumns = columns.filter(({ kind }) => kind in COMPANION_FIELD_BY_NAME_KIND);
+  const [guestColumns, ownColumns] = partition(nameColumns, ({ header }) =>
+    HEADER_TERMS.companionName.occursIn(buildHeaderKey(header)),
+  );
+  const own = ownColumns.find(({ kind }) => kind !== 'lastName');
+  if (!own || isMostly(own.samples, isHouseholdName)) return;
+  const isSamePerson = guestColumns.some(
+    (column) =>
+      column.kind !== 'lastName' &&
+      (containsColumn(sheet, own, column) || containsColumn(sheet, column, own)),
+  );
+  if (isSamePerson) return;
+  for (const column of guestColumns.filter(({ index }) => index > own.index)) {
+    column.kind = COMPANION_FIELD_BY_NAME_KIND[column.kind] ?? column.kind;
+  }
+}
 
-  const hasFirstNames = !isMostly(first.samples, (cell) => !isFirstNameOnly(cell));
+function isInitial(cell: string): boolean {
+  return /^\p{Lu}\.?$/u.test(cell);
+}
+
+/** Finds the names among the unclassified text columns when no header identifies them. */
+function inferNameColumns(columns: ClassifiedColumn[]): void {
+  const textColumns = columns.filter(({ samples }) => !samples.every(isInitial));
+  const candidates =
+    textColumns.length === 1
+      ? textColumns.filter(({ kind }) => kind !== 'lastName')
+      : textColumns.filter((column) => column.kind === 'unknown' && hasNames(column));
+  const [leftmost] = candidates;
+  if (!leftmost) {
+    // "Husband, Wife"
+    const partner = findColumn(columns, 'partnerName');
+    if (partner) partner.kind = findColumn(columns, 'lastName') ? 'firstName' : 'fullName';
+    return;
+  }
+  const first =
+    candidates
+      // A column such as "invited by" repeats a few first names.
+      .filter(({ samples }) => samples.length * 2 > leftmost.samples.length)
+      .find(({ samples }) => hasMoreFirstNames(samples, leftmost.samples)) ?? leftmost;
+
   if (findColumn(columns, 'lastName')) {
     first.kind = 'firstName';
-  } else if (hasFirstNames && second?.index === first.index + 1) {
+    return;
+  }
+  const position = textColumns.indexOf(first);
+  const last = [textColumns[position - 1], textColumns[position + 1]].find(
+    (column) => column && candidates.includes(column),
+  );
+  if (last && !isMostly(first.samples, (cell) => !isFirstNameOnly(cell))) {
     first.kind = 'firstName';
-    second.kind = 'lastName';
+    last.kind = 'lastName';
   } else {
     first.kind = 'fullName';
   }
 }
 
+/** Makes a company the party of its guests, unless another column is or the sheet is an address book. */
+function resolveCompany(columns: ClassifiedColumn[]): void {
+  const company = findColumn(columns, 'company');
+  const isAddressBook = columns.some(({ header }) =>
+    HEADER_TERMS.addressBook.occursIn(buildHeaderKey(header)),
+  );
+  if (company && !isAddressBook && !findColumn(columns, 'party')) company.kind = 'party';
+}
+
+/** A count that is 0 for someone who attends cannot include them, so it counts plus-ones. */
+function resolveGuestCount({ rows }: GuestSheet, columns: ClassifiedColumn[]): void {
+  const [count, rsvp] = [findColumn(columns, 'partySize'), findColumn(columns, 'rsvp')];
+  if (!count || !rsvp) return;
+  const attendingCounts = rows
+    .slice(0, COMPARED_ROW_COUNT)
+    .filter(({ cells }) => parseRsvp(cells[rsvp.index] ?? '') === 'attending')
+    .map(({ cells }) => cells[count.index]);
+  const zeroCount = attendingCounts.filter((cell) => cell === '0').length;
+  if (zeroCount > attendingCounts.length * MIN_ZERO_COUNT_RATIO) count.kind = 'plusOne';
+}
+
+function isLastNamePart(header: string): boolean {
+  return HEADER_TERMS.lastNamePart.occursIn(buildHeaderKey(header));
+}
+
 /** Ranks the columns that compete for a single-column field; the leftmost wins a tie. */
-function rankColumn({ kind, header }: ClassifiedColumn): number {
+function rankColumn({ kind, header, samples }: ClassifiedColumn): number {
   const key = buildHeaderKey(header);
   const { household, rsvp, seatedEvent, sideEvent, status } = HEADER_TERMS;
   if (kind === 'party') return Number(household.occursIn(key));
   if (kind === 'partySize') return Number(rsvp.occursIn(key));
+  if (kind === 'table') return Number(isMostly(samples, isCount));
+  if (kind === 'lastName') return Number(!isLastNamePart(header));
   if (kind !== 'rsvp') return 0;
   if (sideEvent.occursIn(key)) return -1;
   return Number(seatedEvent.occursIn(key)) + Number(rsvp.occursIn(status.removeFrom(key)));
@@ -106,13 +182,15 @@ function rankColumn({ kind, header }: ClassifiedColumn): number {
 
 function getField(column: ClassifiedColumn, columns: ClassifiedColumn[]): ColumnField {
   const { kind, header, samples } = column;
-  if (kind === 'unknown' || kind === 'name' || kind === 'guest') return 'skip';
+  if (kind === 'unknown' || kind === 'name' || kind === 'guest' || kind === 'company')
+    return 'skip';
   const isExclusive =
-    SINGLE_COLUMN_FIELDS.includes(kind) ||
-    (kind === 'lastName' && !HEADER_TERMS.secondLastName.occursIn(buildHeaderKey(header)));
+    SINGLE_COLUMN_FIELDS.includes(kind) || (kind === 'lastName' && !isLastNamePart(header));
   const competitors = columns.filter((other) => other.kind === kind);
   if (isExclusive && maxBy(competitors, rankColumn) !== column) return 'skip';
-  return kind === 'fullName' && isMostly(samples, isReversedName) ? 'reversedName' : kind;
+  const isReversed =
+    kind === 'fullName' && (isMostly(samples, isReversedName) || endWithFirstNames(samples));
+  return isReversed ? 'reversedName' : kind;
 }
 
 /** Returns the most likely field of each column of `sheet`. */
@@ -125,6 +203,7 @@ export function suggestMapping(sheet: GuestSheet): ColumnMapping {
     index,
     kind: knownFields.get(column.header) ?? classifyColumn(column),
   }));
+  resolveCompanionNames(sheet, columns);
   for (const ambiguousKind of ['name', 'guest']) {
     for (const column of columns.filter(({ kind }) => kind === ambiguousKind)) {
       column.kind = resolveNameKind(sheet, column, columns);
@@ -135,5 +214,7 @@ export function suggestMapping(sheet: GuestSheet): ColumnMapping {
   // A full name is the fallback for an empty first name, unless it is a salutation: "The Linds".
   const [first, full] = [findColumn(columns, 'firstName'), findColumn(columns, 'fullName')];
   if (first && full && !containsColumn(sheet, full, first)) full.kind = 'skip';
+  resolveCompany(columns);
+  resolveGuestCount(sheet, columns);
   return columns.map((column) => getField(column, columns));
 }

@@ -3,7 +3,7 @@ import { createVocabulary } from './terms';
 export const HEADER_TERMS = {
   /** Words that do not change which name a header denotes. */
   filler: createVocabulary({
-    en: 'what, is, are, your, the, of, s, please, enter, optional, required, if, any, applicable, known, so, yes, their, and, primary, main, legal, title',
+    en: 'what, is, are, your, the, of, s, please, enter, optional, required, if, any, applicable, known, so, yes, his, their, and, primary, main, legal, title',
     de: 'wie, ist, lautet, deine?, ihre?, euer, des, der, und, n, in',
     fr: 'quel, est, votre, vos, ton, de, du, l, la, d, et',
     es: 'cual, es, tus?, su, del, y',
@@ -11,11 +11,12 @@ export const HEADER_TERMS = {
     other: '\\d+, i, и',
   }),
   guest: createVocabulary({
-    en: 'guest list, guests?, attendees?, invitees?, participants?, persons?, people, contact, who, couple, recipient, addressee',
-    de: 'gasteliste, gaste?s?, teilnehmer(in)?, personen, wer',
-    fr: 'invitee?s?, convives?, personnes?, qui',
-    es: 'invitad[oa]s?, asistentes?, personas?, quien',
-    pt: 'convidad[oa]s?, participantes?, pessoas?, quem',
+    en: `guest list, guests?, attendees?, invitees?, participants?, persons?, people, contact, who, couple, recipient, addressee,
+      registrant, delegate, supporter, donor, constituent, member, employee, student, customer, client`,
+    de: 'gasteliste, gaste?s?, teilnehmer(in)?, personen, wer, mitarbeiter(in)?, mitglied, ansprechpartner(in)?',
+    fr: 'invitee?s?, convives?, personnes?, qui, salariee?, collaborateur, membre, adherente?',
+    es: 'invitad[oa]s?, asistentes?, personas?, quien, emplead[oa], soci[oa], alumn[oa], contacto',
+    pt: 'convidad[oa]s?, participantes?, pessoas?, quem, funcionari[oa], colaboradora?, alun[oa], contato',
   }),
   /** A first, last or full name, depending on the other columns. */
   name: createVocabulary({
@@ -24,7 +25,7 @@ export const HEADER_TERMS = {
     fr: 'noms?',
     es: 'nombres?, como te llamas',
     pt: 'nomes?',
-    other: 'naam',
+    other: 'naam, namn, navn, nimi, nev',
   }),
   firstName: createVocabulary({
     en: 'first, firstname, fname, given, givenname, forenames?, christian name',
@@ -32,7 +33,8 @@ export const HEADER_TERMS = {
     fr: 'prenoms?',
     es: 'pila, primer nombre',
     pt: 'primeiro nome, proprio',
-    other: 'voornaam, imie, (krestni )?jmeno, keresztnev, имя, ім я',
+    other:
+      'voornaam, imie, (krestni )?jmeno, keresztnev, fornamn, fornavn, etunimi, ^adi?(?= soyad|$), имя, ім я, ^名$',
   }),
   lastName: createVocabulary({
     en: 'last, lastname, lname, surnames?, family ?name, second name',
@@ -40,7 +42,8 @@ export const HEADER_TERMS = {
     fr: 'nom famille',
     es: '((primer|segundo) )?apellidos?( [pm]aterno)?',
     pt: 'sobrenomes?, apelidos?, ultimo nome',
-    other: 'achternaam, cognome, nazwisko, prijmeni, vezeteknev, фамилия, прізвище',
+    other: `achternaam, tussenvoegsels?, cognome, nazwisko, prijmeni, vezeteknev, efterna[mv]n, etternavn, sukunimi, soyadi?,
+      фамилия, прізвище, 姓`,
   }),
   fullName: createVocabulary({
     en: 'full, fullname, display, (on )?(envelope|invitation|place card)',
@@ -48,7 +51,7 @@ export const HEADER_TERMS = {
     fr: 'complet',
     es: 'completos?',
     pt: 'no convite',
-    other: 'фио',
+    other: 'nominativo, фио, 氏名, 名前, 姓名',
   }),
   firstThenLast: createVocabulary({
     en: '(first|forename)( name)? (last|surname)',
@@ -57,7 +60,7 @@ export const HEADER_TERMS = {
     fr: 'prenoms? noms?, noms? prenoms?',
     es: 'nombres? apellidos?',
     pt: 'nome (sobrenome|apelido)',
-    other: 'imie nazwisko, jmeno prijmeni, имя фамилия',
+    other: 'nome cognome, adi? soyadi?, imie nazwisko, jmeno prijmeni, имя фамилия',
   }),
   lastThenFirst: createVocabulary({
     en: '(last|surname)( name)?( and)? (first|forename)',
@@ -65,16 +68,20 @@ export const HEADER_TERMS = {
     fr: 'noms? prenoms?',
     es: 'apellidos?( y)? nombres?',
     pt: '(sobrenome|apelido)( e)? nome',
-    other: 'nazwisko( i)? imie, prijmeni( a)? jmeno, фамилия( и)? имя, фио',
+    other: 'cognome( e)? nome, nazwisko( i)? imie, prijmeni( a)? jmeno, фамилия( и)? имя, фио',
   }),
   /** Headers in the languages whose full names usually end in two last names. */
   iberian: createVocabulary({
     es: 'nombres?, apellidos?, invitad[oa]s?, llamas',
     pt: 'nomes?, convidad[oa]s?',
   }),
-  secondLastName: createVocabulary({ es: 'segundo apellido, apellido (materno|2), 2 apellido' }),
+  /** Joined to the main last-name column, in column order. */
+  lastNamePart: createVocabulary({
+    es: 'segundo apellido, apellido (materno|2), 2 apellido',
+    other: 'tussenvoegsels?',
+  }),
   partner: createVocabulary({
-    en: 'partners?, spouse, wife, husband, significant other, (guest|person|adult|name) [2-9], second guest',
+    en: 'partners?, spouse, wife, husband, significant other, (guest|person|adult|name) [2-9], second guest, ^her',
     de: 'partnerin, partners, ehepartners?',
     fr: 'conjointe?, partenaire, epouse, epoux',
     es: 'pareja, conyuge, espos[oa]',
@@ -89,7 +96,7 @@ export const HEADER_TERMS = {
   }),
   adult: createVocabulary({ en: 'adults', de: 'erwachsenen?', fr: 'adultes', es: 'adultos' }),
   plusOne: createVocabulary({
-    en: 'plus ?(ones?|1s?), (additional|extra) guests?, bring(ing)? a guest, guests? allowed, companions?',
+    en: 'plus ?(ones?|1s?), (additional|extra) guests?, bring(ing)? (a guest|a date|someone|anyone), guests? allowed, companions?',
     de: 'begleitung(en)?, begleitperson(en)?, begleiter, plus eins',
     fr: 'accompagnante?s?, accompagnateurs?, accompagnee?, plus un',
     es: 'acompanantes?, acompanad[oa], mas uno',
@@ -101,6 +108,8 @@ export const HEADER_TERMS = {
   }),
   /** A plus-one when another column holds the name. */
   companionGuest: createVocabulary({ en: 'guests?, names', de: 'gast' }),
+  /** Qualifies a companion's name column when an earlier column holds the guest's own name. */
+  companionName: createVocabulary({ en: 'guests?', de: 'gast(es)?' }),
   /** In a ticketing report everyone has a row, and "Guest" marks a complimentary ticket. */
   ticket: createVocabulary({ en: 'ticket' }),
   numberSign: createVocabulary({
@@ -128,7 +137,31 @@ export const HEADER_TERMS = {
     de: 'gruppe, haushalt, familie',
     fr: 'groupe, foyer, famille',
     es: 'grupo, familia, hogar',
-    pt: 'agregado',
+    pt: 'agregado, nome do convite',
+  }),
+  /** The party when no column names a household or group. */
+  company: createVocabulary({
+    en: 'company, organi[sz]ation, employer, firm, business, account name, institution, affiliation, (table )?sponsor, table host',
+    de: 'firma, firmenname, unternehmen, verein',
+    fr: 'societe, entreprise, organisme',
+    es: 'empresa, organizacion, entidad',
+    pt: 'organizacao, instituicao',
+  }),
+  /** Columns of an address book, where a company is an employer and not a group of guests. */
+  addressBook: createVocabulary({
+    en: 'birthday, nickname, fax, phonetic, yomi',
+    de: 'geburtstag, spitzname',
+    fr: 'anniversaire, surnom',
+    es: 'cumpleanos, apodo',
+    pt: 'aniversario',
+  }),
+  /** Heads one of several columns of names. */
+  guestGroup: createVocabulary({
+    en: '(bride|groom)( s)?, (\\w+ s|bride|groom) (side|family|friends|guests|list), family, friends, work, colleagues, coworkers, neighbou?rs',
+    de: '((familie|freunde|gaste) )?(braut|brautigam), familie, freunde, kollegen, arbeit',
+    fr: '((cote|famille|amis) )?mariee?, famille, amis, collegues, travail',
+    es: '((familia|amigos|invitados) )?novi[oa], familia, amigos, trabajo',
+    pt: '((familia|amigos|convidados) )?(d[oa] )?noiv[oa], trabalho',
   }),
   /** Preferred to a wider group among several party columns. */
   household: createVocabulary({
@@ -145,6 +178,7 @@ export const HEADER_TERMS = {
     fr: 'repas, plat, regimes?, alimentaires?, etiquettes?, langues?',
     es: 'comida, plato, dieta, alergias?, alergenos, restricciones, alimentarias?, etiquetas?, categorias?, idiomas?',
     pt: 'refeicao, prato, ementa, cardapio, restric(ao|oes), alimentar(es)?',
+    other: 'intolleranze, dieet\\w*',
   }),
   /** A tag named after the column, for the rows that answer yes. */
   flag: createVocabulary({
@@ -160,6 +194,23 @@ export const HEADER_TERMS = {
     fr: 'presence, presente?s?, reponse, confirmee?, statut, participation, vient, viendrez',
     es: 'confirmacion, confirmad[oa]s?, confirmas?, asistencia, asiste, asistiras?, vienes?, vendras, respuesta, estado',
     pt: 'confirmacao, confirmou, presenca, comparecera?, vai, resposta, situacao',
+    other: 'conferma(to)?, presenza, aanwezig',
+  }),
+  /** A yes or no says whether a reply arrived, and not what it was. */
+  receipt: createVocabulary({
+    en: 'received, rec d, returned',
+    de: 'erhalten, eingegangen',
+    fr: 'recue?',
+    es: 'recibida',
+    pt: 'recebida',
+  }),
+  /** A tick means that the guest declined. */
+  declined: createVocabulary({
+    en: 'declined?, declines, regrets?, (not|can t|cannot|unable to) (attend(ing)?|coming|come|going)',
+    de: 'absagen?, abgesagt, kommt nicht',
+    fr: 'absente?s?, excusee?s?, refus',
+    es: 'no (asiste|viene), rechazad[oa]',
+    pt: 'nao vai, recusad[oa]',
   }),
   /** The least specific RSVP headers. */
   status: createVocabulary({ en: 'status', fr: 'statut', es: 'estado', pt: 'situacao' }),
@@ -189,7 +240,7 @@ export const HEADER_TERMS = {
     en: 'tables?, tbl',
     de: 'tisch(nummer|nr|name)?',
     es: 'mesa',
-    other: 'tafel, tavolo, stol(ik)?, stul, asztal, стол',
+    other: 'tafel, tavolo, stol(ik)?, stul, asztal, bord, poyta, masa, стол',
   }),
   seat: createVocabulary({
     en: 'seat, chair',
@@ -204,12 +255,13 @@ export const HEADER_TERMS = {
     de: 'alter, ort, platz',
     fr: 'ville',
     es: 'mesa, pila, silla',
+    other: 'adi, bord, masa, nev, nimi',
   }),
   /** Columns that are never imported, whatever other terms their header contains. */
   ignored: createVocabulary({
     en: `e ?mail, (tele)?phone, mobile, fax, address, street, city, zip, postal, country, timestamp, ^date$,
       gifts?, thank you, sent, paid, payment, price, amount, title, prefix, suffix, middle, buyer, phonetic, yomi, marital, song,
-      hotel, shuttle, ages?, capacity, checked in, check in, maybe invited`,
+      hotel, shuttle, ages?, capacity, checked in, check in, maybe invited, (guests?|plus (one|1)) of$`,
     de: 'anrede, titel, telefon, adresse, strasse, plz, ort, zeitstempel, geschenk, bezahlt, verschickt, alter',
     fr: 'civilite, courriel, ville, horodateur, cadeau, paye, envoyee?',
     es: 'correo, telefono, direccion, ciudad, marca temporal, regalo, pagado, enviada, edad, civil',

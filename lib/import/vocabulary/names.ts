@@ -9,6 +9,14 @@ export const NAME_TERMS = {
     es: 'sr, sra, sres, srta, senor, senora, senorita, dra, dna, lic, padre',
     pt: 'senhor, senhora, profa, doutora?',
   }),
+  /** Precedes a first name, and is kept: "Aunt Mary". */
+  relative: createVocabulary({
+    en: 'aunt(ie|y)?, uncle, cousin, grand(ma|pa|ad|mother|father), gran(ny)?, nana, baby',
+    de: 'tante, onkel, om[ai], op[ai], cousine',
+    fr: 'oncle, tonton, tata, mamie, papi',
+    es: 'ti[oa], abuel[oa], prim[oa]',
+    pt: '(vo|a)vo',
+  }),
   /** Kept after the last name. */
   generation: createVocabulary({ en: 'jr, sr, jnr, snr, ii, iii, iv', pt: 'filho, neto, junior' }),
   degree: createVocabulary({ en: 'phd, ph d, md, m d, dds, esq, cpa, mba, obe, mbe' }),
@@ -29,6 +37,7 @@ export const NAME_TERMS = {
     es: `maria, jose, luisa?, carlos, pablo, manuel, antonio, angel, miguel, javier, jesus, ignacio, isabel, elena, teresa, belen,
       fernanda, sofia, lucia, laura, cristina, alberto, andres, david, diego, del (carmen|pilar|mar|rosario), de los angeles`,
     pt: 'pedro, paul[oa], eduard[oa], clara, beatriz, carolina, julia, luiza?, henrique, felipe, gabriel, vi[c]?tor, de (fatima|lourdes), da (graca|conceicao), do (carmo|ceu)',
+    other: 'grazia, luca',
   }),
   unnamedGuest: createVocabulary({
     en: '(a |invited |unnamed |unknown |additional )?guest( \\d+)?, .+ s (guest|plus (one|1)|date|partner), plus ?(one|1), date, partner, spouse, wife, husband, girlfriend, boyfriend, tb[acd]',

@@ -2,7 +2,7 @@ import { createVocabulary } from './terms';
 
 export const VALUE_TERMS = {
   yes: createVocabulary({
-    en: 'yes, y, yep, yeah, true, ok, allowed, unlimited',
+    en: 'yes, y, yep, yeah, true, checked, ok, allowed, unlimited',
     de: 'ja, j, wahr',
     fr: 'oui, o, vrai',
     es: 'si, s, verdadero',
@@ -10,12 +10,12 @@ export const VALUE_TERMS = {
     other: 'x, 1, ✓, ✔, ✅, ☑, 👍, tak, ano, igen, да',
   }),
   no: createVocabulary({
-    en: 'no, n, nope, false, not allowed',
+    en: 'no, n, nope, false, unchecked, not allowed',
     de: 'nein, falsch',
     fr: 'non, faux',
     es: 'falso',
     pt: 'nao',
-    other: '0, ✗, ✘, ❌, nie, ne, nem, нет',
+    other: '0, ✗, ✘, ❌, nee, nej, nei, nie, ne, nem, нет',
   }),
   /** Cells that stand for an empty one. */
   placeholder: createVocabulary({
@@ -29,6 +29,7 @@ export const VALUE_TERMS = {
       nada, no (aplica|tengo), sin (restricciones|alergias|mesa|asignar)`,
     pt: `nenhuma?( (alergia|intolerancia|restricao|dieta|preferencia|menu))?,
       nao (tenho|se aplica|possuo), sem (restric(ao|oes)|alergias|mesa)`,
+    other: 'nessun[oa], geen',
   }),
   /** A placeholder in any column but tags, where "keine Nüsse" is a dietary restriction. */
   negatedNoun: createVocabulary({
@@ -39,21 +40,23 @@ export const VALUE_TERMS = {
   }),
   pending: createVocabulary({
     en: `pending, maybe, perhaps, probably, tentative, unsure, undecided, unknown, unconfirmed, tb[acd], awaiting, waiting, waitlist(ed)?,
-      (not )?invited$, sent, opened, no (response|reply|answer|rsvp), not (yet|sure|responded|replied|confirmed), don t know`,
+      (not )?invited$, sent, opened, no (response|reply|answer|rsvp|word|news|idea), don t know,
+      (not|haven t|hasn t|didn t) (yet|sure|heard|respond(ed)?|repl(y|ied)|answer(ed)?|confirmed|decided)`,
     de: 'offen, ausstehend, vielleicht, evtl, unklar, unsicher, eingeladen, noch nicht, keine (antwort|ruckmeldung)',
     fr: 'attente, peut etre, a confirmer, a definir, (sans|pas de) reponse, pas encore, sai[st] pas, non confirmee?',
     es: 'pendiente, quizas?, tal vez, (por|sin) (confirmar|definir), sin (respuesta|responder), no (lo )?se, (aun|todavia) no, no confirmad[oa], no ha (respondido|confirmado)',
     pt: 'pendente, talvez, aguardando, sem resposta, nao sei, ainda nao, nao (respondeu|confirmad[oa]|confirmou)',
   }),
   declined: createVocabulary({
-    en: 'declin\\w+, regret\\w*, not, can t, cant, cannot, won t, unable, sorry, sadly, unfortunately, cancell?ed, refunded, rejected, apologies, from afar, (will|to) miss',
+    en: `declin\\w+, regret\\w*, not (attend|accept|approv|com|go|able|be|mak|availab|join|present|there|possible|this time)\\w*, not$, no thanks?,
+      can t, cant, cannot, won t, unable, sorry, sadly, unfortunately, cancell?ed, void(ed)?, refunded, rejected, apologies, from afar, (will|to) miss`,
     de: 'absage, abgesagt, abgelehnt, sag\\w+ ab, nicht, leider, verhindert',
     fr: 'absente?s?, refus\\w*, pas, malheureusement, desolee?s?, excusee?, annulee?',
     es: 'rechaz\\w+, cancelad[oa], ausente, lo siento, lamentablemente, no (asist|pod|pued|vien|vend|ir|va|voy|estar)\\w*',
     pt: 'recus\\w+, infelizmente, nao',
   }),
   attending: createVocabulary({
-    en: 'attend(s|ing|ed)?, accept\\w*, confirm\\w*, coming, going, approved, registered, checked in, be there, count (me|us) in, of course, absolutely, definitely',
+    en: 'attend(s|ing|ed)?, accept\\w*, confirm\\w*, coming, going, approved, registered, ^valid$, checked in, be there, count (me|us) in, of course, absolutely, definitely',
     de: 'zusage, zugesagt, sag\\w+ zu, komm\\w+, dabei, bestatigt, angenommen, teil, gerne?',
     fr: 'presente?s?, vien\\w+, avec (plaisir|joie), serai la',
     es: 'asist\\w+, acept\\w+, estare(mos)?, claro, por supuesto',
@@ -71,6 +74,17 @@ export const VALUE_TERMS = {
     es: '^sola$, ^sin$, ^sin (acompanantes?|pareja|invitad[oa]s?|hij[oa]s|nin[oa]s|nadie)',
     pt: 'sozinh[oa], ^sem$, ^sem (acompanhantes?|companhia|par|filh[oa]s|criancas|ninguem)',
   }),
+  /** The default age group, which needs no tag. */
+  adult: createVocabulary({ en: 'adult', de: 'erwachsen(er?)?', fr: 'adulte', es: 'adult[oa]' }),
+  child: createVocabulary({
+    en: 'child, kid, teen(ager)?, toddler, baby, infant',
+    de: 'kind, kleinkind',
+    fr: 'enfant, ado, bebe',
+    es: 'nin[oa], adolescente',
+    pt: 'crianca',
+  }),
+  /** The second header row of a survey export. */
+  answerType: createVocabulary({ en: 'open ended response' }),
   namedTable: createVocabulary({
     en: '(head|top|sweetheart|kids|family) table',
     de: '(braut|ehren|kinder)tisch',
