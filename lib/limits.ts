@@ -6,6 +6,7 @@ import {
   MAX_GUEST_COUNT,
   MAX_TABLE_COUNT,
 } from '@/constants/limits';
+import { listRecords } from '@/lib/seating/recordLists';
 import type { AccountPlan } from '@/types/account';
 import type { RecordOperation } from '@/types/change';
 import type { LimitReason } from '@/types/pendingChange';
@@ -49,7 +50,7 @@ export function findExceededLimit(
   operations: RecordOperation[],
   ownerPlan: AccountPlan,
 ): LimitReason | null {
-  return exceedsCount('tables', operations, MAX_TABLE_COUNT - Object.keys(tables).length)
+  return exceedsCount('tables', operations, MAX_TABLE_COUNT - listRecords(tables).length)
     ? 'tableCeiling'
-    : findExceededGuestLimit(Object.keys(guests).length, operations, ownerPlan);
+    : findExceededGuestLimit(listRecords(guests).length, operations, ownerPlan);
 }

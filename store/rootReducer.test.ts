@@ -41,6 +41,14 @@ describe('a snapshot that confirms the first of two queued changes', () => {
     expect(device.seatingPlan).toBe(expectedPlan);
   });
 
+  it('stores the local plan’s own record as the confirmed one', () => {
+    confirmFirstChange({});
+
+    expect(device.state.confirmedPlans[device.eventId]?.guests.cy).toBe(
+      device.seatingPlan.guests.cy,
+    );
+  });
+
   it('merges an edit by another member with the remaining change', () => {
     confirmFirstChange({ di: buildGuest({ id: 'di', notes: 'Vegan' }) });
 

@@ -101,6 +101,11 @@ export type SeatingPlan = {
   [Name in CollectionName]: Record<string, RecordByCollection[Name]>;
 };
 
+/** Written records by id; null for a deleted record. */
+export type RecordUpdates = {
+  [Name in CollectionName]?: Record<string, RecordByCollection[Name] | null>;
+};
+
 export interface Seat {
   tableId: string;
   seatIndex: number;

@@ -1,4 +1,4 @@
-import { groupGuestsByParty } from '@/lib/guests/parties';
+import { groupPlanGuestsByParty } from '@/lib/guests/parties';
 import { searchGuests } from '@/lib/guests/searchGuests';
 import { getGuestTagId, needsSeat } from '@/lib/seating/queries';
 import type { Guest, SeatingPlan } from '@/types/seatingPlan';
@@ -14,11 +14,13 @@ export function buildDrawerRows(
   query: string,
   tagId: string | null,
 ): DrawerRow[] {
-  const guests = searchGuests(seatingPlan, query)
-    .filter(needsSeat)
-    .filter((guest) => tagId === null || getGuestTagId(guest.id, tagId) in seatingPlan.guestTags);
+  const guests = searchGuests(seatingPlan, query).filter(
+    (guest) =>
+      needsSeat(guest) &&
+      (tagId === null || getGuestTagId(guest.id, tagId) in seatingPlan.guestTags),
+  );
   const rows: DrawerRow[] = [];
-  for (const { party, guests: partyGuests } of groupGuestsByParty(guests)) {
+  for (const { party, guests: partyGuests } of groupPlanGuestsByParty(seatingPlan, guests)) {
     if (party !== null) {
       const guestIds = partyGuests.map((guest) => guest.id);
       rows.push({ type: 'party', key: `party/${party}`, party, guestIds });

@@ -16,10 +16,8 @@ import {
   translatePoint,
 } from '@/lib/geometry/primitives';
 import { getTableLayout } from '@/lib/geometry/tableLayout';
-import { getSortedTables } from '@/lib/seating/queries';
+import { getSeatOccupants, getSortedTables, type Occupants } from '@/lib/seating/queries';
 import type { FloorObject, SeatingPlan, Table } from '@/types/seatingPlan';
-
-import { getStableOccupants, type Occupants } from './stableOccupants';
 
 export interface SceneItem extends Point {
   id: string;
@@ -58,7 +56,7 @@ const buildSceneFloorObject = weakMapMemoize((floorObject: FloorObject): SceneIt
 
 export function buildScene(seatingPlan: SeatingPlan): Scene {
   const tables = getSortedTables(seatingPlan).map((table) =>
-    buildSceneTable(table, getStableOccupants(seatingPlan, table)),
+    buildSceneTable(table, getSeatOccupants(seatingPlan, table)),
   );
   const floorObjects = Object.values(seatingPlan.floorObjects).map((floorObject) =>
     buildSceneFloorObject(floorObject),

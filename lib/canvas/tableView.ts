@@ -1,11 +1,10 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import { EMPTY_SEATING_PLAN } from '@/lib/seating/emptySeatingPlan';
-import { getGuestTags } from '@/lib/seating/queries';
+import { getGuestTags, getSeatOccupants, type Occupants } from '@/lib/seating/queries';
 import type { SeatingPlan, Table, Tag } from '@/types/seatingPlan';
 
 import { getTableCapacity, type TableCapacity } from './dropPreview';
-import { getStableOccupants, type Occupants } from './stableOccupants';
 
 export interface GuestEmphasis {
   selectedIds: ReadonlySet<string>;
@@ -55,7 +54,7 @@ export function buildTableView(
   table: Table,
   { selectedIds, highlightedIds, undimmedIds, movingIds }: GuestEmphasis,
 ): TableView {
-  const occupants = getStableOccupants(seatingPlan, table);
+  const occupants = getSeatOccupants(seatingPlan, table);
   const findSeatsOf = (guestIds: ReadonlySet<string>): readonly number[] =>
     guestIds.size === 0 ? NO_SEAT_INDEXES : findSeatIndexes(occupants, (id) => guestIds.has(id));
   return {

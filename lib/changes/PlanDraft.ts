@@ -1,8 +1,16 @@
 import { omit } from 'es-toolkit';
 
 import { listRecords } from '@/lib/seating/recordLists';
-import type { CollectionName, Seat, SeatingPlan, WriteMetadata } from '@/types/seatingPlan';
+import type {
+  CollectionName,
+  RecordByCollection,
+  RecordUpdates,
+  Seat,
+  SeatingPlan,
+  WriteMetadata,
+} from '@/types/seatingPlan';
 
+import { applyRecordUpdates } from './applyRecordUpdates';
 import type { RecordReference } from './inspectOperation';
 
 /** Guest ids by seat index. */
@@ -19,37 +27,43 @@ export function buildSeatMaps(guests: SeatingPlan['guests']): Map<string, SeatMa
   return seatMapByTableId;
 }
 
-/** A mutable view of a SeatingPlan that copies each collection and record on its first write. */
+/** Collects writes to a SeatingPlan, and reads its records with those writes applied. */
 export class PlanDraft {
-  readonly seatingPlan: SeatingPlan;
+  readonly recordUpdates: RecordUpdates = {};
   private readonly basePlan: SeatingPlan;
   private seatMapByTableId: Map<string, SeatMap> | undefined;
 
   /** `seatMapByTableId` is required when `basePlan` holds only some of the seated guests. */
   constructor(basePlan: SeatingPlan, seatMapByTableId?: ReadonlyMap<string, SeatMap>) {
     this.basePlan = basePlan;
-    this.seatingPlan = { ...basePlan };
     this.seatMapByTableId = seatMapByTableId && new Map(seatMapByTableId);
   }
 
-  getRecord({ collection, id }: RecordReference): WriteMetadata | undefined {
-    return this.seatingPlan[collection][id];
+  /** The result shares its records with the draft, so call it after the last write. */
+  buildPlan(): SeatingPlan {
+    return applyRecordUpdates(this.basePlan, this.recordUpdates);
+  }
+
+  getRecord<Name extends CollectionName>(
+    collection: Name,
+    id: string,
+  ): RecordByCollection[Name] | undefined {
+    const update = this.recordUpdates[collection]?.[id];
+    return update === undefined ? this.basePlan[collection][id] : (update ?? undefined);
   }
 
   /** Creates the record or merges `fields` into it. Its `updatedAt` never decreases. */
   writeRecord({ collection, id }: RecordReference, fields: object, metadata: WriteMetadata): void {
-    let record: (WriteMetadata & { id: string }) | undefined = this.seatingPlan[collection][id];
-    if (!record || record === this.basePlan[collection][id]) {
-      record = record ? { ...record } : { id, ...metadata };
-      this.getWritableRecords(collection)[id] = record;
-    }
+    const record = (this.getUpdates(collection)[id] ??= {
+      ...(this.getRecord(collection, id) ?? { id, ...metadata }),
+    });
     Object.assign(record, fields);
     record.updatedAt = Math.max(record.updatedAt, metadata.updatedAt);
     record.updatedBy = metadata.updatedBy;
   }
 
   deleteRecord({ collection, id }: RecordReference): void {
-    delete this.getWritableRecords(collection)[id];
+    this.getUpdates(collection)[id] = null;
   }
 
   getSeatMap(tableId: string): SeatMap {
@@ -63,7 +77,7 @@ export class PlanDraft {
       tableId,
       guestId === null ? omit(seatMap, [String(seatIndex)]) : { ...seatMap, [seatIndex]: guestId },
     );
-    if (tableId in this.seatingPlan.tables) {
+    if (this.getRecord('tables', tableId)) {
       this.writeRecord({ collection: 'tables', id: tableId }, {}, metadata);
     }
   }
@@ -72,11 +86,7 @@ export class PlanDraft {
     return (this.seatMapByTableId ??= buildSeatMaps(this.basePlan.guests));
   }
 
-  private getWritableRecords(collection: CollectionName): Record<string, object> {
-    const collections: Record<CollectionName, Record<string, object>> = this.seatingPlan;
-    if (collections[collection] === this.basePlan[collection]) {
-      collections[collection] = { ...collections[collection] };
-    }
-    return collections[collection];
+  private getUpdates(collection: CollectionName): Record<string, WriteMetadata | null> {
+    return (this.recordUpdates[collection] ??= {});
   }
 }

@@ -1,5 +1,12 @@
 import type { Change } from '@/types/change';
-import type { CollectionName, SeatingPlan, WriteMetadata } from '@/types/seatingPlan';
+import type {
+  CollectionName,
+  RecordUpdates,
+  SeatingPlan,
+  WriteMetadata,
+} from '@/types/seatingPlan';
+
+import { applyRecordUpdates } from './applyRecordUpdates';
 
 const PREVIEW_METADATA: WriteMetadata = { updatedAt: 0, updatedBy: '' };
 
@@ -9,18 +16,16 @@ export function applyChange(
   change: Change,
   metadata: WriteMetadata = PREVIEW_METADATA,
 ): SeatingPlan {
-  const result: Record<CollectionName, Record<string, object>> = { ...seatingPlan };
+  const recordUpdates: Partial<Record<CollectionName, Record<string, object | null>>> = {};
   for (const operation of change.operations) {
     const { collection, id } = operation;
-    if (result[collection] === seatingPlan[collection]) {
-      result[collection] = { ...seatingPlan[collection] };
-    }
-    const records = result[collection];
+    const updates = (recordUpdates[collection] ??= {});
+    const record = id in updates ? updates[id] : seatingPlan[collection][id];
     if (operation.type === 'delete') {
-      delete records[id];
-    } else if (operation.type === 'create' || id in records) {
-      records[id] = { ...records[id], id, ...operation.after, ...metadata };
+      updates[id] = null;
+    } else if (operation.type === 'create' || record) {
+      updates[id] = { ...record, id, ...operation.after, ...metadata };
     }
   }
-  return result as SeatingPlan;
+  return applyRecordUpdates(seatingPlan, recordUpdates as RecordUpdates);
 }

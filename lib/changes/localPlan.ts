@@ -1,16 +1,13 @@
 /** Derives the plan that the user sees from the server's copy and the pending changes. */
-import { isEqual, keyBy, omit } from 'es-toolkit';
-
 import { listRecords } from '@/lib/seating/recordLists';
 import { NO_SEAT } from '@/lib/seating/seatMoves';
 import type { PendingChange, PlanPayload } from '@/types/pendingChange';
-import type { CollectionName, Guest, SeatingPlan } from '@/types/seatingPlan';
+import type { Guest, SeatingPlan } from '@/types/seatingPlan';
 
-import { COLLECTION_NAMES } from './inspectOperation';
+import { applyRecordUpdates } from './applyRecordUpdates';
 import { mergeOperations } from './mergeOperations';
 import { PlanDraft, type SeatMap } from './PlanDraft';
-
-type RecordsById = Record<string, { id: string }>;
+import { shareStructure } from './shareStructure';
 
 /** Cached, so that consecutive edits do not scan every guest. */
 const seatMapsByGuests = new WeakMap<SeatingPlan['guests'], ReadonlyMap<string, SeatMap>>();
@@ -31,53 +28,15 @@ function clearInvalidSeats(seatingPlan: SeatingPlan): SeatingPlan {
       seatMaskByTableId.set(tableId, seatMask | (1 << seatIndex));
     }
   }
-  return Object.keys(unseatedGuests).length === 0
-    ? seatingPlan
-    : { ...seatingPlan, guests: { ...seatingPlan.guests, ...unseatedGuests } };
+  return applyRecordUpdates(seatingPlan, { guests: unseatedGuests });
 }
 
 function removeOrphanGuestTags(seatingPlan: SeatingPlan): SeatingPlan {
   const { guests, tags, guestTags } = seatingPlan;
-  const orphanIds = listRecords(guestTags)
+  const deletions = listRecords(guestTags)
     .filter(({ guestId, tagId }) => !(guestId in guests && tagId in tags))
-    .map(({ id }) => id);
-  return orphanIds.length === 0
-    ? seatingPlan
-    : { ...seatingPlan, guestTags: omit(guestTags, orphanIds) };
-}
-
-function hasEqualFields(record: object, otherRecord: object): boolean {
-  for (const name of Object.keys(record) as (keyof object)[]) {
-    if (record[name] !== otherRecord[name] && !isEqual(record[name], otherRecord[name])) {
-      return false;
-    }
-  }
-  return true;
-}
-
-function shareRecords(previousRecords: RecordsById, records: RecordsById): RecordsById {
-  if (records === previousRecords) return records;
-  let sharedCount = 0;
-  const items = listRecords(records).map((record) => {
-    const previous = previousRecords[record.id];
-    if (!previous || (previous !== record && !hasEqualFields(record, previous))) return record;
-    sharedCount += 1;
-    return previous;
-  });
-  const isUnchanged =
-    sharedCount === items.length && sharedCount === listRecords(previousRecords).length;
-  return isUnchanged ? previousRecords : keyBy(items, ({ id }) => id);
-}
-
-/** Returns `seatingPlan`, reusing every record and collection that is equal in `previousPlan`. */
-function shareStructure(previousPlan: SeatingPlan, seatingPlan: SeatingPlan): SeatingPlan {
-  const sharedPlan: Record<CollectionName, RecordsById> = { ...seatingPlan };
-  for (const name of COLLECTION_NAMES) {
-    sharedPlan[name] = shareRecords(previousPlan[name], seatingPlan[name]);
-  }
-  return COLLECTION_NAMES.every((name) => sharedPlan[name] === previousPlan[name])
-    ? previousPlan
-    : (sharedPlan as SeatingPlan);
+    .map(({ id }) => [id, null]);
+  return applyRecordUpdates(seatingPlan, { guestTags: Object.fromEntries(deletions) });
 }
 
 function mergeChanges(
@@ -90,8 +49,9 @@ function mergeChanges(
   for (const { payload, createdAt } of changes) {
     mergeOperations(draft, payload, { updatedAt: createdAt, updatedBy: userId });
   }
-  seatMapsByGuests.set(draft.seatingPlan.guests, draft.getSeatMaps());
-  return draft.seatingPlan;
+  const mergedPlan = draft.buildPlan();
+  seatMapsByGuests.set(mergedPlan.guests, draft.getSeatMaps());
+  return mergedPlan;
 }
 
 /** Returns `localPlan` with further `changes` by `userId` applied. */

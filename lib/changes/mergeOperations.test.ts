@@ -31,7 +31,7 @@ function mergeAfter(serverChange: Change, change: Change, updatedAt = LATER, isR
     applyChange(SMALL_PLAN, serverChange, { updatedAt: SERVER_EDIT_TIME, updatedBy: 'other' }),
   );
   const conflicts = mergeOperations(draft, { ...change, isRevert }, { updatedAt, updatedBy: 'me' });
-  return { ...draft.seatingPlan, reasons: conflicts.map(({ reason }) => reason) };
+  return { ...draft.buildPlan(), reasons: conflicts.map(({ reason }) => reason) };
 }
 
 function setNotes(notes: string): Change {

@@ -36,7 +36,7 @@ function isObsoleteDisplacement(
   operation: RecordOperation,
 ): boolean {
   const seat = operation.type === 'update' && getVacatedSeat(operation);
-  if (!seat || draft.seatingPlan.guests[operation.id]?.tableId === seat.tableId) return false;
+  if (!seat || draft.getRecord('guests', operation.id)?.tableId === seat.tableId) return false;
   return resizeOperations.some(
     (resize) =>
       resize.id === seat.tableId && seat.seatIndex >= (getResizedSeatCount(resize) ?? Infinity),
@@ -48,12 +48,12 @@ function resolveOperation(
   operation: RecordOperation,
 ): 'apply' | 'redundant' | ConflictReason {
   const { draft, metadata, isRevert } = context;
-  const record = draft.getRecord(operation);
+  const record = draft.getRecord(operation.collection, operation.id);
   if (operation.type === 'create') {
     if (record) return 'redundant';
     const isOrphan =
       operation.collection === 'guestTags' &&
-      getRequiredRecords(operation).some((reference) => !draft.getRecord(reference));
+      getRequiredRecords(operation).some(({ collection, id }) => !draft.getRecord(collection, id));
     return isOrphan ? 'deleted' : 'apply';
   }
   if (isObsoleteDisplacement(context, operation)) return 'redundant';
@@ -84,14 +84,14 @@ function findSupersededTagDeletions(
 }
 
 function releaseSeat({ draft, metadata }: MergeContext, guestId: string): void {
-  const seat = getGuestSeat(draft.seatingPlan.guests[guestId]);
+  const seat = getGuestSeat(draft.getRecord('guests', guestId));
   if (seat && draft.getSeatMap(seat.tableId)[seat.seatIndex] === guestId) {
     draft.setOccupant(seat, null, metadata);
   }
 }
 
 function unseatGuest(context: MergeContext, guestId: string): void {
-  if (!(guestId in context.draft.seatingPlan.guests)) return;
+  if (!context.draft.getRecord('guests', guestId)) return;
   releaseSeat(context, guestId);
   context.draft.writeRecord({ collection: 'guests', id: guestId }, NO_SEAT, context.metadata);
 }
@@ -114,9 +114,9 @@ function writeOperation(context: MergeContext, operation: RecordOperation): void
 
 /** Enters `guestId` in the seat map for the seat on their record, or returns what prevents it. */
 function claimSeat({ draft, metadata }: MergeContext, guestId: string): ConflictReason | null {
-  const guest = draft.seatingPlan.guests[guestId];
+  const guest = draft.getRecord('guests', guestId);
   const seat = getGuestSeat(guest);
-  if (!seat || seat.seatIndex >= (draft.seatingPlan.tables[seat.tableId]?.seatCount ?? 0)) {
+  if (!seat || seat.seatIndex >= (draft.getRecord('tables', seat.tableId)?.seatCount ?? 0)) {
     return 'seatRemoved';
   }
   if (guest?.rsvpStatus === 'declined') return 'superseded';

@@ -1,6 +1,7 @@
-import { difference, omit } from 'es-toolkit';
+import { difference, omit, pick, uniq } from 'es-toolkit';
 
-import { getGuestSeat } from '@/lib/seating/queries';
+import { getSeatedGuests, isSeated } from '@/lib/seating/queries';
+import { listRecords } from '@/lib/seating/recordLists';
 import { NO_SEAT } from '@/lib/seating/seatMoves';
 import type { Change, RecordOperation } from '@/types/change';
 import type { SeatingPlan } from '@/types/seatingPlan';
@@ -29,38 +30,44 @@ function isApplicable(seatingPlan: SeatingPlan, operation: RecordOperation): boo
   return record !== undefined && !hasFieldConflict(record, operation.before);
 }
 
-/** Returns the keys of the records on either side of a reference that `operations` would break. */
-function findInconsistentRecordKeys(
-  seatingPlan: SeatingPlan,
-  operations: RecordOperation[],
-): Set<string> {
-  const { tables, guests, tags, guestTags } = applyChange(seatingPlan, {
-    description: '',
-    operations,
-  });
-  const affectedTableIds = new Set(
+/** Returns the keys of the guests and tables on either side of a seat that `change` would break. */
+function findSeatConflictKeys(seatingPlan: SeatingPlan, change: Change): string[] {
+  const { operations } = change;
+  const writtenGuests = pick(
+    seatingPlan.guests,
+    operations.map(({ id }) => id),
+  );
+  // Only the written guests, since copying all of them is most of the cost of an undo.
+  const { tables, guests } = applyChange({ ...seatingPlan, guests: writtenGuests }, change);
+  const affectedTables = uniq(
     operations.map(({ collection, id }) => (collection === 'tables' ? id : guests[id]?.tableId)),
-  );
-  const recordKeys = new Set<string>();
+  ).flatMap((tableId) => seatingPlan.tables[tableId ?? ''] ?? []);
+  const affectedGuests = affectedTables
+    .flatMap((table) => getSeatedGuests(seatingPlan, table))
+    .filter(({ id }) => !(id in writtenGuests))
+    .concat(Object.values(guests).filter(isSeated));
+  const recordKeys: string[] = [];
   const guestIdBySeatKey = new Map<string, string>();
-  const affectedGuests = Object.values(guests).filter(
-    ({ tableId }) => tableId !== null && affectedTableIds.has(tableId),
-  );
   for (const guest of affectedGuests) {
-    const seat = getGuestSeat(guest);
-    if (!seat) continue;
-    const occupantId = guestIdBySeatKey.get(getSeatKey(seat));
-    guestIdBySeatKey.set(getSeatKey(seat), guest.id);
-    if (occupantId) recordKeys.add(`guests/${guest.id}`).add(`guests/${occupantId}`);
-    if (guest.rsvpStatus === 'declined') recordKeys.add(`guests/${guest.id}`);
-    if (seat.seatIndex >= (tables[seat.tableId]?.seatCount ?? 0)) {
-      recordKeys.add(`guests/${guest.id}`).add(`tables/${seat.tableId}`);
+    const occupantId = guestIdBySeatKey.get(getSeatKey(guest));
+    guestIdBySeatKey.set(getSeatKey(guest), guest.id);
+    if (occupantId) recordKeys.push(`guests/${guest.id}`, `guests/${occupantId}`);
+    if (guest.rsvpStatus === 'declined') recordKeys.push(`guests/${guest.id}`);
+    if (guest.seatIndex >= (tables[guest.tableId]?.seatCount ?? 0)) {
+      recordKeys.push(`guests/${guest.id}`, `tables/${guest.tableId}`);
     }
   }
-  if (operations.every(({ type }) => type === 'update')) return recordKeys;
-  for (const { id, guestId, tagId } of Object.values(guestTags)) {
-    if (!(guestId in guests)) recordKeys.add(`guestTags/${id}`).add(`guests/${guestId}`);
-    if (!(tagId in tags)) recordKeys.add(`guestTags/${id}`).add(`tags/${tagId}`);
+  return recordKeys;
+}
+
+/** Returns the keys of the guestTags that `change` would orphan, and of their missing records. */
+function findOrphanKeys(seatingPlan: SeatingPlan, change: Change): string[] {
+  if (change.operations.every(({ type }) => type === 'update')) return [];
+  const { guests, tags, guestTags } = applyChange(seatingPlan, change);
+  const recordKeys: string[] = [];
+  for (const { id, guestId, tagId } of listRecords(guestTags)) {
+    if (!(guestId in guests)) recordKeys.push(`guestTags/${id}`, `guests/${guestId}`);
+    if (!(tagId in tags)) recordKeys.push(`guestTags/${id}`, `tags/${tagId}`);
   }
   return recordKeys;
 }
@@ -87,7 +94,11 @@ function keepConsistentOperations(
   seatingPlan: SeatingPlan,
   operations: RecordOperation[],
 ): RecordOperation[] {
-  const recordKeys = findInconsistentRecordKeys(seatingPlan, operations);
+  const change = { description: '', operations };
+  const recordKeys = new Set([
+    ...findSeatConflictKeys(seatingPlan, change),
+    ...findOrphanKeys(seatingPlan, change),
+  ]);
   if (!operations.some((operation) => recordKeys.has(getRecordKey(operation)))) return operations;
   const remainingOperations = operations.flatMap((operation) =>
     recordKeys.has(getRecordKey(operation)) ? (omitClaimedSeat(operation) ?? []) : operation,

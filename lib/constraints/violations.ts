@@ -1,11 +1,19 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { compact } from 'es-toolkit';
 
+import { memoizeByRecord } from '@/lib/seating/memoizeByRecord';
 import { formatGuestName } from '@/lib/seating/names';
 import { getGuestsByIds, getSortedTables, isSeated, type SeatedGuest } from '@/lib/seating/queries';
+import { createRecordGrouper } from '@/lib/seating/recordIndexes';
 import { listRecords } from '@/lib/seating/recordLists';
 import { formatCount, formatList } from '@/lib/text/formatText';
-import type { ConstraintType, SeatingConstraint, SeatingPlan, Table } from '@/types/seatingPlan';
+import type {
+  ConstraintType,
+  Guest,
+  SeatingConstraint,
+  SeatingPlan,
+  Table,
+} from '@/types/seatingPlan';
 
 export interface Violation {
   /** The constraint's id, or the party's name. */
@@ -15,7 +23,7 @@ export interface Violation {
   guests: SeatedGuest[];
 }
 
-function spansSeveralTables(guests: SeatedGuest[]): boolean {
+function spansSeveralTables(guests: readonly Guest[]): boolean {
   return guests.some((guest) => guest.tableId !== guests[0]?.tableId);
 }
 
@@ -33,26 +41,23 @@ export function findConstraintViolation(
   return guests.length > 0 ? { id, type, guests } : null;
 }
 
-function findSplitParties(seatingPlan: SeatingPlan): Violation[] {
-  const candidateByParty = new Map<string, Violation>();
-  const violations = new Set<Violation>();
-  for (const guest of listRecords(seatingPlan.guests).filter(isSeated)) {
-    const { party, tableId } = guest;
-    if (party === null) continue;
-    const candidate = candidateByParty.get(party);
-    if (candidate) {
-      candidate.guests.push(guest);
-      if (tableId !== candidate.guests[0]?.tableId) violations.add(candidate);
-    } else {
-      candidateByParty.set(party, { id: party, type: 'splitParty', guests: [guest] });
-    }
-  }
-  return [...violations];
+const groupSeatedGuestsByParty = createRecordGrouper((guest: Guest) =>
+  isSeated(guest) ? guest.party : null,
+);
+
+const findPartyViolation = memoizeByRecord((guests: readonly Guest[]): Violation | null =>
+  spansSeveralTables(guests)
+    ? { id: guests[0]!.party!, type: 'splitParty', guests: guests.filter(isSeated) }
+    : null,
+);
+
+function findSplitParties({ guests }: SeatingPlan): Violation[] {
+  return compact([...groupSeatedGuestsByParty(guests).values()].map(findPartyViolation));
 }
 
 /** Returns the broken constraints, followed by the parties seated at several tables. */
 export const getViolations = weakMapMemoize((seatingPlan: SeatingPlan): Violation[] => [
-  ...Object.values(seatingPlan.constraints).flatMap(
+  ...listRecords(seatingPlan.constraints).flatMap(
     (constraint) => findConstraintViolation(seatingPlan, constraint) ?? [],
   ),
   ...findSplitParties(seatingPlan),

@@ -1,13 +1,12 @@
-import { compact, difference } from 'es-toolkit';
+import { compact, difference, sumBy } from 'es-toolkit';
 
 import { formatGuestName, formatSeatName, formatTableName } from '@/lib/seating/names';
-import { getTagNames, isExpected } from '@/lib/seating/queries';
-import { listRecords } from '@/lib/seating/recordLists';
+import { getTagNames } from '@/lib/seating/queries';
 import { buildSortKey, sortByKey } from '@/lib/text/compareText';
 import { formatCount } from '@/lib/text/formatText';
 import type { Guest, SeatingPlan, Table } from '@/types/seatingPlan';
 
-import { getGuestMatcher, matchesExportedTable } from './changedTables';
+import { findDifferingRecords } from './differingRecords';
 import {
   buildExportedTable,
   type ExportedGuest,
@@ -31,13 +30,6 @@ interface Comparison {
   seatingPlan: SeatingPlan;
   exportedPlan: ExportedPlan;
   includesTags: boolean;
-}
-
-interface DifferingRecords {
-  guests: Guest[];
-  removedGuests: [id: string, guest: ExportedGuest][];
-  tables: Table[];
-  removedTables: [id: string, table: ExportedTable][];
 }
 
 const UNSEATED_TEXT = 'not seated';
@@ -132,33 +124,10 @@ function describeRemovedTable([tableId, table]: [string, ExportedTable]): PlanDi
   return { id: tableId, kind: 'removed', description: `${formatTableName(table)} removed` };
 }
 
-function findDifferingRecords(
-  seatingPlan: SeatingPlan,
-  exportedPlan: ExportedPlan,
-): DifferingRecords {
-  const matchesGuest = getGuestMatcher(seatingPlan, exportedPlan);
-  return {
-    guests: listRecords(seatingPlan.guests).filter(
-      (guest) => isExpected(guest) && !matchesGuest(guest),
-    ),
-    removedGuests: [...exportedPlan.guests].filter((entry) => {
-      const guest = seatingPlan.guests[entry[0]];
-      return !guest || !isExpected(guest);
-    }),
-    tables: listRecords(seatingPlan.tables).filter(
-      (table) => !matchesExportedTable(exportedPlan, table),
-    ),
-    removedTables: [...exportedPlan.tables].filter(([id]) => !(id in seatingPlan.tables)),
-  };
-}
-
 /** Returns the length of `getPlanDifferences` without building its descriptions. */
 export function countPlanDifferences(seatingPlan: SeatingPlan, exportedPlan: ExportedPlan): number {
-  const { guests, removedGuests, tables, removedTables } = findDifferingRecords(
-    seatingPlan,
-    exportedPlan,
-  );
-  return guests.length + removedGuests.length + tables.length + removedTables.length;
+  const { guests, tables } = findDifferingRecords(seatingPlan, exportedPlan);
+  return sumBy([guests, tables], ({ changed, removed }) => changed.length + removed.length);
 }
 
 /**
@@ -171,14 +140,14 @@ export function getPlanDifferences(
   includesTags = true,
 ): PlanDifference[] {
   const comparison = { seatingPlan, exportedPlan, includesTags };
-  const records = findDifferingRecords(seatingPlan, exportedPlan);
+  const { guests, tables } = findDifferingRecords(seatingPlan, exportedPlan);
   const guestDifferences = [
-    ...records.guests.map((guest) => describeGuest(comparison, guest)),
-    ...records.removedGuests.map((entry) => describeRemovedGuest(comparison, entry)),
+    ...guests.changed.map((guest) => describeGuest(comparison, guest)),
+    ...guests.removed.map((entry) => describeRemovedGuest(comparison, entry)),
   ];
   const tableDifferences = [
-    ...records.tables.map((table) => describeTable(table, exportedPlan.tables.get(table.id))),
-    ...records.removedTables.map(describeRemovedTable),
+    ...tables.changed.map((table) => describeTable(table, exportedPlan.tables.get(table.id))),
+    ...tables.removed.map(describeRemovedTable),
   ];
   return [guestDifferences, tableDifferences].flatMap((differences) =>
     sortByKey(differences, ({ description }) => buildSortKey(description)),

@@ -1,6 +1,8 @@
-import { weakMapMemoize } from '@reduxjs/toolkit';
+import { compact } from 'es-toolkit';
 
 import { memoizeByRecord } from '@/lib/seating/memoizeByRecord';
+import { createIndexer } from '@/lib/seating/recordIndexes';
+import { hasSameItems, listRecords } from '@/lib/seating/recordLists';
 import { buildEqualityKey, buildSortKey, foldText, sortByKey } from '@/lib/text/compareText';
 import type { Guest, SeatingPlan } from '@/types/seatingPlan';
 
@@ -18,30 +20,54 @@ export interface PartyHints {
 
 const MAX_SUGGESTION_COUNT = 8;
 
-const indexParties = weakMapMemoize((guests: SeatingPlan['guests']) => {
-  const names = [...new Set(Object.values(guests).map((guest) => guest.party))];
-  return sortByKey(
-    names.filter((name) => name !== null),
-    buildSortKey,
-  ).map((name) => ({ name, foldedName: foldText(name) }));
-});
-
 const getPartySortKey = memoizeByRecord(({ party }: Guest) =>
   party === null ? '1' : `0${buildSortKey(party)}`,
 );
+
+function getParty({ party }: Guest): string | null {
+  return party;
+}
+
+/** Lists the parties of a plan in the order of `groupGuestsByParty`. */
+const listParties = createIndexer<Guest, (string | null)[]>(
+  [],
+  (parties, { added, removed }, guests) =>
+    hasSameItems(added.map(getParty), removed.map(getParty))
+      ? parties
+      : groupGuestsByParty(listRecords(guests)).map(({ party }) => party),
+);
+
+const foldParties = memoizeByRecord((parties: (string | null)[]) =>
+  parties.filter((name) => name !== null).map((name) => ({ name, foldedName: foldText(name) })),
+);
+
+function collectPartyGroups(guests: readonly Guest[]): Map<string | null, PartyGroup> {
+  const groupByParty = new Map<string | null, PartyGroup>();
+  for (const guest of guests) {
+    const group = groupByParty.get(guest.party);
+    if (group) group.guests.push(guest);
+    else groupByParty.set(guest.party, { party: guest.party, guests: [guest] });
+  }
+  return groupByParty;
+}
 
 /**
  * Groups `guests` by party, in natural order of party name, followed by the guests without a party.
  * Each group keeps the order of `guests`.
  */
 export function groupGuestsByParty(guests: readonly Guest[]): PartyGroup[] {
-  const groupsByParty = new Map<string | null, PartyGroup>();
-  for (const guest of guests) {
-    const group = groupsByParty.get(guest.party);
-    if (group) group.guests.push(guest);
-    else groupsByParty.set(guest.party, { party: guest.party, guests: [guest] });
-  }
-  return sortByKey([...groupsByParty.values()], (group) => getPartySortKey(group.guests[0]!));
+  return sortByKey([...collectPartyGroups(guests).values()], (group) =>
+    getPartySortKey(group.guests[0]!),
+  );
+}
+
+/** As `groupGuestsByParty`, for `guests` of `seatingPlan`, whose order of parties is cached. */
+export function groupPlanGuestsByParty(
+  seatingPlan: SeatingPlan,
+  guests: readonly Guest[],
+): PartyGroup[] {
+  const groupByParty = collectPartyGroups(guests);
+  return compact(listParties(seatingPlan.guests).map((party) => groupByParty.get(party)));
 }
 
 /** Returns the party that all of `guests` belong to, or null. */
@@ -60,7 +86,7 @@ export function resolvePartyName(
   replacedParty?: string,
 ): string {
   const partyKey = buildEqualityKey(party);
-  const existingParty = indexParties(guests).find(
+  const existingParty = foldParties(listParties(guests)).find(
     ({ name }) => name !== replacedParty && buildEqualityKey(name) === partyKey,
   );
   return existingParty?.name ?? party;
@@ -75,7 +101,7 @@ export function suggestParties(
   query: string,
   { lastName = '', recentParty }: PartyHints = {},
 ): string[] {
-  const parties = indexParties(guests);
+  const parties = foldParties(listParties(guests));
   const isExistingParty = parties.some(({ name }) => name === query);
   const foldedQuery = isExistingParty ? '' : foldText(query.trim());
   const foldedLastName = foldText(lastName.trim());

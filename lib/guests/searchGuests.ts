@@ -1,8 +1,18 @@
+import { partition } from 'es-toolkit';
+
 import { memoizeByRecord } from '@/lib/seating/memoizeByRecord';
 import { formatGuestName, formatTableName } from '@/lib/seating/names';
 import { getSortedGuests, getSortedTables } from '@/lib/seating/queries';
+import { createIndexer } from '@/lib/seating/recordIndexes';
+import { listRecords } from '@/lib/seating/recordLists';
 import { foldText } from '@/lib/text/compareText';
 import type { Guest, SeatingPlan, Table } from '@/types/seatingPlan';
+
+interface SearchEntry {
+  guest: Guest;
+  name: string;
+  nameAndParty: string;
+}
 
 const WORD_SEPARATORS = /[^\S ]|[,.-]/g;
 
@@ -14,12 +24,17 @@ function buildSearchText(text: string): string {
   return ` ${foldText(text).replace(WORD_SEPARATORS, ' ')} `;
 }
 
-const getSearchEntry = memoizeByRecord((guest: Guest) => {
+const getSearchEntry = memoizeByRecord((guest: Guest): SearchEntry => {
   const name = buildSearchText(formatGuestName(guest));
   return { guest, name, nameAndParty: guest.party ? name + buildSearchText(guest.party) : name };
 });
 
 const getSearchIndex = memoizeByRecord((guests: readonly Guest[]) => guests.map(getSearchEntry));
+
+/** Caches the entries of new and edited guests, so that no keystroke has to build them. */
+const prepareSearchEntries = createIndexer<Guest, SearchEntry[]>([], (_entries, { added }) =>
+  added.map(getSearchEntry),
+);
 
 const getTableSearchText = memoizeByRecord((table: Table) =>
   buildSearchText(formatTableName(table)),
@@ -33,7 +48,7 @@ function splitQuery(query: string): string[] {
 function findTableIds({ tables }: SeatingPlan, term: string): Set<string | null> {
   if (AMBIGUOUS_TABLE_TERMS.includes(term)) return new Set();
   const word = /^\d+$/.test(term) ? ` ${term} ` : ` ${term}`;
-  const matches = Object.values(tables).filter((table) => getTableSearchText(table).includes(word));
+  const matches = listRecords(tables).filter((table) => getTableSearchText(table).includes(word));
   return new Set(matches.map((table) => table.id));
 }
 
@@ -52,19 +67,19 @@ export function searchTables(seatingPlan: SeatingPlan, query: string): Table[] {
  */
 export function searchGuests(seatingPlan: SeatingPlan, query: string): readonly Guest[] {
   const guests = getSortedGuests(seatingPlan);
-  // Built for a blank query too, so that the first keystroke finds the index cached.
-  let matches = getSearchIndex(guests);
+  prepareSearchEntries(seatingPlan.guests);
   const terms = splitQuery(query);
   if (terms.length === 0) return guests;
 
-  let nameMatches = matches;
+  let matches = getSearchIndex(guests);
   for (const term of terms) {
-    const wordStart = ` ${term}`;
     const tableIds = findTableIds(seatingPlan, term);
-    nameMatches = nameMatches.filter(({ name }) => name.includes(wordStart));
     matches = matches.filter(
       ({ guest, nameAndParty }) => nameAndParty.includes(term) || tableIds.has(guest.tableId),
     );
   }
-  return [...new Set(nameMatches.concat(matches))].map(({ guest }) => guest);
+  const wordStarts = terms.map((term) => ` ${term}`);
+  return partition(matches, ({ name }) => wordStarts.every((word) => name.includes(word)))
+    .flat()
+    .map(({ guest }) => guest);
 }

@@ -1,12 +1,17 @@
-import { difference, mapValues, omit, uniq } from 'es-toolkit';
+import { cloneDeep, difference, mapValues, omit, uniq } from 'es-toolkit';
 import fc from 'fast-check';
 
+import { buildDrawerRows } from '@/lib/canvas/drawerRows';
 import { applyChange } from '@/lib/changes/applyChange';
 import { invertChange } from '@/lib/changes/invertChange';
 import { mergeOperations } from '@/lib/changes/mergeOperations';
 import { PlanDraft } from '@/lib/changes/PlanDraft';
 import { revertChange } from '@/lib/changes/revertChange';
 import { splitOperations } from '@/lib/changes/splitOperations';
+import { getViolations } from '@/lib/constraints/violations';
+import { getChangedTableIds } from '@/lib/dayOf/changedTables';
+import { parseExportedPlan, serializeExportedPlan } from '@/lib/dayOf/exportedPlan';
+import { getPlanDifferences } from '@/lib/dayOf/planDifferences';
 import { copySeatingPlan } from '@/lib/events/copySeatingPlan';
 import {
   type Edit,
@@ -20,7 +25,13 @@ import type { Change } from '@/types/change';
 import type { Guest, SeatingPlan, WriteMetadata } from '@/types/seatingPlan';
 
 import { EMPTY_SEATING_PLAN } from './emptySeatingPlan';
-import { getSeatingCounts, isSeated } from './queries';
+import {
+  getSeatingCounts,
+  getSeatOccupants,
+  getSortedGuests,
+  getSortedTables,
+  isSeated,
+} from './queries';
 
 interface Step {
   before: SeatingPlan;
@@ -31,6 +42,7 @@ interface Step {
 }
 
 const RUN_PARAMETERS = { seed: 20270108, numRuns: 150 };
+const EXPORTED_PLAN = parseExportedPlan(serializeExportedPlan(GUEST_LIST_PLAN))!;
 
 function runEdits(edits: Edit[]): Step[] {
   let plan = GUEST_LIST_PLAN;
@@ -74,7 +86,7 @@ function commitChange(plan: SeatingPlan, change: Change, isRevert: boolean): Sea
   for (const operations of splitOperations(change.operations, 'free')) {
     mergeOperations(draft, { operations, isRevert }, { updatedAt: 2000, updatedBy: TEST_USER_ID });
   }
-  return draft.seatingPlan;
+  return draft.buildPlan();
 }
 
 function commitReversal(plan: SeatingPlan, change: Change): SeatingPlan {
@@ -83,6 +95,21 @@ function commitReversal(plan: SeatingPlan, change: Change): SeatingPlan {
 
 function undoSteps(steps: Step[]): SeatingPlan {
   return steps.reduceRight((plan, { change }) => commitReversal(plan, change), steps.at(-1)!.after);
+}
+
+/** Returns every view of `plan` that is updated incrementally, in an order that history does not affect. */
+function deriveViews(plan: SeatingPlan): object {
+  return {
+    guests: getSortedGuests(plan),
+    occupants: getSortedTables(plan).map((table) => getSeatOccupants(plan, table)),
+    counts: getSeatingCounts(plan),
+    drawerRows: buildDrawerRows(plan, '', null),
+    violationIds: new Set(getViolations(plan).map(({ id }) => id)),
+    changedTableIds: getChangedTableIds(plan, EXPORTED_PLAN, Infinity),
+    differences: new Set(
+      getPlanDifferences(plan, EXPORTED_PLAN).map(({ description }) => description),
+    ),
+  };
 }
 
 describe('a random sequence of edits', () => {
@@ -153,6 +180,12 @@ describe('a random sequence of edits', () => {
         ...getSeatingCounts(after),
         checkedInCount: 0,
       });
+    });
+  });
+
+  it('updates the derived views to those of an unrelated copy of the plan', () => {
+    checkEveryStep(({ after }) => {
+      expect(deriveViews(after)).toEqual(deriveViews(cloneDeep(after)));
     });
   });
 

@@ -4,42 +4,52 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 import { buildSortKey } from '@/lib/text/compareText';
 import type { Guest, Seat, SeatingPlan, Table, Tag } from '@/types/seatingPlan';
 
-import { createRecordSorter, listRecords } from './recordLists';
+import { createIndexer, createRecordGrouper, createRecordSorter } from './recordIndexes';
+import { listRecords } from './recordLists';
 
 export type SeatedGuest = Guest & Seat;
 
-export interface SeatingCounts {
-  /** Includes declined guests. */
-  guestCount: number;
+/** The guest at each seat index of a table, or null for a free seat. */
+export type Occupants = readonly (SeatedGuest | null)[];
+
+interface GuestCounts {
   seatedCount: number;
   /** Excludes declined guests. */
   unseatedCount: number;
   declinedCount: number;
   checkedInCount: number;
+}
+
+export interface SeatingCounts extends GuestCounts {
+  /** Includes declined guests. */
+  guestCount: number;
   tableCount: number;
   seatCount: number;
 }
 
 const NO_TAGS: readonly Tag[] = [];
 
-const sortGuests = createRecordSorter(
-  ({ firstName, lastName, id }: Guest) =>
-    `${buildSortKey(`${lastName ?? firstName}\t${firstName}`)}\t${id}`,
+const NO_GUESTS: readonly Guest[] = [];
+
+const sortGuests = createRecordSorter(({ firstName, lastName }: Guest) =>
+  buildSortKey(`${lastName ?? firstName}\t${firstName}`),
 );
 
-const sortTables = createRecordSorter(({ label, id }: Table) => `${buildSortKey(label)}\t${id}`);
+const sortTables = createRecordSorter(({ label }: Table) => buildSortKey(label));
 
 const sortTags = createRecordSorter(({ name }: Tag) => buildSortKey(name));
 
-const indexOccupants = weakMapMemoize((guests: SeatingPlan['guests']) => {
-  const occupantsByTableId = new Map<string, SeatedGuest[]>();
-  for (const guest of listRecords(guests).filter(isSeated)) {
-    const occupants = occupantsByTableId.get(guest.tableId);
-    if (occupants) occupants.push(guest);
-    else occupantsByTableId.set(guest.tableId, [guest]);
-  }
-  return occupantsByTableId;
-});
+const groupGuestsByTableId = createRecordGrouper(({ tableId }: Guest) => tableId);
+
+const arrangeBySeatIndex = weakMapMemoize(
+  (guests: readonly Guest[], seatCount: number): Occupants => {
+    const occupants = new Array<SeatedGuest | null>(seatCount).fill(null);
+    for (const guest of guests.filter(isSeated)) {
+      if (guest.seatIndex < seatCount) occupants[guest.seatIndex] = guest;
+    }
+    return occupants;
+  },
+);
 
 const indexTags = weakMapMemoize(
   (tags: SeatingPlan['tags'], guestTags: SeatingPlan['guestTags']) => {
@@ -121,13 +131,12 @@ export function getGuestTagId(guestId: string, tagId: string): string {
   return `${guestId}_${tagId}`;
 }
 
-/** Returns one entry per seat index of `table`: its guest, or null for a free seat. */
-export function getSeatOccupants({ guests }: SeatingPlan, table: Table): (SeatedGuest | null)[] {
-  const occupants = new Array<SeatedGuest | null>(table.seatCount).fill(null);
-  for (const guest of indexOccupants(guests).get(table.id) ?? []) {
-    if (guest.seatIndex < table.seatCount) occupants[guest.seatIndex] = guest;
-  }
-  return occupants;
+/** The result keeps its identity until a guest at `table` or its seat count changes. */
+export function getSeatOccupants({ guests }: SeatingPlan, table: Table): Occupants {
+  return arrangeBySeatIndex(
+    groupGuestsByTableId(guests).get(table.id) ?? NO_GUESTS,
+    table.seatCount,
+  );
 }
 
 /** Returns the guests at `table` in seat order. */
@@ -150,16 +159,25 @@ export function needsSeat(guest: Guest): boolean {
   return guest.tableId === null && guest.rsvpStatus !== 'declined';
 }
 
-export const getSeatingCounts = weakMapMemoize((seatingPlan: SeatingPlan): SeatingCounts => {
-  const guests = listRecords(seatingPlan.guests);
-  const tables = listRecords(seatingPlan.tables);
-  return {
-    guestCount: guests.length,
-    seatedCount: guests.filter((guest) => guest.tableId !== null).length,
-    unseatedCount: guests.filter(needsSeat).length,
-    declinedCount: guests.filter((guest) => guest.rsvpStatus === 'declined').length,
-    checkedInCount: guests.filter((guest) => guest.isCheckedIn).length,
-    tableCount: tables.length,
-    seatCount: tables.reduce((sum, table) => sum + table.seatCount, 0),
-  };
-});
+const countGuests = createIndexer<Guest, GuestCounts>(
+  { seatedCount: 0, unseatedCount: 0, declinedCount: 0, checkedInCount: 0 },
+  (counts, { added, removed }) => {
+    const getDelta = (predicate: (guest: Guest) => boolean): number =>
+      added.filter(predicate).length - removed.filter(predicate).length;
+    return {
+      seatedCount: counts.seatedCount + getDelta((guest) => guest.tableId !== null),
+      unseatedCount: counts.unseatedCount + getDelta(needsSeat),
+      declinedCount: counts.declinedCount + getDelta((guest) => !isExpected(guest)),
+      checkedInCount: counts.checkedInCount + getDelta((guest) => guest.isCheckedIn),
+    };
+  },
+);
+
+export const getSeatingCounts = weakMapMemoize(
+  ({ guests, tables }: SeatingPlan): SeatingCounts => ({
+    ...countGuests(guests),
+    guestCount: listRecords(guests).length,
+    tableCount: listRecords(tables).length,
+    seatCount: listRecords(tables).reduce((sum, table) => sum + table.seatCount, 0),
+  }),
+);

@@ -1,20 +1,52 @@
-import { createRecordSorter } from './recordLists';
+import { diffRecords, getLineage, listRecords, updateRecords } from './recordLists';
 
-describe('createRecordSorter', () => {
-  const records = { first: { name: 'Bo', seatIndex: 0 }, second: { name: 'Ann', seatIndex: 1 } };
-  const sortRecords = createRecordSorter((record: typeof records.first) => record.name);
+const ann = { id: 'ann', seatIndex: 0 };
+const bo = { id: 'bo', seatIndex: 1 };
+const cy = { id: 'cy', seatIndex: 2 };
+const movedAnn = { ...ann, seatIndex: 5 };
+const records = { ann, bo };
 
-  beforeEach(() => void sortRecords(records));
+describe('updateRecords', () => {
+  const updates = { ann: movedAnn, bo: null, cy };
 
-  it('returns the new record after an edit that keeps its sort key', () => {
-    const first = { name: 'Bo', seatIndex: 5 };
-
-    expect(sortRecords({ ...records, first })).toEqual([records.second, first]);
+  it('replaces, deletes and adds records', () => {
+    expect(updateRecords(records, updates)).toEqual({ ann: movedAnn, cy });
   });
 
-  it('sorts again after an edit that changes a sort key', () => {
-    const first = { name: 'Abe', seatIndex: 0 };
+  it('lists the updated records', () => {
+    expect(listRecords(updateRecords(records, updates))).toEqual([movedAnn, cy]);
+  });
 
-    expect(sortRecords({ ...records, first })).toEqual([first, records.second]);
+  it('returns the same collection when no update changes it', () => {
+    expect(updateRecords(records, { ann, cy: null })).toBe(records);
+  });
+
+  it('keeps the lineage', () => {
+    expect(getLineage(updateRecords(records, updates))).toBe(getLineage(records));
+  });
+
+  it('starts a lineage for each collection derived from an empty one', () => {
+    const emptyRecords = {};
+
+    expect(getLineage(updateRecords(emptyRecords, { ann }))).not.toBe(
+      getLineage(updateRecords(emptyRecords, { bo })),
+    );
+  });
+});
+
+describe('diffRecords', () => {
+  it('reports both versions of an updated record', () => {
+    expect(diffRecords(records, { ann: movedAnn, bo })).toEqual({
+      added: [movedAnn],
+      removed: [ann],
+    });
+  });
+
+  it('reports a deletion when an addition keeps the count', () => {
+    expect(diffRecords(records, { ann, cy })).toEqual({ added: [cy], removed: [bo] });
+  });
+
+  it('ignores the order of records', () => {
+    expect(diffRecords(records, { bo, ann })).toEqual({ added: [], removed: [] });
   });
 });

@@ -1,13 +1,42 @@
-import { lruMemoize } from '@reduxjs/toolkit';
+/** Operations on the immutable collections of a plan, which hold records by id. */
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import { compact } from 'es-toolkit';
 
-import { sortByKey } from '@/lib/text/compareText';
+export interface Identified {
+  id: string;
+}
 
-import { memoizeByRecord } from './memoizeByRecord';
+export type RecordsById<Item> = Readonly<Record<string, Item>>;
 
-/** `Object.values` of an immutable collection. It is slow on thousands of keys, so it runs once. */
-export const listRecords = memoizeByRecord(Object.values) as <Item>(
-  records: Record<string, Item>,
-) => readonly Item[];
+/** An updated record is in both lists, once in each version. */
+export interface RecordDifference<Item> {
+  added: Item[];
+  removed: Item[];
+}
+
+interface CollectionState<Item> {
+  list: readonly Item[];
+  lineage: object;
+}
+
+const stateByRecords = new WeakMap<object, CollectionState<unknown>>();
+
+function getState<Item>(records: RecordsById<Item>): CollectionState<Item> {
+  if (!stateByRecords.has(records)) {
+    stateByRecords.set(records, { list: Object.values(records), lineage: {} });
+  }
+  return stateByRecords.get(records) as CollectionState<Item>;
+}
+
+/** `Object.values` of a collection. It is slow on thousands of keys, so the list is cached. */
+export function listRecords<Item>(records: RecordsById<Item>): readonly Item[] {
+  return getState(records).list;
+}
+
+/** Returns a cache key that `records` shares with every version that `updateRecords` derives. */
+export function getLineage(records: RecordsById<unknown>): object {
+  return getState(records).lineage;
+}
 
 export function hasSameItems<Item>(items: readonly Item[], otherItems: readonly Item[]): boolean {
   if (items === otherItems) return true;
@@ -16,17 +45,49 @@ export function hasSameItems<Item>(items: readonly Item[], otherItems: readonly 
   );
 }
 
-/** Returns a memoized sort of a collection. An edit that changes no sort key reuses the order. */
-export function createRecordSorter<Item extends object>(
-  buildKey: (record: Item) => string,
-): (records: Record<string, Item>) => readonly Item[] {
-  const getKey = memoizeByRecord(buildKey);
-  const sortIndexes = lruMemoize(
-    (keys: string[]) => sortByKey([...keys.keys()], (index) => keys[index]!),
-    hasSameItems,
+/** Returns `records` with `updates` applied, where null deletes a record. */
+export function updateRecords<Item>(
+  records: RecordsById<Item>,
+  updates: RecordsById<Item | null>,
+): RecordsById<Item> {
+  const entries = Object.entries(updates).filter(
+    ([id, record]) => record !== (records[id] ?? null),
   );
-  return memoizeByRecord((records) => {
-    const items = listRecords(records);
-    return sortIndexes(items.map(getKey)).map((index) => items[index]!);
-  });
+  if (entries.length === 0) return records;
+  const updatedRecords = { ...records };
+  const list = listRecords(records).slice();
+  for (const [id, record] of entries) {
+    const previousRecord = records[id];
+    const index = previousRecord ? list.indexOf(previousRecord) : list.length;
+    if (record) {
+      updatedRecords[id] = record;
+      list[index] = record;
+    } else {
+      delete updatedRecords[id];
+      list.splice(index, 1);
+    }
+  }
+  // Every plan starts from the same empty collections.
+  const lineage = listRecords(records).length > 0 ? getLineage(records) : {};
+  stateByRecords.set(updatedRecords, { list, lineage });
+  return updatedRecords;
 }
+
+/** Compares two versions of a collection by the identity of their records. */
+export const diffRecords = weakMapMemoize(
+  <Item extends Identified>(
+    previousRecords: RecordsById<Item>,
+    records: RecordsById<Item>,
+  ): RecordDifference<Item> => {
+    const previousList = listRecords(previousRecords);
+    const list = listRecords(records);
+    // An update keeps the order of the list, so most records need no lookup by id.
+    const added = list.filter(
+      (record, index) => record !== previousList[index] && record !== previousRecords[record.id],
+    );
+    const replaced = compact(added.map(({ id }) => previousRecords[id]));
+    const hasDeletion = previousList.length - replaced.length > list.length - added.length;
+    const deleted = hasDeletion ? previousList.filter(({ id }) => !(id in records)) : [];
+    return { added, removed: [...replaced, ...deleted] };
+  },
+);

@@ -2,12 +2,7 @@ import type { UserProfile } from '@/types/account';
 import type { ExportSnapshot, SeatingEvent } from '@/types/event';
 import type { EventSummary } from '@/types/eventSummary';
 import type { Conflict, FailureReason, PendingChange, SyncCursor } from '@/types/pendingChange';
-import type { CollectionName, RecordByCollection } from '@/types/seatingPlan';
-
-/** Written records by id; null for a deleted record. */
-export type RecordUpdates = {
-  [Name in CollectionName]?: Record<string, RecordByCollection[Name] | null>;
-};
+import type { RecordUpdates } from '@/types/seatingPlan';
 
 export interface AccountSnapshot {
   profile: UserProfile | null;

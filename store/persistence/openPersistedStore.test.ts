@@ -34,6 +34,19 @@ describe('the persisted store', () => {
     expect(device.seatingPlan).toEqual(expectedPlan);
   });
 
+  it('restores a queue of small and large changes in order', async () => {
+    const device = await launchOfflineWithNewGuests(1);
+    for (let index = 0; index < 50; index += 1) {
+      device.submitEdit(() => buildAddGuestsChange(index % 24 === 0 ? 10 : 1));
+      await device.sessionManager.flushStorage();
+    }
+    const expectedChanges = device.state.pendingChanges;
+
+    await device.restartApp();
+
+    expect(device.state.pendingChanges).toEqual(expectedChanges);
+  });
+
   it('writes a queued change before the next timer tick', async () => {
     const device = await launchOfflineWithNewGuests(1);
 

@@ -6,6 +6,7 @@ import type { PersistState } from 'redux-persist';
 import { COLLECTION_NAMES } from '@/lib/changes/inspectOperation';
 import { listRecords } from '@/lib/seating/recordLists';
 import { storedSliceSchemas } from '@/schemas/storedState';
+import type { PendingChange } from '@/types/pendingChange';
 
 import type { RootState } from '../rootReducer';
 import type { Page } from './PagedStorage';
@@ -20,19 +21,42 @@ export const STORAGE_VERSION = 1;
 export const STORED_SLICE_NAMES = Object.keys(storedSliceSchemas) as StoredSliceName[];
 
 const RECORDS_PER_PAGE = 100;
+const CHANGES_PER_PAGE = 20;
+const MAX_SMALL_OPERATION_COUNT = 5;
 
 const paginateRecords = weakMapMemoize((records: Record<string, object>): Page[] =>
   chunk(listRecords(records), RECORDS_PER_PAGE),
 );
 
-/** Pages the state so that an edit rewrites one change, and a snapshot one page of records. */
+function isSmallChange({ payload }: PendingChange): boolean {
+  return payload.type === 'editPlan' && payload.operations.length <= MAX_SMALL_OPERATION_COUNT;
+}
+
+/** Small changes share a page. Sequence numbers keep the page boundaries fixed as the queue moves. */
+function paginateChanges(changes: PendingChange[]): Page[] {
+  const pages: Page[] = [];
+  let sharedPage: Page | null = null;
+  for (const change of changes) {
+    const isSmall = isSmallChange(change);
+    if (sharedPage && isSmall && change.sequenceNumber % CHANGES_PER_PAGE !== 0) {
+      sharedPage.push(change);
+    } else {
+      const page = [change];
+      pages.push(page);
+      sharedPage = isSmall ? page : null;
+    }
+  }
+  return pages;
+}
+
+/** Pages the state so that an edit rewrites one page of changes, and a snapshot one of records. */
 export function paginateState({
   confirmedPlans,
   pendingChanges,
   ...otherSlices
 }: StoredState): Record<string, Page[]> {
   const pagesByList: Record<string, Page[]> = mapValues(otherSlices, (slice) => [[slice]]);
-  pagesByList.pendingChanges = pendingChanges.map((change) => [change]);
+  pagesByList.pendingChanges = paginateChanges(pendingChanges);
   for (const [eventId, seatingPlan] of Object.entries(confirmedPlans)) {
     for (const name of COLLECTION_NAMES) {
       pagesByList[`confirmedPlans/${eventId}/${name}`] = paginateRecords(seatingPlan[name]);

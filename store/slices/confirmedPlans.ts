@@ -1,27 +1,13 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 import { omit } from 'es-toolkit';
 
-import { COLLECTION_NAMES } from '@/lib/changes/inspectOperation';
+import { applyRecordUpdates } from '@/lib/changes/applyRecordUpdates';
 import { EMPTY_SEATING_PLAN } from '@/lib/seating/emptySeatingPlan';
-import type { RecordUpdates } from '@/services/interfaces/database';
-import type { CollectionName, SeatingPlan } from '@/types/seatingPlan';
+import type { SeatingPlan } from '@/types/seatingPlan';
 
 import { changesQueued, eventPurged, planSnapshotReceived } from '../actions';
 
 type PlansByEventId = Record<string, SeatingPlan>;
-
-function applyRecordUpdates(seatingPlan: SeatingPlan, recordUpdates: RecordUpdates): SeatingPlan {
-  const result: Record<CollectionName, Record<string, object>> = { ...seatingPlan };
-  for (const name of COLLECTION_NAMES) {
-    const updates = Object.entries<object | null>(recordUpdates[name] ?? {});
-    if (updates.length > 0) result[name] = { ...result[name] };
-    for (const [id, record] of updates) {
-      if (record) result[name][id] = record;
-      else delete result[name][id];
-    }
-  }
-  return result as SeatingPlan;
-}
 
 /** The server's copy of each stored plan. A plain reducer, since Immer would visit every record. */
 export function confirmedPlansReducer(

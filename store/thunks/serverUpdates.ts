@@ -1,5 +1,6 @@
 /** Applies what the server reports: snapshots, and the results of sent changes. */
 import { findDependentChanges } from '@/lib/changes/pendingChanges';
+import { shareUpdatedRecords } from '@/lib/changes/shareStructure';
 import { splitOperations } from '@/lib/changes/splitOperations';
 import type { AccountSnapshot, PlanSnapshot, SendResult } from '@/services/interfaces/database';
 import type {
@@ -17,6 +18,7 @@ import {
   planSnapshotReceived,
 } from '../actions';
 import { selectEvent, selectEvents } from '../selectors/events';
+import { selectSeatingPlan } from '../selectors/plans';
 import { selectQueuedChanges } from '../selectors/queue';
 import { eventRemovalNoticed } from '../slices/notices';
 import { changesDiscarded } from '../slices/pendingChanges';
@@ -117,8 +119,10 @@ export function receiveAccountSnapshot(snapshot: AccountSnapshot): AppThunk {
 }
 
 export function receivePlanSnapshot(eventId: string, snapshot: PlanSnapshot): AppThunk {
-  return (dispatch) => {
+  return (dispatch, getState) => {
     dispatch(settleCommittedChanges(snapshot.cursors));
-    dispatch(planSnapshotReceived({ ...snapshot, eventId }));
+    const localPlan = selectSeatingPlan(getState(), eventId);
+    const recordUpdates = shareUpdatedRecords(localPlan, snapshot.recordUpdates);
+    dispatch(planSnapshotReceived({ ...snapshot, recordUpdates, eventId }));
   };
 }

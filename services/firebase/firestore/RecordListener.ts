@@ -8,8 +8,8 @@ import {
 } from 'firebase/firestore';
 
 import { COLLECTION_NAMES } from '@/lib/changes/inspectOperation';
-import type { PlanSnapshot, RecordUpdates } from '@/services/interfaces/database';
-import type { CollectionName } from '@/types/seatingPlan';
+import type { PlanSnapshot } from '@/services/interfaces/database';
+import type { CollectionName, RecordUpdates } from '@/types/seatingPlan';
 
 import { toRecord } from './documents';
 import type { ListenerGroup } from './ListenerGroup';

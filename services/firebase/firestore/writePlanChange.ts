@@ -10,6 +10,7 @@ import {
 import { COLLECTION_NAMES } from '@/lib/changes/inspectOperation';
 import { mergeOperations } from '@/lib/changes/mergeOperations';
 import { PlanDraft } from '@/lib/changes/PlanDraft';
+import type { Identified } from '@/lib/seating/recordLists';
 import type { Conflict, PlanPayload } from '@/types/pendingChange';
 import type { WriteMetadata } from '@/types/seatingPlan';
 
@@ -25,12 +26,10 @@ export function writePlanChange(
 ): Conflict[] {
   const draft = new PlanDraft(serverPlan, seatMapByTableId);
   const conflicts = mergeOperations(draft, payload, metadata);
-  const mergedPlan = draft.seatingPlan;
+  const mergedPlan = draft.buildPlan();
 
   for (const name of COLLECTION_NAMES) {
-    for (const id of union(Object.keys(serverPlan[name]), Object.keys(mergedPlan[name]))) {
-      const record = mergedPlan[name][id];
-      if (record === serverPlan[name][id]) continue;
+    for (const [id, record] of Object.entries<Identified | null>(draft.recordUpdates[name] ?? {})) {
       const reference = doc(eventReference, name, id);
       if (!record) {
         transaction.delete(reference);

@@ -60,8 +60,12 @@ export function createMockDatabase({ events = [], ...seed }: MockDatabaseSeed = 
     const { payload, createdAt } = change;
     if (payload.type === 'editPlan') {
       const draft = new PlanDraft(getPlan(payload.eventId));
-      state.planByEventId = { ...state.planByEventId, [payload.eventId]: draft.seatingPlan };
-      return mergeOperations(draft, payload, { updatedAt: createdAt, updatedBy: userId });
+      const conflicts = mergeOperations(draft, payload, {
+        updatedAt: createdAt,
+        updatedBy: userId,
+      });
+      state.planByEventId = { ...state.planByEventId, [payload.eventId]: draft.buildPlan() };
+      return conflicts;
     }
     if (payload.type === 'recordExport') {
       state.exportByEventId[payload.eventId] = { exportedAt: createdAt, content: payload.content };
