@@ -3,9 +3,11 @@ import { json } from 'node:stream/consumers';
 
 import { z } from 'zod';
 
+import { accountPlanSchema } from '@/schemas/records';
+
 import { getEmulatorAdmin } from './emulatorAdmin';
 
-const purchaseSchema = z.object({ idToken: z.string(), plan: z.enum(['free', 'pro']) });
+const purchaseSchema = z.object({ idToken: z.string(), plan: accountPlanSchema });
 
 async function recordPurchase(request: IncomingMessage): Promise<void> {
   const { idToken, plan } = purchaseSchema.parse(await json(request));

@@ -9,6 +9,7 @@ const runningProcesses = new Set<ChildProcess>();
 let isStopping = false;
 
 function spawnTracked(command: string, args: string[], options: SpawnOptions): ChildProcess {
+  if (isStopping) throw new Error(`"${command}" was not started, because the script is stopping`);
   const child = spawn(command, args, { cwd: ROOT_DIRECTORY, ...options });
   runningProcesses.add(child);
   child.on('exit', () => runningProcesses.delete(child));

@@ -1,5 +1,7 @@
 import { retry } from 'es-toolkit';
 
+import { findSignInCode } from '@/lib/account/signInCode';
+
 import { getPorts, LOOPBACK_HOST } from './ports';
 
 export interface InboxEmail {
@@ -33,7 +35,7 @@ export async function takeEmail(address: string, subjectPattern = /./): Promise<
 /** Waits for the sign-in email to `address` and returns its code. */
 export async function takeSignInCode(address: string): Promise<string> {
   const { text } = await takeEmail(address, /sign-in code/i);
-  const code = /\b\d{6}\b/.exec(text)?.[0];
+  const code = findSignInCode(text);
   if (!code) throw new Error(`The sign-in email to ${address} contains no six-digit code`);
   return code;
 }

@@ -1,9 +1,9 @@
-import { existsSync, mkdirSync, mkdtempSync, readFileSync } from 'node:fs';
+import { existsSync, mkdirSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { retry } from 'es-toolkit';
-import { context as createBuildContext } from 'esbuild';
+import { context as createBuildContext, stop as stopEsbuild } from 'esbuild';
 
 import { BUILD_OPTIONS } from '@/functions/buildOptions';
 
@@ -17,6 +17,8 @@ interface BackendOptions extends BackendAddress {
   /** Names the directory under .local/ for logs and data. */
   name: string;
   shouldPersistData: boolean;
+  /** Whether to rebuild the functions when their source changes. */
+  shouldWatch: boolean;
 }
 
 const STARTUP_TIMEOUT_SECONDS = 180;
@@ -33,19 +35,28 @@ async function waitForEmulators(logPath: string): Promise<void> {
   );
 }
 
-/** Builds the functions into `functionsDirectory`, and again whenever their source changes. */
-async function watchFunctions(functionsDirectory: string): Promise<void> {
+/** Builds the functions into `functionsDirectory` and, if `shouldWatch`, again on each change. */
+async function buildFunctions(functionsDirectory: string, shouldWatch: boolean): Promise<void> {
   const buildContext = await createBuildContext({
     ...BUILD_OPTIONS,
     outdir: path.join(functionsDirectory, 'dist'),
   });
+  // A watching esbuild process would outlive this one and keep its output streams open.
+  process.on('exit', () => void stopEsbuild());
   await buildContext.rebuild();
-  await buildContext.watch();
+  await (shouldWatch ? buildContext.watch() : buildContext.dispose());
+}
+
+/** Returns a new directory that is deleted when this process exits. */
+function createTemporaryDirectory(): string {
+  const directory = mkdtempSync(path.join(tmpdir(), 'sitwell-'));
+  process.on('exit', () => rmSync(directory, { recursive: true, force: true }));
+  return directory;
 }
 
 /** Starts the emulators, the inbox and the fake servers, and resolves when they are ready. */
 export async function startBackend(options: BackendOptions): Promise<void> {
-  const { name, shouldPersistData, bindHost, ports } = options;
+  const { name, shouldPersistData, shouldWatch, bindHost, ports } = options;
   const directory = path.join(ROOT_DIRECTORY, '.local', name);
   // Inside functions/, so that its dependencies resolve. The emulator does not watch dot directories.
   const functionsDirectory = path.join(ROOT_DIRECTORY, 'functions/emulator.local', name);
@@ -57,7 +68,7 @@ export async function startBackend(options: BackendOptions): Promise<void> {
   mkdirSync(directory, { recursive: true });
   writeFunctionsDirectory(functionsDirectory, options);
   writeEmulatorConfig(configPath, functionsDirectory, options);
-  await watchFunctions(functionsDirectory);
+  await buildFunctions(functionsDirectory, shouldWatch);
 
   startBillingServer(bindHost, ports.billing);
   startAppleServer(ports.apple);
@@ -89,7 +100,7 @@ export async function startBackend(options: BackendOptions): Promise<void> {
         METADATA_SERVER_DETECTION: 'none',
         FUNCTIONS_DISCOVERY_TIMEOUT: String(STARTUP_TIMEOUT_SECONDS),
         // The CLI finds its hub through a file in TMPDIR, which two backends must not share.
-        TMPDIR: mkdtempSync(path.join(tmpdir(), 'sitwell-')),
+        TMPDIR: createTemporaryDirectory(),
       },
     },
   );

@@ -13,6 +13,7 @@ export async function startTemporaryBackend(needsPreview: boolean): Promise<void
     startBackend({
       name: 'test',
       shouldPersistData: false,
+      shouldWatch: false,
       bindHost: LOOPBACK_HOST,
       publicHost: LOOPBACK_HOST,
       ports,

@@ -22,7 +22,14 @@ runScript(async () => {
   const ports = getPorts();
 
   console.log('Starting the Firebase emulators and the inbox...');
-  await startBackend({ name: 'dev', shouldPersistData: true, bindHost, publicHost, ports });
+  await startBackend({
+    name: 'dev',
+    shouldPersistData: true,
+    shouldWatch: true,
+    bindHost,
+    publicHost,
+    ports,
+  });
   await seedEmptyBackend();
 
   console.log(`\nPreview  http://${publicHost}:${ports.preview}`);

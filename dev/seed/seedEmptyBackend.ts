@@ -1,4 +1,6 @@
-import { addDays, format, nextSaturday } from 'date-fns';
+import { addDays, nextSaturday } from 'date-fns';
+
+import { formatCalendarDay } from '@/lib/events/eventDates';
 
 import { buildSamplePlan } from './buildSamplePlan';
 import { DINNER } from './dinner';
@@ -35,7 +37,7 @@ export const TEST_LOGINS = {
 } satisfies Record<string, AccountSeed & { description: string }>;
 
 function formatSaturdayAfter(dayCount: number): string {
-  return format(nextSaturday(addDays(new Date(), dayCount)), 'yyyy-MM-dd');
+  return formatCalendarDay(nextSaturday(addDays(new Date(), dayCount)));
 }
 
 /** Writes the test logins and sample events, unless the emulator already has an account. */
