@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { PurchaseOutcome } from '@/services/interfaces/entitlements';
+import type { ContactsAccess } from '@/services/interfaces/phoneContacts';
 import type { AccountPlan } from '@/types/account';
 
 export interface FakeSettings {
@@ -11,6 +12,7 @@ export interface FakeSettings {
   purchaseOutcome: PurchaseOutcome | 'deferred' | 'failed';
   /** The plan that a restore finds in the fake store. */
   purchasedPlan: AccountPlan;
+  contactsAccess: ContactsAccess;
 }
 
 const DEFAULT_SETTINGS: FakeSettings = {
@@ -18,6 +20,7 @@ const DEFAULT_SETTINGS: FakeSettings = {
   providerOutcome: 'accepted',
   purchaseOutcome: 'accepted',
   purchasedPlan: 'free',
+  contactsAccess: 'requestable',
 };
 
 /** Reads the storage key `fake.<name>`. In the browser preview, set it in `localStorage`. */
