@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { INVITE_TOKEN_LENGTH } from '@/constants/invites';
+import { SIGN_IN_CODE_LENGTH } from '@/constants/signIn';
 import type { InviteLookup, ReceivedInvite, SentInvite } from '@/types/invite';
 
 export const emailSchema = z
@@ -22,7 +23,10 @@ const tokenInputSchema = z.object({ token: inviteTokenSchema });
 /** The input of each callable Cloud Function, by function name. */
 export const callableInputSchemas = {
   requestSignInCode: z.object({ email: emailSchema }),
-  verifySignInCode: z.object({ email: emailSchema, code: z.string().regex(/^\d{6}$/) }),
+  verifySignInCode: z.object({
+    email: emailSchema,
+    code: z.string().regex(/^\d+$/).length(SIGN_IN_CODE_LENGTH),
+  }),
   ensureUserProfile: z.object({}),
   getServerTime: z.object({}),
   deleteEvent: eventInputSchema,

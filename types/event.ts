@@ -34,6 +34,6 @@ export interface Membership {
 /** What one member last exported. */
 export interface ExportSnapshot {
   exportedAt: number;
-  /** The exported seating, names and tags, serialized by `lib/export`. */
+  /** The exported seating, names and tags, serialized by `lib/dayOf`. */
   content: string;
 }

@@ -10,7 +10,7 @@ import {
 } from '@/tests/support/builders';
 import type { ConstraintType, Guest, SeatingConstraint, SeatingPlan } from '@/types/seatingPlan';
 
-export interface AutoSeatCaseKind {
+interface AutoSeatCaseKind {
   tableCount: number;
   seatCounts: number[];
   partySizes: number[];

@@ -142,7 +142,7 @@ function classifyReply(headerKey: string, { samples }: SheetColumn): ColumnField
   // "No" also heads a column of row numbers.
   const isNo = VALUE_TERMS.no.equals(headerKey) && samples.every(isYes) && !samples.some(isCount);
   if (isNo || HEADER_TERMS.declined.equals(headerKey)) return 'declined';
-  return headerKey.length > 1 && VALUE_TERMS.yes.equals(headerKey) ? 'rsvp' : null;
+  return HEADER_TERMS.accepted.equals(headerKey) ? 'rsvp' : null;
 }
 
 function isCompanyColumn(headerKey: string, column: SheetColumn): boolean {

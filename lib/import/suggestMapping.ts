@@ -83,22 +83,36 @@ function resolveNameKind(
   return last ? 'firstName' : 'fullName';
 }
 
-/** Turns "Guest name" beside "Name", or "Guest first name" beside "First name", into a companion. */
+function countDistinctRows({ rows }: GuestSheet, columns: ClassifiedColumn[]): number {
+  const keys = rows
+    .slice(0, COMPARED_ROW_COUNT)
+    .map(({ cells }) => columns.map(({ index }) => cells[index] ?? '').join(''));
+  return new Set(keys.filter(Boolean)).size;
+}
+
+/**
+ * Decides what "Guest name" means after another name column. It is a companion, unless the other
+ * column names the same person, a household, or a host who has a row for each of their guests.
+ */
 function resolveCompanionNames(sheet: GuestSheet, columns: ClassifiedColumn[]): void {
   const nameColumns = columns.filter(({ kind }) => kind in COMPANION_FIELD_BY_NAME_KIND);
-  const [guestColumns, ownColumns] = partition(nameColumns, ({ header }) =>
+  const [guestColumns, hostColumns] = partition(nameColumns, ({ header }) =>
     HEADER_TERMS.companionName.occursIn(buildHeaderKey(header)),
   );
-  const own = ownColumns.find(({ kind }) => kind !== 'lastName');
-  if (!own || isMostly(own.samples, isHouseholdName)) return;
-  const isSamePerson = guestColumns.some(
-    (column) =>
-      column.kind !== 'lastName' &&
-      (containsColumn(sheet, own, column) || containsColumn(sheet, column, own)),
+  const [host, guest] = [hostColumns, guestColumns].map((group) =>
+    group.find(({ kind }) => kind !== 'lastName'),
   );
-  if (isSamePerson) return;
-  for (const column of guestColumns.filter(({ index }) => index > own.index)) {
-    column.kind = COMPANION_FIELD_BY_NAME_KIND[column.kind] ?? column.kind;
+  if (!host || !guest || guest.index < host.index) return;
+
+  const isGroup =
+    isMostly(host.samples, isHouseholdName) ||
+    countDistinctRows(sheet, hostColumns) < countDistinctRows(sheet, guestColumns);
+  if (isGroup) {
+    for (const column of hostColumns) column.kind = hostColumns.length > 1 ? 'skip' : 'company';
+  } else if (!containsColumn(sheet, host, guest) && !containsColumn(sheet, guest, host)) {
+    for (const column of guestColumns) {
+      column.kind = COMPANION_FIELD_BY_NAME_KIND[column.kind] ?? column.kind;
+    }
   }
 }
 

@@ -2,7 +2,6 @@
 import { chunk, isEqual } from 'es-toolkit';
 
 import { parseTableHeading } from './cellValues';
-import { isMostly } from './classifyColumn';
 import { buildHeaderKey, getHeaderNameKind } from './classifyHeader';
 import { getFilledCells, type SheetRow } from './parseRows';
 import { HEADER_TERMS } from './vocabulary/headers';
@@ -10,6 +9,8 @@ import { buildTermKey } from './vocabulary/terms';
 
 /** Returns null when `headerRow` does not indicate the function's layout. */
 type Unpivot = (headerRow: SheetRow, rows: readonly SheetRow[]) => SheetRow[] | null;
+
+const MIN_FULL_NAME_RATIO = 0.75;
 
 /** Returns a row for each cell of `row` that holds text, followed by `getDetails(columnIndex)`. */
 function splitRow(
@@ -41,6 +42,11 @@ const unpivotTableColumns: Unpivot = (headerRow, rows) => {
   return [{ ...headerRow, cells: ['Name', 'Table'] }, ...guestRows];
 };
 
+function canBeFullName(cell: string): boolean {
+  const key = buildTermKey(cell);
+  return key.includes(' ') && !HEADER_TERMS.flag.occursIn(key) && !HEADER_TERMS.tags.occursIn(key);
+}
+
 /** "Table 1: Ann Lind, Bo Lind", or the same in cells. There is no header. */
 function unpivotTableRows(rows: readonly SheetRow[]): SheetRow[] | null {
   if (parseTableHeading(rows[0]?.cells[0]?.replace(/[:,] .*/, '') ?? '') === null) return null;
@@ -53,10 +59,11 @@ function unpivotTableRows(rows: readonly SheetRow[]): SheetRow[] | null {
   const guestRows = splitRows.flatMap((row) =>
     splitRow(row, (index) => (index === 0 ? null : [row.cells[0] ?? ''])),
   );
-  // "Table 1, Ann, Lind" is one guest.
+  const nameCount = guestRows.filter(({ cells }) => canBeFullName(cells[0] ?? '')).length;
+  // "Table 1, Ann, Lind" and "Table 1, Ann Lind, Nut Allergy" are one guest each.
   const hasNameLists =
     rows.every(({ cells }) => /: \S/.test(cells[0] ?? '')) ||
-    (rows.length > 1 && isMostly(guestRows, ({ cells }) => /\S \p{Lu}/u.test(cells[0] ?? '')));
+    (rows.length > 1 && nameCount > guestRows.length * MIN_FULL_NAME_RATIO);
   return hasNameLists ? [{ rowNumber: 0, cells: ['Name', 'Table'] }, ...guestRows] : null;
 }
 

@@ -24,12 +24,23 @@ it('resolves to null on cancellation', async () => {
   await expect(createFilePickerService().pickFile()).resolves.toBeNull();
 });
 
-it('reads the size and bytes from the copy, since a provider can omit the size', async () => {
-  const asset = { name: 'guests.csv', uri: 'file:///cache/1.csv', lastModified: 0 };
-  jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets: [asset] });
+describe('a picked file', () => {
+  beforeEach(() => {
+    const asset = { name: 'guests.csv', uri: 'file:///cache/1.csv', lastModified: 0 };
+    jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets: [asset] });
+  });
 
-  const file = await createFilePickerService().pickFile();
+  it('has the name of the original', async () => {
+    expect((await createFilePickerService().pickFile())?.name).toBe('guests.csv');
+  });
 
-  expect(file).toMatchObject({ name: 'guests.csv', byteCount: 2 });
-  await expect(file?.readBytes()).resolves.toEqual(Uint8Array.of(0xff, 0xfe));
+  it('has the size of the copy, since a provider can omit the size', async () => {
+    expect((await createFilePickerService().pickFile())?.byteCount).toBe(2);
+  });
+
+  it('reads the undecoded bytes of the copy', async () => {
+    const file = await createFilePickerService().pickFile();
+
+    await expect(file?.readBytes()).resolves.toEqual(Uint8Array.of(0xff, 0xfe));
+  });
 });

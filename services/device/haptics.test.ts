@@ -23,4 +23,15 @@ describe('createHapticsService', () => {
 
     expect(selectionAsync).toHaveBeenCalledTimes(1);
   });
+
+  it('logs a native failure instead of leaving a rejection unhandled', async () => {
+    const error = new Error('No vibrator');
+    jest.mocked(selectionAsync).mockRejectedValueOnce(error);
+    const warn = jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+
+    createHapticsService().playEffect('targetChange');
+    await Promise.resolve();
+
+    expect(warn).toHaveBeenCalledWith(expect.stringContaining('targetChange'), error);
+  });
 });

@@ -69,6 +69,14 @@ it('reads the clipboard', async () => {
   expect(await createLinkService().readClipboardText()).toBe(LINK);
 });
 
+it('copies text to the clipboard', async () => {
+  jest.mocked(setStringAsync).mockResolvedValue(true);
+
+  await createLinkService().copyText(LINK);
+
+  expect(setStringAsync).toHaveBeenCalledWith(LINK);
+});
+
 it('rejects when the clipboard refuses the text', async () => {
   jest.mocked(setStringAsync).mockResolvedValue(false);
 

@@ -21,8 +21,11 @@ describe('createNetworkService', () => {
 
   afterEach(() => unsubscribe());
 
-  it('reports a connected device as online without a reachability request', () => {
+  it('reports a connected device as online', () => {
     expect(listener).toHaveBeenLastCalledWith(true);
+  });
+
+  it('sends no reachability request', () => {
     expect(fetchMock).not.toHaveBeenCalled();
   });
 

@@ -1,3 +1,5 @@
+import { openSettings } from 'expo-linking';
+
 import { createPhoneContactsService } from './phoneContacts';
 
 jest.mock('expo-contacts', () => ({
@@ -6,6 +8,7 @@ jest.mock('expo-contacts', () => ({
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
 }));
+jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
 
 const { Contact, getPermissionsAsync, requestPermissionsAsync } = jest.requireMock('expo-contacts');
 const service = createPhoneContactsService();
@@ -48,4 +51,10 @@ it('presents the access picker to extend limited access', async () => {
   await service.extendLimitedAccess();
 
   expect(Contact.presentAccessPicker).toHaveBeenCalledTimes(1);
+});
+
+it('opens the system settings of the app', async () => {
+  await service.openSettings();
+
+  expect(openSettings).toHaveBeenCalledTimes(1);
 });

@@ -57,6 +57,13 @@ describe('Google', () => {
     await expect(service.requestCredential('google')).rejects.toThrow('webClientId');
   });
 
+  it('rejects without Play services', async () => {
+    const error = { code: 'PLAY_SERVICES_NOT_AVAILABLE' };
+    jest.mocked(GoogleSignin.hasPlayServices).mockRejectedValueOnce(error);
+
+    await expect(service.requestCredential('google')).rejects.toBe(error);
+  });
+
   it('signs out of the native SDK when the session is cleared', async () => {
     await service.clearSession();
 

@@ -28,6 +28,10 @@ const ANN = {
     contactGroupMembership: { contactGroupResourceName: resourceName },
   })),
 };
+const FIRST_PAGE = {
+  status: 200,
+  body: { connections: [{ resourceName: 'people/c0' }], nextPageToken: 'a+b=' },
+};
 
 const { GoogleSignin } = jest.requireMock('@react-native-google-signin/google-signin');
 /** Replies to `people/me/connections` in order; the last one repeats. */
@@ -68,6 +72,7 @@ beforeEach(() => {
   replies = [{ status: 200, body: { connections: [ANN] } }];
   requests = [];
   Object.assign(GoogleSignin, {
+    signOut: jest.fn().mockResolvedValue(null),
     hasPlayServices: jest.fn().mockResolvedValue(true),
     signInSilently: jest.fn().mockResolvedValue(buildSignInResponse([SCOPE])),
     signIn: jest.fn().mockResolvedValue(buildSignInResponse([])),
@@ -85,13 +90,16 @@ describe('replies', () => {
     });
   });
 
-  it('follows the page token with otherwise unchanged parameters', async () => {
-    replies.unshift({
-      status: 200,
-      body: { connections: [{ resourceName: 'people/c0' }], nextPageToken: 'a+b=' },
-    });
+  it('returns the contacts of every page', async () => {
+    replies.unshift(FIRST_PAGE);
 
-    const addressBook = await fetchAddressBook();
+    expect((await fetchAddressBook())?.contacts).toHaveLength(2);
+  });
+
+  it('follows the page token with otherwise unchanged parameters', async () => {
+    replies.unshift(FIRST_PAGE);
+
+    await fetchAddressBook();
 
     const query = {
       personFields: 'names,memberships',
@@ -102,7 +110,6 @@ describe('replies', () => {
       query,
       { ...query, pageToken: 'a+b=' },
     ]);
-    expect(addressBook?.contacts).toHaveLength(2);
   });
 
   it('reads an empty reply as no contacts', async () => {
@@ -153,8 +160,12 @@ describe('without a Google session', () => {
     GoogleSignin.signInSilently.mockResolvedValue({ type: 'noSavedCredentialFound', data: null });
   });
 
-  it('signs in and requests the contacts scope', async () => {
-    await expect(fetchAddressBook()).resolves.not.toBeNull();
+  it('returns the contacts after an interactive sign-in', async () => {
+    expect((await fetchAddressBook())?.contacts).toHaveLength(1);
+  });
+
+  it('requests the contacts scope', async () => {
+    await fetchAddressBook();
 
     expect(GoogleSignin.addScopes).toHaveBeenCalledWith({ scopes: [SCOPE] });
   });
@@ -175,4 +186,18 @@ describe('without a Google session', () => {
 
     await expect(fetchAddressBook()).resolves.toBeNull();
   });
+});
+
+it('signs in interactively when the stored grant was revoked', async () => {
+  GoogleSignin.signInSilently.mockRejectedValue(new Error('invalid_grant'));
+
+  await fetchAddressBook();
+
+  expect(GoogleSignin.signIn).toHaveBeenCalledTimes(1);
+});
+
+it('ends the Google session when the account is disconnected', async () => {
+  await createOnlineContactsService().disconnectAccount();
+
+  expect(GoogleSignin.signOut).toHaveBeenCalledTimes(1);
 });

@@ -65,7 +65,7 @@ const parametersArbitrary = fc.record({
 
 type EditParameters = typeof parametersArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
 
-export interface EditArguments extends EditParameters {
+interface EditArguments extends EditParameters {
   guestId: string;
   guestIds: string[];
   tableId: string;

@@ -204,6 +204,8 @@ export const HEADER_TERMS = {
     es: 'recibida',
     pt: 'recebida',
   }),
+  /** A tick means that the guest attends. */
+  accepted: createVocabulary({ en: 'yes', de: 'ja', fr: 'oui', es: 'si', pt: 'sim' }),
   /** A tick means that the guest declined. */
   declined: createVocabulary({
     en: 'declined?, declines, regrets?, (not|can t|cannot|unable to) (attend(ing)?|coming|come|going)',

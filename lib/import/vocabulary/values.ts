@@ -48,7 +48,7 @@ export const VALUE_TERMS = {
     pt: 'pendente, talvez, aguardando, sem resposta, nao sei, ainda nao, nao (respondeu|confirmad[oa]|confirmou)',
   }),
   declined: createVocabulary({
-    en: `declin\\w+, regret\\w*, not (attend|accept|approv|com|go|able|be|mak|availab|join|present|there|possible|this time)\\w*, not$, no thanks?,
+    en: `declin\\w+, regret\\w*, not (attend|accept|approv|com|go|able|be|mak|availab|join|particip|present|there|possible|this time)\\w*, not$, no thanks?,
       can t, cant, cannot, won t, unable, sorry, sadly, unfortunately, cancell?ed, void(ed)?, refunded, rejected, apologies, from afar, (will|to) miss`,
     de: 'absage, abgesagt, abgelehnt, sag\\w+ ab, nicht, leider, verhindert',
     fr: 'absente?s?, refus\\w*, pas, malheureusement, desolee?s?, excusee?, annulee?',
