@@ -24,6 +24,18 @@ import { VALUE_TERMS } from './vocabulary/values';
 
 export type ColumnKind = ColumnField | NameKind | 'company' | 'unknown';
 
+export interface ClassifiedColumn extends SheetColumn {
+  index: number;
+  kind: ColumnKind;
+}
+
+export function findColumn(
+  columns: ClassifiedColumn[],
+  ...kinds: ColumnKind[]
+): ClassifiedColumn | undefined {
+  return columns.find(({ kind }) => kinds.includes(kind));
+}
+
 /** Returns whether more than half of `samples` satisfy `predicate`. */
 export function isMostly<Item>(
   samples: readonly Item[],
