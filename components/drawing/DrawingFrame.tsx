@@ -16,7 +16,7 @@ interface DrawingFrameProps {
   /** Svg elements in plan units, relative to the centre, with `rotation` already applied. */
   shapes: ReactNode;
   /** Upright views, laid out with `getBoxStyle` at `renderScale`. */
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 interface BoxStyle {
@@ -65,16 +65,20 @@ export function DrawingFrame({
     height: svgSize.height / svgScale,
   });
   const svgCenter = rotatePoint({ x: center.x * renderScale, y: center.y * renderScale }, rotation);
+  // Without a transform, the Svg's wrapper is layout-only and gets no native view.
+  const hasSvgTransform = rotation !== 0 || svgScale !== renderScale;
   return (
     <View aria-hidden style={[styles.origin, { transform: [{ scale: 1 / renderScale }] }]}>
       <View
         style={[
           getBoxStyle(buildCenteredBox(svgCenter, svgSize)),
-          { transform: [{ rotate: `${rotation}deg` }, { scale: renderScale / svgScale }] },
+          hasSvgTransform && {
+            transform: [{ rotate: `${rotation}deg` }, { scale: renderScale / svgScale }],
+          },
         ]}
       >
         <Svg {...svgSize} viewBox={formatViewBox(viewBox)}>
-          <G transform={`rotate(${-rotation})`}>{shapes}</G>
+          {rotation === 0 ? shapes : <G transform={`rotate(${-rotation})`}>{shapes}</G>}
         </Svg>
       </View>
       {children}

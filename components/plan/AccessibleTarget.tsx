@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { getBoxStyle } from '@/components/drawing/DrawingFrame';
@@ -12,6 +12,7 @@ interface AccessibleTargetProps {
   isSelected?: boolean;
   onActivate: () => void;
   secondaryAction?: SecondaryAction;
+  children?: ReactNode;
 }
 
 /** Exposes part of a drawing to screen readers. Touches are handled by the canvas gesture. */
@@ -21,6 +22,7 @@ export function AccessibleTarget({
   isSelected,
   onActivate,
   secondaryAction,
+  children,
 }: AccessibleTargetProps): ReactElement {
   return (
     <View
@@ -30,6 +32,8 @@ export function AccessibleTarget({
       aria-selected={isSelected}
       {...buildAccessibilityActions(onActivate, secondaryAction)}
       style={getBoxStyle(box)}
-    />
+    >
+      {children}
+    </View>
   );
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, {
   type SharedValue,
@@ -18,7 +18,6 @@ import { SeatMarker } from './SeatMarker';
 interface DropAnimationProps {
   drop: CompletedDrop;
   detailLevel: DetailLevel;
-  onFinish: () => void;
 }
 
 interface TransitionProps {
@@ -42,21 +41,22 @@ function Transition({ start, end, progress, children }: TransitionProps): ReactE
   return <Animated.View style={[styles.origin, transitionStyle]}>{children}</Animated.View>;
 }
 
-/** Springs the dropped guests from the release point into their seats. */
+/** Springs the dropped guests from the release point into their seats, once per mount. */
 export function DropAnimation({
   drop: { table, assignments, origin },
   detailLevel,
-  onFinish,
-}: DropAnimationProps): ReactElement[] {
+}: DropAnimationProps): ReactElement[] | null {
+  const [isRunning, setIsRunning] = useState(true);
   const progress = useSharedValue(0);
 
   useEffect(() => {
     progress.set(
       withSpring(1, SPRING_CONFIG, (isFinished) => {
-        if (isFinished) scheduleOnRN(onFinish);
+        if (isFinished) scheduleOnRN(setIsRunning, false);
       }),
     );
-  }, [onFinish, progress]);
+  }, [progress]);
+  if (!isRunning) return null;
 
   return assignments.map(({ guest, seatIndex }) => (
     <Transition

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useMemo, useState } from 'react';
+import { memo, type ReactElement, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,7 +7,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { RADIUS } from '@/constants/theme';
-import type { GuestDragController } from '@/hooks/plan/useGuestDrag';
+import type { GuestDragWorklets } from '@/hooks/plan/guestDragWorklets';
 import type { PlanActions } from '@/hooks/plan/usePlanActions';
 import { CONTROL_GAP } from '@/hooks/plan/usePlanLayout';
 import type { PlanState } from '@/hooks/plan/usePlanState';
@@ -20,7 +20,8 @@ import { DrawerContent } from './DrawerContent';
 interface GuestDrawerProps {
   state: PlanState;
   actions: PlanActions;
-  guestDrag: GuestDragController;
+  dragWorklets: GuestDragWorklets;
+  isDragging: boolean;
 }
 
 const SLIDE_CONFIG = { duration: 200 };
@@ -30,12 +31,16 @@ const SHADOW_EXTENT = 24;
  * The non-modal list of unseated guests. It stays mounted while it is off screen during a drag,
  * because unmounting a row cancels its gesture.
  */
-export function GuestDrawer({ state, actions, guestDrag }: GuestDrawerProps): ReactElement | null {
+export const GuestDrawer = memo(function GuestDrawer({
+  state,
+  actions,
+  dragWorklets,
+  isDragging,
+}: GuestDrawerProps): ReactElement | null {
   const { colors, floatingShadow } = useTheme();
   const insets = useSafeAreaInsets();
   const { counts, layout, selection, isDrawerOpen, canMoveGuests } = state;
   const { isDrawerDocked, drawerWidth, touchTargetSize } = layout;
-  const isDragging = guestDrag.activeDrag !== null;
   const isVisible = isDrawerDocked || (state.isDrawerVisible && !isDragging);
 
   const [isMounted, setIsMounted] = useState(isDrawerOpen);
@@ -62,11 +67,11 @@ export function GuestDrawer({ state, actions, guestDrag }: GuestDrawerProps): Re
     () => ({
       canMoveGuests,
       minHeight: touchTargetSize,
-      guestDrag: guestDrag.worklets,
+      guestDrag: dragWorklets,
       onPress: activateDrawerGuests,
       onLongPress: startMultiSelect,
     }),
-    [activateDrawerGuests, canMoveGuests, guestDrag.worklets, startMultiSelect, touchTargetSize],
+    [activateDrawerGuests, canMoveGuests, dragWorklets, startMultiSelect, touchTargetSize],
   );
   if (!isMounted) return null;
 
@@ -114,7 +119,7 @@ export function GuestDrawer({ state, actions, guestDrag }: GuestDrawerProps): Re
       />
     </Animated.View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   drawer: { position: 'absolute', top: 0, right: 0, bottom: 0, borderLeftWidth: 1 },

@@ -33,7 +33,7 @@ export function PlanCanvas({ state, actions, guestDrag, feedback }: PlanCanvasPr
   const { eventId, seatingPlan, viewport, canMoveGuests, canMoveItems } = state;
   const { canvas } = viewport;
   const { x, y, zoom } = canvas;
-  const { completedDrop } = actions;
+  const { latestDrop } = actions;
   const renderWindow = useRenderWindow(canvas, viewport.initialViewport);
   const emphasis = useGuestEmphasis(state, feedback.movingGuestIds);
   const changedTableIds = useChangedTableIds(eventId);
@@ -92,12 +92,11 @@ export function PlanCanvas({ state, actions, guestDrag, feedback }: PlanCanvasPr
               detailLevel={renderWindow.detailLevel}
             />
           )}
-          {completedDrop && (
+          {latestDrop && (
             <DropAnimation
-              key={completedDrop.sequenceNumber}
-              drop={completedDrop}
+              key={latestDrop.sequenceNumber}
+              drop={latestDrop}
               detailLevel={renderWindow.detailLevel}
-              onFinish={actions.clearCompletedDrop}
             />
           )}
         </Animated.View>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -101,7 +101,7 @@ function EventHeader({ state }: { state: PlanState }): ReactElement {
 }
 
 /** The opaque bar above the canvas, with its banners. */
-export function PlanHeader({ state }: { state: PlanState }): ReactElement {
+export const PlanHeader = memo(function PlanHeader({ state }: { state: PlanState }): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   return (
@@ -119,7 +119,7 @@ export function PlanHeader({ state }: { state: PlanState }): ReactElement {
       <SeatShortageBanner state={state} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: { borderBottomWidth: 1 },

@@ -1,22 +1,35 @@
 import { clamp } from 'es-toolkit';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DrawingText } from '@/components/drawing/DrawingText';
 import { RADIUS } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
+import { getTableBounds } from '@/lib/geometry/planBounds';
+import type { Table } from '@/types/seatingPlan';
 
 interface TableMarkerProps {
+  table: Table;
   label: string;
   renderScale: number;
 }
 
-/** A pill on the top edge of its parent, enlarged at low zoom to stay legible. */
-export function TableMarker({ label, renderScale }: TableMarkerProps): ReactElement {
+const ROW_WIDTH = 400;
+
+/** A pill on the top edge of `table`, enlarged at low zoom to stay legible. */
+export const TableMarker = memo(function TableMarker({
+  table,
+  label,
+  renderScale,
+}: TableMarkerProps): ReactElement {
   const { colors } = useTheme();
   const fontSize = clamp(17 / renderScale, 14, 42);
+  const { x, y, width } = getTableBounds(table);
   return (
-    <View aria-hidden style={[styles.row, { top: -1.5 * fontSize }]}>
+    <View
+      aria-hidden
+      style={[styles.row, { left: x + (width - ROW_WIDTH) / 2, top: y - 1.5 * fontSize }]}
+    >
       <View
         style={[
           styles.pill,
@@ -33,13 +46,12 @@ export function TableMarker({ label, renderScale }: TableMarkerProps): ReactElem
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {
     position: 'absolute',
-    left: -120,
-    right: -120,
+    width: ROW_WIDTH,
     alignItems: 'center',
     pointerEvents: 'none',
   },

@@ -15,7 +15,6 @@ import { formatOccupancy } from '@/lib/tables/tableMessages';
 
 import { AccessibleTarget } from './AccessibleTarget';
 import { TableHalo } from './TableHalo';
-import { TableMarker } from './TableMarker';
 
 export interface TableNodeCallbacks {
   onActivate: (target: CanvasTarget) => void;
@@ -24,7 +23,7 @@ export interface TableNodeCallbacks {
   onSelectGuests?: (guestIds: readonly string[]) => void;
 }
 
-interface TableNodeProps extends TableView, TableNodeCallbacks {
+interface TableNodeProps extends Omit<TableView, 'capacity'>, TableNodeCallbacks {
   detailLevel: DetailLevel;
   renderScale: number;
   /** True while a dragged copy is shown instead. */
@@ -34,11 +33,8 @@ interface TableNodeProps extends TableView, TableNodeCallbacks {
   hasWarning: boolean;
 }
 
-const FULL_TABLE_OPACITY = 0.4;
-
-/** One table at its plan position, with its markers and screen-reader targets. */
+/** One table at its plan position, with its screen-reader targets. */
 export const TableNode = memo(function TableNode({
-  capacity,
   isHidden,
   isChanged,
   hasWarning,
@@ -48,56 +44,37 @@ export const TableNode = memo(function TableNode({
   ...drawingProps
 }: TableNodeProps): ReactElement {
   const { colors } = useTheme();
-  const { table, occupants, occupantTags, selectedSeatIndexes, renderScale } = drawingProps;
+  const { table, occupants, occupantTags, selectedSeatIndexes } = drawingProps;
   const isDetailed = drawingProps.detailLevel === 'detail';
   const { bounds, outline, seats } = getTableLayout(table);
   const center = { x: -bounds.x, y: -bounds.y };
   const tabletopBox = buildCenteredBox(center, getOutlineBounds(outline));
   const tableId = table.id;
   const tableName = formatTableName(table);
-  // At the detail level a full table is still a target, for a swap.
-  const isUnavailable = capacity === 'none' && !isDetailed;
-  const showsWarning = hasWarning && !isUnavailable;
 
   const label = compact([
     tableName,
     formatOccupancy(occupants),
     table.isReserved && 'reserved',
     isChanged && 'changed',
-    showsWarning && 'breaks a seating rule',
+    hasWarning && 'breaks a seating rule',
   ]).join(', ');
 
   return (
     <View
       // A collapsible view would reparent its native children whenever its opacity changes.
       collapsable={false}
-      style={[
-        getBoxStyle(getTableBounds(table)),
-        styles.node,
-        isUnavailable && styles.unavailable,
-        isHidden && styles.hidden,
-      ]}
+      style={[getBoxStyle(getTableBounds(table)), styles.node, isHidden && styles.hidden]}
     >
-      {(showsWarning || capacity === 'all') && (
-        <TableHalo
-          table={table}
-          center={center}
-          fillColor={showsWarning ? colors.warningContainer : colors.successContainer}
-        />
-      )}
       {isChanged && <TableHalo table={table} center={center} strokeColor={colors.warning} />}
-      <View style={getBoxStyle(tabletopBox)}>
-        <TableDrawing {...drawingProps} />
-      </View>
-      {(showsWarning || isChanged) && (
-        <TableMarker label={showsWarning ? 'Breaks a rule' : 'Changed'} renderScale={renderScale} />
-      )}
       <AccessibleTarget
         box={tabletopBox}
         label={label}
         onActivate={() => onActivate({ type: 'table', tableId })}
         secondaryAction={{ label: 'Show seats', onActivate: () => onShowTable(tableId) }}
-      />
+      >
+        <TableDrawing {...drawingProps} />
+      </AccessibleTarget>
       {isDetailed &&
         seats.map((seat, seatIndex) => {
           const guest = occupants[seatIndex] ?? null;
@@ -128,6 +105,5 @@ export const TableNode = memo(function TableNode({
 
 const styles = StyleSheet.create({
   node: { pointerEvents: 'box-none' },
-  unavailable: { opacity: FULL_TABLE_OPACITY },
   hidden: { opacity: 0 },
 });

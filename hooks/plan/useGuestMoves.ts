@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import { useSeatMoves } from '@/hooks/useSeatMoves';
@@ -22,9 +22,7 @@ export interface CompletedDrop extends Pick<DropPreview, 'table' | 'assignments'
 export interface GuestMoves {
   /** `screenPoint` is the release point of a drag. A completed move deselects `guestIds`. */
   moveGuests: (guestIds: readonly string[], target: DropTarget, screenPoint?: Point) => void;
-  /** The move whose animation is running. */
-  completedDrop: CompletedDrop | null;
-  clearCompletedDrop: () => void;
+  latestDrop: CompletedDrop | null;
 }
 
 export function useGuestMoves({
@@ -35,7 +33,7 @@ export function useGuestMoves({
 }: PlanState): GuestMoves {
   const { haptics } = useServices();
   const { moveToSeat, moveToTable, unseatGuests } = useSeatMoves(eventId);
-  const [completedDrop, setCompletedDrop] = useState<CompletedDrop | null>(null);
+  const [latestDrop, setLatestDrop] = useState<CompletedDrop | null>(null);
 
   /** Returns whether any guest moved. */
   function submitMove(guestIds: readonly string[], target: DropTarget): boolean {
@@ -58,14 +56,13 @@ export function useGuestMoves({
     const origin = screenPoint
       ? convertToPlanPoint(readViewport(viewport.canvas), screenPoint)
       : { x: table.x, y: table.y };
-    const sequenceNumber = (completedDrop?.sequenceNumber ?? 0) + 1;
-    setCompletedDrop({ sequenceNumber, table, assignments, origin });
+    const sequenceNumber = (latestDrop?.sequenceNumber ?? 0) + 1;
+    setLatestDrop({ sequenceNumber, table, assignments, origin });
     // The toast of a partial move is announced instead.
     if (hasOverflow) return;
     const guestNames = formatGuestSelection(assignments.map(({ guest }) => guest));
     AccessibilityInfo.announceForAccessibility(`${guestNames} seated at ${formatTableName(table)}`);
   }
 
-  const clearCompletedDrop = useCallback(() => setCompletedDrop(null), []);
-  return { moveGuests, completedDrop, clearCompletedDrop };
+  return { moveGuests, latestDrop };
 }

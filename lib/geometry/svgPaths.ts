@@ -8,6 +8,7 @@ import {
   rotatePoint,
   translatePoint,
 } from './primitives';
+import { getHaloShape } from './tableHalo';
 import { getTableLayout, type TableGeometry } from './tableLayout';
 
 const CORNER_RADIUS = 14;
@@ -21,11 +22,15 @@ function formatPoint(x: number, y: number): string {
 }
 
 /** An ellipse is a rounded rectangle whose corner radii are half of its size. */
-function buildOutlinePath({ width, height, isEllipse, rotation }: Outline, center: Point): string {
+function buildOutlinePath(
+  { width, height, isEllipse, rotation }: Outline,
+  center: Point,
+  cornerRadius = CORNER_RADIUS,
+): string {
   const right = width / 2;
   const bottom = height / 2;
-  const radiusX = isEllipse ? right : Math.min(CORNER_RADIUS, right);
-  const radiusY = isEllipse ? bottom : Math.min(CORNER_RADIUS, bottom);
+  const radiusX = isEllipse ? right : Math.min(cornerRadius, right);
+  const radiusY = isEllipse ? bottom : Math.min(cornerRadius, bottom);
   const arc = `A${radiusX} ${radiusY} ${rotation} 0 1 `;
   const formatVertex = (x: number, y: number): string => {
     const vertex = translatePoint(center, rotatePoint({ x, y }, rotation));
@@ -41,6 +46,12 @@ function buildOutlinePath({ width, height, isEllipse, rotation }: Outline, cente
 
 export function buildTablePath(table: TableGeometry, center: Point = ORIGIN): string {
   return buildOutlinePath(getTableLayout(table).outline, center);
+}
+
+export function buildHaloPath(table: TableGeometry, tableCenter: Point): string {
+  const { center, cornerRadius, ...size } = getHaloShape(table, tableCenter);
+  const outline = { ...size, isEllipse: false, rotation: table.rotation };
+  return buildOutlinePath(outline, center, cornerRadius);
 }
 
 export function buildFloorObjectPath(
