@@ -35,7 +35,12 @@ export function DrawingCaption({
         layout.isInline && [styles.row, { gap: fontSize / 3 }],
       ]}
     >
-      <DrawingText {...titleProps} fontSize={fontSize} numberOfLines={layout.titleLineCount}>
+      <DrawingText
+        {...titleProps}
+        fontSize={fontSize}
+        numberOfLines={layout.titleLineCount}
+        canTruncate={layout.isTruncated}
+      >
         {title}
       </DrawingText>
       <View style={[styles.row, { gap: fontSize / 8 }]}>{children}</View>

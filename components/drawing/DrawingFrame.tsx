@@ -77,7 +77,7 @@ export function DrawingFrame({
           },
         ]}
       >
-        <Svg {...svgSize} viewBox={formatViewBox(viewBox)}>
+        <Svg {...svgSize} viewBox={formatViewBox(viewBox)} style={styles.svg}>
           {rotation === 0 ? shapes : <G transform={`rotate(${-rotation})`}>{shapes}</G>}
         </Svg>
       </View>
@@ -88,4 +88,6 @@ export function DrawingFrame({
 
 const styles = StyleSheet.create({
   origin: { position: 'absolute', left: '50%', top: '50%', pointerEvents: 'none' },
+  // The shapes are within the viewBox, so a clip would only slow painting.
+  svg: { overflow: 'visible' },
 });

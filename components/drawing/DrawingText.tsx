@@ -8,6 +8,8 @@ export interface DrawingTextProps extends TextProps {
   fontSize: number;
   weight: keyof typeof FONT_FAMILY;
   color: string;
+  /** Other text is unclipped, because a clip on every table slows painting during a pinch. */
+  canTruncate?: boolean;
 }
 
 /** Text inside a drawing. It follows the plan's zoom instead of the system font scale. */
@@ -15,6 +17,7 @@ export function DrawingText({
   fontSize,
   weight,
   color,
+  canTruncate = false,
   style,
   ...textProps
 }: DrawingTextProps): ReactElement {
@@ -24,11 +27,17 @@ export function DrawingText({
       allowFontScaling={false}
       numberOfLines={1}
       {...textProps}
-      style={[styles.text, { fontFamily: FONT_FAMILY[weight], fontSize, lineHeight, color }, style]}
+      style={[
+        styles.text,
+        !canTruncate && styles.unclipped,
+        { fontFamily: FONT_FAMILY[weight], fontSize, lineHeight, color },
+        style,
+      ]}
     />
   );
 }
 
 const styles = StyleSheet.create({
   text: { textAlign: 'center', includeFontPadding: false, userSelect: 'none' },
+  unclipped: { overflow: 'visible' },
 });

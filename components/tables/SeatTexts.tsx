@@ -66,6 +66,7 @@ export function SeatTexts({
             </DrawingText>
             {name && (
               <DrawingText
+                canTruncate
                 fontSize={name.fontSize * renderScale}
                 weight={seat.isHighlighted ? 'semibold' : 'medium'}
                 color={isDimmed ? colors.textSecondary : colors.text}

@@ -19,8 +19,9 @@ export interface CaptionLayout {
   height: number;
   titleSize: number;
   subtitleSize: number;
-  /** The title is truncated beyond this number of lines. */
   titleLineCount: number;
+  /** Whether the title exceeds `titleLineCount` lines at the minimum font size. */
+  isTruncated: boolean;
   /** Whether the subtitle is beside the title instead of below it. */
   isInline: boolean;
 }
@@ -94,7 +95,7 @@ export function fitCaption(
     const height = glyphHeight * CAPTION_LINE_HEIGHT;
     // The leading above the first line and below the last one is empty, so it may cross the edge.
     const width = getInscribedWidth(outline, height - (CAPTION_LINE_HEIGHT - 1) * titleSize);
-    return { width, height, titleSize, subtitleSize, titleLineCount, isInline };
+    return { width, height, titleSize, subtitleSize, titleLineCount, isInline, isTruncated: false };
   }
 
   const allowsInline = outline.width / outline.height >= MIN_INLINE_ASPECT_RATIO;
@@ -106,5 +107,5 @@ export function fitCaption(
       if (doesTextFit(text, layout)) return layout;
     }
   }
-  return buildLayout(minTitleSize, 1);
+  return { ...buildLayout(minTitleSize, 1), isTruncated: true };
 }
