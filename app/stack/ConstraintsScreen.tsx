@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { ScrollView } from 'react-native';
 
 import { ConstraintRow } from '@/components/constraints/ConstraintRow';
 import { NewConstraintButtons } from '@/components/constraints/NewConstraintButtons';
@@ -26,18 +27,24 @@ export function ConstraintsScreen({ route }: StackScreenProps<'Constraints'>): R
       <Screen>
         <ScreenHeader title="Seating rules" subtitle={event?.name} />
         <SyncBanner />
-        <CardList
-          items={constraints}
-          bottomInset={dockHeight}
-          renderRow={(constraint) => <ConstraintRow eventId={eventId} constraint={constraint} />}
-          emptyState={
+        {constraints.length > 0 ? (
+          <CardList
+            items={constraints}
+            bottomInset={dockHeight}
+            renderRow={(constraint) => <ConstraintRow eventId={eventId} constraint={constraint} />}
+          />
+        ) : (
+          <ScrollView
+            alwaysBounceVertical={false}
+            contentContainerStyle={{ flexGrow: 1, paddingBottom: dockHeight }}
+          >
             <EmptyState
               icon="link-2"
               title="No seating rules yet"
               message="Rules say who should sit together or apart. Auto-seat follows them, and the plan warns when one is broken."
             />
-          }
-        />
+          </ScrollView>
+        )}
         <BottomDock isFormFooter={canEdit} onHeightChange={setDockHeight}>
           {canEdit && <NewConstraintButtons eventId={eventId} />}
         </BottomDock>

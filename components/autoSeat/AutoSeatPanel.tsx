@@ -40,7 +40,8 @@ export function AutoSeatPanel({ autoSeat, onAddTables }: AutoSeatPanelProps): Re
             {summary?.title ?? 'Finding seats…'}
           </AppText>
           <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4}>
-            {warningText || 'Nothing changes until you apply it.'}
+            {warningText ||
+              (summary ? 'Tap a table to see who’s there.' : 'Nothing has changed yet.')}
           </AppText>
         </View>
       </View>

@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { CardList } from '@/components/ui/CardList';
 import { Chip } from '@/components/ui/Chip';
 import { IconCircle } from '@/components/ui/IconCircle';
+import { ListGroup } from '@/components/ui/ListGroup';
 import { Sheet } from '@/components/ui/Sheet';
 import { useEvent } from '@/hooks/useEvent';
 import { useSeatingPlan } from '@/hooks/useSeatingPlan';
@@ -25,6 +26,8 @@ interface ViolationsSheetProps {
   onShowTable: (tableId: string) => void;
   onClose: () => void;
 }
+
+const MIN_VIRTUALIZED_ROW_COUNT = 5;
 
 export function ViolationsSheet({
   eventId,
@@ -62,7 +65,7 @@ export function ViolationsSheet({
         ? 'users'
         : APPEARANCE_BY_CONSTRAINT_TYPE[violation.type].icon;
     return (
-      <View style={styles.row}>
+      <View key={violation.id} style={styles.row}>
         <IconCircle icon={icon} tone="warning" />
         <View style={styles.details}>
           <AppText weight="semibold">{describeViolation(violation)}</AppText>
@@ -76,8 +79,8 @@ export function ViolationsSheet({
                 onPress={() => onShowTable(table.id)}
               />
             ))}
+            {canEdit && renderMoveChips(violation)}
           </View>
-          {canEdit && <View style={styles.chips}>{renderMoveChips(violation)}</View>}
         </View>
       </View>
     );
@@ -93,14 +96,19 @@ export function ViolationsSheet({
     );
   }
 
+  const isVirtualized = violations.length >= MIN_VIRTUALIZED_ROW_COUNT;
   return (
     <Sheet
       title="Seating to check"
       subtitle={summarizeViolations(violations)}
-      height="full"
+      height={isVirtualized ? 'full' : 'content'}
       onClose={onClose}
     >
-      <CardList items={violations} renderRow={renderViolation} />
+      {isVirtualized ? (
+        <CardList items={violations} renderRow={renderViolation} />
+      ) : (
+        <ListGroup>{violations.map(renderViolation)}</ListGroup>
+      )}
     </Sheet>
   );
 }

@@ -11,13 +11,15 @@ import { GuestFinder } from './GuestFinder';
 
 interface DayOfSearchProps {
   eventId: string;
+  /** Shortens the text, for the space beside the drawer. */
+  isNarrow: boolean;
   onShowGuest: (guestId: string) => void;
 }
 
 const LABEL = 'Find a guest’s table';
 
 /** A button in the shape of a search field, which opens the GuestFinder. */
-export function DayOfSearch({ eventId, onShowGuest }: DayOfSearchProps): ReactElement {
+export function DayOfSearch({ eventId, isNarrow, onShowGuest }: DayOfSearchProps): ReactElement {
   const { colors } = useTheme();
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -35,7 +37,7 @@ export function DayOfSearch({ eventId, onShowGuest }: DayOfSearchProps): ReactEl
           maxFontSizeMultiplier={1.4}
           style={styles.label}
         >
-          {LABEL}
+          {isNarrow ? 'Find' : LABEL}
         </AppText>
       </Touchable>
       {isOpen && (

@@ -59,7 +59,11 @@ export function CanvasControls({ state, actions }: CanvasControlsProps): ReactEl
     <View style={[styles.controls, state.isDrawerVisible && { marginRight: layout.drawerWidth }]}>
       {state.isDayOfMode ? (
         <View style={styles.search}>
-          <DayOfSearch eventId={eventId} onShowGuest={actions.showGuest} />
+          <DayOfSearch
+            eventId={eventId}
+            isNarrow={state.isDrawerVisible && !layout.isDrawerDocked}
+            onShowGuest={actions.showGuest}
+          />
         </View>
       ) : (
         <View style={styles.row}>

@@ -13,7 +13,6 @@ import { CONTROL_GAP } from '@/hooks/plan/usePlanLayout';
 import type { PlanState } from '@/hooks/plan/usePlanState';
 import { useTheme } from '@/hooks/useTheme';
 import { formatUnseatedCount } from '@/lib/canvas/planStatus';
-import { formatNumber } from '@/lib/text/formatText';
 
 import { DrawerContent } from './DrawerContent';
 
@@ -89,18 +88,15 @@ export const GuestDrawer = memo(function GuestDrawer({
       ]}
     >
       <View style={styles.header}>
-        <View style={styles.title}>
-          <AppText role="heading" weight="bold" numberOfLines={2} maxFontSizeMultiplier={1.2}>
-            {formatUnseatedCount(counts)}
-          </AppText>
-          {counts.declinedCount > 0 && (
-            <AppText
-              variant="small"
-              color="textSecondary"
-              maxFontSizeMultiplier={1.2}
-            >{`${formatNumber(counts.declinedCount)} declined`}</AppText>
-          )}
-        </View>
+        <AppText
+          role="heading"
+          weight="bold"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.2}
+          style={styles.title}
+        >
+          {formatUnseatedCount(counts)}
+        </AppText>
         {!isDrawerDocked && (
           <IconButton
             icon="chevron-right"

@@ -11,7 +11,13 @@ import { buildThreeTablePlan } from '@/tests/support/planFixtures';
 import { renderApp } from '@/tests/support/renderApp';
 import { findNonWorkletCalls } from '@/tests/support/worklets';
 
-// Every table renders one caption, and every render of the canvas reads its render window.
+import { AccessibleTarget } from './AccessibleTarget';
+
+// Every render of a table renders its target, every redraw its caption, and every render of the
+// canvas reads its render window.
+jest.mock('./AccessibleTarget', () => ({
+  AccessibleTarget: jest.fn(jest.requireActual('./AccessibleTarget').AccessibleTarget),
+}));
 jest.mock('@/components/tables/TableCaption', () => ({ TableCaption: jest.fn(() => null) }));
 jest.mock('@/hooks/plan/useRenderWindow', () => ({
   useRenderWindow: jest.fn(jest.requireActual('@/hooks/plan/useRenderWindow').useRenderWindow),
@@ -67,6 +73,18 @@ it('redraws only the source and destination tables of a dragged guest', async ()
 
   const labels = jest.mocked(TableCaption).mock.calls.map(([{ table }]) => table.label);
   expect(new Set(labels)).toEqual(new Set(['1', '3']));
+});
+
+it('does not render the other tables when a guest drag starts', async () => {
+  await renderZoomedPlan();
+  jest.mocked(AccessibleTarget).mockClear();
+
+  await startPan(FIRST_SEAT_OF_TABLE_1);
+
+  const labels = jest.mocked(AccessibleTarget).mock.calls.map(([{ label }]) => label);
+  expect(labels.filter((label) => label.startsWith('Table'))).toEqual([
+    'Table 1, 3 of 8 seats filled',
+  ]);
 });
 
 it.each([

@@ -17,6 +17,15 @@ import { formatNumber } from '@/lib/text/formatText';
 
 import { SeatShortageBanner } from './SeatShortageBanner';
 
+/** Below these canvas widths the status needs two lines. */
+const MIN_WIDTH_FOR_STATUS = 360;
+const MIN_WIDTH_FOR_DECLINED_COUNT = 480;
+
+/** Breaks `status` between two facts, where wrapping would break inside one. */
+function wrapStatus(status: string, width: number, minWidth: number): string {
+  return width < minWidth ? status.replace(' · ', '\n') : status;
+}
+
 function SelectionHeader({ state }: { state: PlanState }): ReactElement {
   const { selection, layout, setSheet } = state;
   return (
@@ -55,8 +64,13 @@ function EventHeader({ state }: { state: PlanState }): ReactElement {
 
   function getSubtitle(): string {
     if (autoSeat.isActive) return 'Auto-seat preview · Not applied yet';
-    if (isDayOfMode) return `Day-of mode · ${formatArrivalCount(state.seatingPlan)}`;
-    return formatSeatingStatus(counts, { ...syncStatus, canEdit });
+    const { width } = state.layout.visibleArea;
+    if (isDayOfMode) {
+      const status = `Day-of mode · ${formatArrivalCount(state.seatingPlan)}`;
+      return wrapStatus(status, width, MIN_WIDTH_FOR_STATUS);
+    }
+    const minWidth = counts.declinedCount > 0 ? MIN_WIDTH_FOR_DECLINED_COUNT : MIN_WIDTH_FOR_STATUS;
+    return wrapStatus(formatSeatingStatus(counts, { ...syncStatus, canEdit }), width, minWidth);
   }
 
   return (

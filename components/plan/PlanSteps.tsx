@@ -20,8 +20,18 @@ interface Step {
   buttons: ButtonProps[];
 }
 
+interface StepRowProps {
+  step: Step;
+  isCurrent: boolean;
+  hasMessage?: boolean;
+}
+
 const STEP_NUMBER_SIZE = 32;
-const MIN_CANVAS_HEIGHT_FOR_HINT = 420;
+const MIN_CANVAS_HEIGHT_FOR_HINTS = 420;
+
+function hasSpaceForHints({ layout }: PlanState): boolean {
+  return layout.visibleArea.height >= MIN_CANVAS_HEIGHT_FOR_HINTS;
+}
 
 function useSteps({ eventId, counts, setSheet }: PlanState): Step[] {
   const navigation = useAppNavigation();
@@ -55,14 +65,14 @@ function useSteps({ eventId, counts, setSheet }: PlanState): Step[] {
     {
       number: 3,
       title: 'Seat them',
-      message: 'Open the unseated list and drag guests onto tables.',
+      message: 'Drag guests from the unseated list onto tables.',
       isComplete: counts.seatedCount > 0,
       buttons: [],
     },
   ];
 }
 
-function StepRow({ step, isCurrent }: { step: Step; isCurrent: boolean }): ReactElement {
+function StepRow({ step, isCurrent, hasMessage = true }: StepRowProps): ReactElement {
   const { colors } = useTheme();
   const backgroundColor = isCurrent ? colors.primary : colors.primaryContainer;
   return (
@@ -85,9 +95,11 @@ function StepRow({ step, isCurrent }: { step: Step; isCurrent: boolean }): React
           <AppText variant="bodyLarge" weight="bold">
             {step.title}
           </AppText>
-          <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4}>
-            {step.message}
-          </AppText>
+          {hasMessage && (
+            <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4}>
+              {step.message}
+            </AppText>
+          )}
         </View>
       </View>
       {isCurrent && step.buttons.length > 0 && (
@@ -105,8 +117,8 @@ function StepRow({ step, isCurrent }: { step: Step; isCurrent: boolean }): React
 export function NextStepCard({ state }: { state: PlanState }): ReactElement | null {
   const { floatingShadow } = useTheme();
   const step = useSteps(state).find(({ isComplete }) => !isComplete);
-  const hasSpaceForHint = state.layout.visibleArea.height >= MIN_CANVAS_HEIGHT_FOR_HINT;
-  if (!step || state.isPlanEmpty || (step.buttons.length === 0 && !hasSpaceForHint)) return null;
+  if (!step || state.isPlanEmpty || (step.buttons.length === 0 && !hasSpaceForHints(state)))
+    return null;
   return (
     <Card style={[styles.nextStep, { boxShadow: floatingShadow }]}>
       <StepRow step={step} isCurrent />
@@ -130,7 +142,12 @@ export function EmptyPlan({ state }: { state: PlanState }): ReactElement {
             Your plan in three steps
           </AppText>
           {steps.map((step, index) => (
-            <StepRow key={step.number} step={step} isCurrent={index === 0} />
+            <StepRow
+              key={step.number}
+              step={step}
+              isCurrent={index === 0}
+              hasMessage={index === 0 || hasSpaceForHints(state)}
+            />
           ))}
           {state.counts.guestCount === 0 && (
             <Button

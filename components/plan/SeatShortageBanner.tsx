@@ -10,19 +10,19 @@ import { useTheme } from '@/hooks/useTheme';
 import { getMissingSeatCount } from '@/lib/tables/bulkTables';
 import { formatCount } from '@/lib/text/formatText';
 
-/** Shown when a plan that has tables has more guests than seats. */
+/** Shown when a plan that has tables has more guests than seats. Auto-seat reports this itself. */
 export function SeatShortageBanner({ state }: { state: PlanState }): ReactElement | null {
   const { colors } = useTheme();
-  const { seatingPlan, counts, canMoveGuests, setSheet } = state;
+  const { seatingPlan, counts, canEdit, autoSeat, setSheet } = state;
   const missingSeatCount = getMissingSeatCount(seatingPlan);
-  if (missingSeatCount === 0 || counts.tableCount === 0) return null;
+  if (missingSeatCount === 0 || counts.tableCount === 0 || autoSeat.isActive) return null;
   return (
     <View style={[styles.banner, { backgroundColor: colors.primaryContainer }]}>
       <Icon name="alert-circle" size={17} color="primary" />
       <AppText variant="caption" weight="semibold" maxFontSizeMultiplier={1.4} style={styles.text}>
         {`${formatCount(missingSeatCount, 'more guest')} than seats`}
       </AppText>
-      {canMoveGuests && (
+      {canEdit && (
         <Button
           variant="text"
           size="small"

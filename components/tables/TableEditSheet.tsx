@@ -60,7 +60,7 @@ export function TableEditSheet({ seatingPlan, ...options }: TableEditSheetProps)
       <TableListSheet
         seatingPlan={seatingPlan}
         title="Swap guests with…"
-        subtitle={`They trade places with everyone at ${formatTableName(table)}`}
+        subtitle={`They trade places with ${formatTableName(table)}`}
         excludedTableId={table.id}
         onSelect={actions.swapGuests}
         onClose={() => setIsSwapping(false)}

@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import type { Scene } from '@/lib/canvas/scene';
 import {
@@ -14,6 +15,7 @@ import { animateViewport, type CanvasValues, readViewport } from './canvasValues
 import type { PlanLayout } from './usePlanLayout';
 import { useSharedCopy } from './useSharedCopy';
 import { useStableCallback } from './useStableCallback';
+import { panViewport } from './viewportGestures';
 
 export interface ViewportController {
   canvas: CanvasValues;
@@ -71,6 +73,20 @@ export function useViewport(
     isAutoFitEnabledRef.current = true;
     animateViewport(canvas, getPlanViewport());
   });
+
+  // Keeps the same plan point in the centre when the window is resized or the drawer docks.
+  const { width } = layout.visibleArea;
+  const { height } = useSafeAreaFrame();
+  const previousSizeRef = useRef({ width, height });
+  useEffect(() => {
+    const previousSize = previousSizeRef.current;
+    previousSizeRef.current = { width, height };
+    if (isAutoFitEnabledRef.current) return;
+    panViewport(canvas, {
+      x: (width - previousSize.width) / 2,
+      y: (height - previousSize.height) / 2,
+    });
+  }, [canvas, height, width]);
 
   const itemCount = scene.tables.length + scene.floorObjects.length;
   useEffect(() => {

@@ -7,9 +7,10 @@ import { formatSeatingStatus } from './planStatus';
 
 const seatingPlan = buildSeatingPlan({
   tables: [buildTable({ seatCount: 2 })],
-  guests: [...range(5).map(() => buildGuest()), buildGuest({ rsvpStatus: 'declined' })],
+  guests: range(6).map(() => buildGuest()),
 });
 const counts = getSeatingCounts(seatingPlan);
+const SAVED_STATE = { canEdit: true, isOnline: true, unsentCount: 0, failedCount: 0 };
 
 it.each([
   [{}, 'Saved'],
@@ -18,7 +19,13 @@ it.each([
   [{ failedCount: 1 }, 'Not saved'],
   [{ canEdit: false }, 'View only'],
 ])('formats the save state %j as %s', (overrides, expected) => {
-  const saveState = { canEdit: true, isOnline: true, unsentCount: 0, failedCount: 0, ...overrides };
+  const saveState = { ...SAVED_STATE, ...overrides };
 
   expect(formatSeatingStatus(counts, saveState)).toBe(`0 of 6 seated · ${expected}`);
+});
+
+it('shows the declined count beside the total', () => {
+  expect(formatSeatingStatus({ ...counts, declinedCount: 2 }, SAVED_STATE)).toBe(
+    '0 of 6 seated · 2 declined · Saved',
+  );
 });

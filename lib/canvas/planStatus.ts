@@ -16,9 +16,11 @@ function formatSaveState({ canEdit, isOnline, unsentCount, failedCount }: SaveSt
   return isOnline ? 'Saving…' : 'Will sync';
 }
 
-/** Returns "72 of 84 seated · Saved". */
+/** Returns "72 of 84 seated · 3 declined · Saved". */
 export function formatSeatingStatus(counts: SeatingCounts, saveState: SaveState): string {
-  return `${getSeatingProgress(counts).seatedText} · ${formatSaveState(saveState)}`;
+  const { declinedCount } = counts;
+  const declinedText = declinedCount > 0 ? ` · ${formatNumber(declinedCount)} declined` : '';
+  return `${getSeatingProgress(counts).seatedText}${declinedText} · ${formatSaveState(saveState)}`;
 }
 
 /** Returns "12 unseated" or "All seated". */
