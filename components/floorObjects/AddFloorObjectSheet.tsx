@@ -14,10 +14,10 @@ import { APPEARANCE_BY_KIND } from './floorObjectAppearance';
 interface AddFloorObjectSheetProps {
   eventId: string;
   /** The preferred position of the new object. */
-  center?: Point;
+  center: Point;
   onClose: () => void;
   /** Called after `onClose`. */
-  onAdded?: (floorObjectIds: string[]) => void;
+  onAdded: (floorObjectIds: string[]) => void;
 }
 
 const PRESETS: readonly { kind: FloorObjectKind; subtitle: string }[] = [
@@ -42,7 +42,7 @@ export function AddFloorObjectSheet({
     const change = addFloorObject(getSeatingPlan(), { kind, label }, createId, center);
     if (!submitWithUndo(change, `${label} added. Drag it into place.`)) return;
     onClose();
-    onAdded?.(change.operations.map(({ id }) => id));
+    onAdded(change.operations.map(({ id }) => id));
   }
 
   if (isEnteringLabel) {

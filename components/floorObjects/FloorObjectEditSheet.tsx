@@ -56,7 +56,7 @@ export function FloorObjectEditSheet({
 
   function submitDeletion(): void {
     onClose();
-    submitWithUndo(deleteFloorObject(seatingPlan, floorObject.id), `${floorObject.label} deleted.`);
+    submitWithUndo(deleteFloorObject(seatingPlan, floorObject.id), `${floorObject.label} deleted`);
   }
 
   return (

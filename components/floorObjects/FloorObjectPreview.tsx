@@ -19,8 +19,7 @@ import { ResizeHandle } from './ResizeHandle';
 interface FloorObjectPreviewProps {
   seatingPlan: SeatingPlan;
   floorObject: FloorObject;
-  /** Absent for a viewer. */
-  onResize?: (size: Size) => void;
+  onResize: (size: Size) => void;
 }
 
 const HEIGHT_FRACTION = 0.3;
@@ -61,16 +60,14 @@ export function FloorObjectPreview({
       <ScaledOrigin origin={origin} scale={scale}>
         <FloorObjectDrawing floorObject={floorObject} detailLevel="overview" renderScale={scale} />
       </ScaledOrigin>
-      {onResize && (
-        <ResizeHandle
-          floorObject={floorObject}
-          origin={origin}
-          scale={scale}
-          onDragStart={() => setDragScale(scale)}
-          onResize={onResize}
-          onDragEnd={() => setDragScale(null)}
-        />
-      )}
+      <ResizeHandle
+        floorObject={floorObject}
+        origin={origin}
+        scale={scale}
+        onDragStart={() => setDragScale(scale)}
+        onResize={onResize}
+        onDragEnd={() => setDragScale(null)}
+      />
     </PreviewPanel>
   );
 }

@@ -1,12 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { DeletedItemSheet } from '@/components/tables/DeletedItemSheet';
-import { Sheet } from '@/components/ui/Sheet';
-import { useEvent } from '@/hooks/useEvent';
 import { useSeatingPlan } from '@/hooks/useSeatingPlan';
 
 import { FloorObjectEditSheet } from './FloorObjectEditSheet';
-import { FloorObjectPreview } from './FloorObjectPreview';
 
 interface FloorObjectSheetProps {
   eventId: string;
@@ -14,17 +11,16 @@ interface FloorObjectSheetProps {
   onClose: () => void;
 }
 
-/** The form of a floor object for an editor, and its preview alone for a viewer. */
+/** The form of a floor object, or a notice once it has been deleted. */
 export function FloorObjectSheet({
   eventId,
   floorObjectId,
   onClose,
 }: FloorObjectSheetProps): ReactElement {
-  const { canEdit } = useEvent(eventId);
   const seatingPlan = useSeatingPlan(eventId);
   const floorObject = seatingPlan.floorObjects[floorObjectId];
   if (!floorObject) return <DeletedItemSheet onClose={onClose} />;
-  return canEdit ? (
+  return (
     <FloorObjectEditSheet
       key={floorObjectId}
       eventId={eventId}
@@ -32,9 +28,5 @@ export function FloorObjectSheet({
       floorObject={floorObject}
       onClose={onClose}
     />
-  ) : (
-    <Sheet title={floorObject.label} onClose={onClose}>
-      <FloorObjectPreview seatingPlan={seatingPlan} floorObject={floorObject} />
-    </Sheet>
   );
 }

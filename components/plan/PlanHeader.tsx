@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -118,6 +118,8 @@ function EventHeader({ state }: { state: PlanState }): ReactElement {
 export const PlanHeader = memo(function PlanHeader({ state }: { state: PlanState }): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  // The selection's header keeps this height, so that the drawer stays under the finger.
+  const [eventHeaderHeight, setEventHeaderHeight] = useState(0);
   return (
     <View
       onLayout={({ nativeEvent }) => state.layout.reportHeaderHeight(nativeEvent.layout.height)}
@@ -125,9 +127,13 @@ export const PlanHeader = memo(function PlanHeader({ state }: { state: PlanState
     >
       <View style={{ height: insets.top }} />
       {state.selection.guestIds.length > 0 ? (
-        <SelectionHeader state={state} />
+        <View style={[styles.selection, { minHeight: eventHeaderHeight }]}>
+          <SelectionHeader state={state} />
+        </View>
       ) : (
-        <EventHeader state={state} />
+        <View onLayout={({ nativeEvent }) => setEventHeaderHeight(nativeEvent.layout.height)}>
+          <EventHeader state={state} />
+        </View>
       )}
       <SyncBanner />
       <SeatShortageBanner state={state} />
@@ -137,4 +143,5 @@ export const PlanHeader = memo(function PlanHeader({ state }: { state: PlanState
 
 const styles = StyleSheet.create({
   header: { borderBottomWidth: 1 },
+  selection: { justifyContent: 'center' },
 });

@@ -7,12 +7,13 @@ import { GuestCardSheet } from '@/components/guests/GuestCardSheet';
 import { GuestPickerSheet } from '@/components/guests/GuestPickerSheet';
 import { TablePickerSheet } from '@/components/guests/TablePickerSheet';
 import { AddTablesSheet } from '@/components/tables/AddTablesSheet';
+import { DeletedItemSheet } from '@/components/tables/DeletedItemSheet';
+import { OccupantPickerSheet } from '@/components/tables/OccupantPickerSheet';
 import { TableListSheet } from '@/components/tables/TableListSheet';
 import { TableSheet } from '@/components/tables/TableSheet';
 import { BulkTagSheet } from '@/components/tags/BulkTagSheet';
 import type { PlanActions } from '@/hooks/plan/usePlanActions';
 import type { PlanSheet, PlanState } from '@/hooks/plan/usePlanState';
-import { formatSeatName, formatTableName } from '@/lib/seating/names';
 
 import { PlanMenuSheet } from './PlanMenuSheet';
 import { SelectionMenuSheet } from './SelectionMenuSheet';
@@ -56,13 +57,12 @@ function EditorSheets({ sheet, state, actions }: PlanSheetsProps): ReactElement 
     case 'freeSeat': {
       const table = seatingPlan.tables[sheet.seat.tableId];
       const target = { type: 'seat', ...sheet.seat, guestId: null } as const;
+      if (!table) return <DeletedItemSheet onClose={onClose} />;
       return (
-        <GuestPickerSheet
+        <OccupantPickerSheet
           {...sheetProps}
-          isUnseatedFirst
-          title="Who sits here?"
-          subtitle={table && `${formatTableName(table)}, ${formatSeatName(target.seatIndex)}`}
-          filter={(guest) => guest.rsvpStatus !== 'declined'}
+          table={table}
+          seatIndex={target.seatIndex}
           onSelect={(guestId) => actions.moveGuests([guestId], target)}
         />
       );

@@ -13,7 +13,6 @@ import { Stepper } from '@/components/ui/Stepper';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { usePlanEditor } from '@/hooks/usePlanEditor';
 import { useSeatingPlan } from '@/hooks/useSeatingPlan';
-import type { Point } from '@/lib/geometry/primitives';
 import {
   formatBulkSummary,
   getInitialBulkValues,
@@ -38,8 +37,6 @@ interface AddTablesSheetProps {
   eventId: string;
   /** Determines the suggested table count. Defaults to the seats that the guest list lacks. */
   requiredSeatCount?: number;
-  /** The preferred position of a single table. */
-  center?: Point;
   onClose: () => void;
   /** Called after `onClose`. */
   onAdded?: (tableIds: string[]) => void;
@@ -50,7 +47,6 @@ const PRESET_TABLE_COUNTS = [5, 10, 15, 20, 30, 50];
 export function AddTablesSheet({
   eventId,
   requiredSeatCount,
-  center,
   onClose,
   onAdded,
 }: AddTablesSheetProps): ReactElement {
@@ -77,7 +73,7 @@ export function AddTablesSheet({
   }
 
   function submitTables(): void {
-    const change = addTables(seatingPlan, newTables, createId, center);
+    const change = addTables(seatingPlan, newTables, createId);
     if (!submitChange(change)) return;
     onClose();
     onAdded?.(change.operations.map(({ id }) => id));
@@ -97,7 +93,7 @@ export function AddTablesSheet({
     >
       <AddTablesPreview
         seatingPlan={seatingPlan}
-        newTables={buildNewTables(seatingPlan, newTables, center)}
+        newTables={buildNewTables(seatingPlan, newTables)}
       />
       <View style={styles.counts}>
         <View style={styles.row}>

@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 
-import { GuestPickerSheet } from '@/components/guests/GuestPickerSheet';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListGroup } from '@/components/ui/ListGroup';
@@ -8,11 +7,12 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { type TableActionOptions, useTableActions } from '@/hooks/tables/useTableActions';
 import { useTableDraft } from '@/hooks/tables/useTableDraft';
-import { formatSeatName, formatTableName } from '@/lib/seating/names';
+import { formatTableName } from '@/lib/seating/names';
 import { assignSeat, shiftGuests, unseatGuests } from '@/lib/seating/seatMoves';
 import { formatOccupancy } from '@/lib/tables/tableMessages';
 import type { SeatingPlan } from '@/types/seatingPlan';
 
+import { OccupantPickerSheet } from './OccupantPickerSheet';
 import { type CloseUpActions, TableCloseUp } from './TableCloseUp';
 import { TableFields } from './TableFields';
 import { TableListSheet } from './TableListSheet';
@@ -43,12 +43,11 @@ export function TableEditSheet({ seatingPlan, ...options }: TableEditSheetProps)
 
   if (pickerSeatIndex !== null) {
     return (
-      <GuestPickerSheet
+      <OccupantPickerSheet
         eventId={eventId}
-        title="Who sits here?"
-        subtitle={`${formatTableName(table)} · ${formatSeatName(pickerSeatIndex)}`}
-        filter={(guest) => guest.rsvpStatus !== 'declined' && !draft.occupants.includes(guest)}
-        isUnseatedFirst
+        table={table}
+        seatIndex={pickerSeatIndex}
+        excludedGuests={draft.occupants}
         onSelect={(guestId) => closeUpActions.moveGuest(guestId, pickerSeatIndex)}
         onClose={() => setPickerSeatIndex(null)}
       />

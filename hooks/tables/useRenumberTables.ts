@@ -13,6 +13,6 @@ export function useRenumberTables(eventId: string): () => void {
     const change = renumberTables(getSeatingPlan());
     const tableCount = change.operations.length;
     if (tableCount === 0) showToast('Your tables are already in order.');
-    else submitWithUndo(change, `${formatCount(tableCount, 'table')} renumbered.`);
+    else submitWithUndo(change, `${formatCount(tableCount, 'table')} renumbered`);
   };
 }

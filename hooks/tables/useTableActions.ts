@@ -68,14 +68,14 @@ export function useTableActions(
     if (!(await saveDraft())) return;
     const seatingPlan = getSeatingPlan();
     const change = duplicateTable(seatingPlan, table.id, createId);
-    if (!submitWithUndo(change, `Table ${getNextTableNumber(seatingPlan)} added.`)) return;
+    if (!submitWithUndo(change, `Table ${getNextTableNumber(seatingPlan)} added`)) return;
     onClose();
     onAdded?.(change.operations.map(({ id }) => id));
   }
 
   async function clearGuests(): Promise<void> {
     if (!(await saveDraft())) return;
-    if (submitWithUndo(clearTable(getSeatingPlan(), table.id), `${draftName} cleared.`)) onClose();
+    if (submitWithUndo(clearTable(getSeatingPlan(), table.id), `${draftName} cleared`)) onClose();
   }
 
   async function swapGuests(otherTableId: string): Promise<void> {
@@ -83,7 +83,7 @@ export function useTableActions(
     if (!otherTable || !(await saveDraft())) return;
     const getSwap = (): TableSwap => swapTableGuests(getSeatingPlan(), table.id, otherTable.id);
     if (!(await confirmOverflow(getSwap().overflowGuests, 'Unseat and swap'))) return;
-    const message = `Swapped the guests of ${draftName} and ${formatTableName(otherTable)}.`;
+    const message = `Swapped the guests of ${draftName} and ${formatTableName(otherTable)}`;
     // The swap is computed again, because the plan can change while the dialog is open.
     if (submitWithUndo(getSwap().change, message)) onClose();
   }
@@ -102,7 +102,7 @@ export function useTableActions(
     });
     if (!isConfirmed) return;
     onClose();
-    submitWithUndo(deleteTable(getSeatingPlan(), table.id), `${tableName} deleted.`);
+    submitWithUndo(deleteTable(getSeatingPlan(), table.id), `${tableName} deleted`);
   }
 
   return { saveAndClose, addDuplicate, clearGuests, swapGuests, confirmDeletion };

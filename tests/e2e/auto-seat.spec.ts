@@ -52,7 +52,7 @@ test('seats the remaining guests when tables are added during the preview', asyn
   await getButton(page, 'Auto-seat').tap();
   await expect(page.getByText('4 guests don’t fit. Add a table?')).toBeVisible();
 
-  await getButton(page, 'Add tables').last().tap();
+  await getButton(page, 'Add tables').tap();
   await getButton(page, 'Add 1 table').tap();
 
   await expect(page.getByText('Seats found for 12 guests')).toBeVisible();

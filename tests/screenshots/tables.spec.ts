@@ -5,6 +5,7 @@ import { WEDDING } from '@/dev/seed/wedding';
 import { writeEvent } from '@/dev/seed/writeEvent';
 import { test } from '@/tests/e2e/support/fixtures';
 import { getButton, getTextbox } from '@/tests/e2e/support/locators';
+import { waitForSheet } from '@/tests/e2e/support/plan';
 import { openEvent, openSeededEvent, signIn } from '@/tests/e2e/support/session';
 import { openItemSheet, openRoomSheet } from '@/tests/e2e/support/tables';
 import { createAccount } from '@/tests/support/accounts';
@@ -96,4 +97,18 @@ test('floor objects', async ({ page }) => {
   await captureState(page, 'room-add');
   await getButton(page, /^Your own label/).tap();
   await captureState(page, 'room-label');
+});
+
+test('a table that another member deletes', async ({ page, openSecondDevice }) => {
+  const { owner } = await openSeededEvent(page, { seatingPlan });
+  await openItemSheet(page, 'Table 9');
+
+  const secondPage = await openSecondDevice();
+  await signIn(secondPage, owner.email);
+  await openEvent(secondPage);
+  await getButton(await openItemSheet(secondPage, 'Table 9'), 'Delete table').tap();
+  await getButton(secondPage.getByRole('alertdialog'), 'Delete').tap();
+
+  await waitForSheet(page, 'No longer on the plan');
+  await captureState(page, 'tables-deleted');
 });

@@ -1,10 +1,11 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import { getButton } from './locators';
+import { openPlanMenu } from './plan';
 import { openEvent, signIn } from './session';
 
 export async function toggleDayOfMode(page: Page): Promise<void> {
-  await getButton(page, 'More').tap();
+  await openPlanMenu(page);
   await page.getByRole('switch', { name: 'Day-of mode' }).tap();
   await expect(page.getByRole('dialog')).toBeHidden();
 }

@@ -2,7 +2,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import { escapeRegExp } from 'es-toolkit';
 
 import { getButton } from './locators';
-import { type ActiveTouch, startTouch, type TouchTarget } from './touch';
+import { type ActiveTouch, getCenter, startTouch, type TouchTarget } from './touch';
 
 function getButtonByPrefix(scope: Locator, prefix: string): Locator {
   return scope.getByRole('button', { name: new RegExp(`^${escapeRegExp(prefix)}(,|$)`) });
@@ -40,9 +40,25 @@ export async function closeDrawer(page: Page): Promise<void> {
   await expect(getDrawer(page)).toBeHidden();
 }
 
+/**
+ * Returns the sheet called `name` once it has opened. Before its animation it rests off screen,
+ * which Playwright takes for a stable position.
+ */
+export async function waitForSheet(page: Page, name: string): Promise<Locator> {
+  const sheet = page.getByRole('dialog', { name });
+  await expect(getButton(sheet, 'Close')).toBeInViewport();
+  await getCenter(getButton(sheet, 'Close'));
+  return sheet;
+}
+
+export async function openPlanMenu(page: Page): Promise<void> {
+  await getButton(page, 'More').tap();
+  await waitForSheet(page, 'Plan options');
+}
+
 /** Zooms in on a table, so that its seats exist. */
 export async function zoomToTable(page: Page, tableName: string): Promise<void> {
-  await getButton(page, 'More').tap();
+  await openPlanMenu(page);
   await getButton(page, 'Go to a table').tap();
   await page.getByRole('textbox', { name: 'Search tables' }).fill(tableName);
   await getButtonByPrefix(page.getByRole('dialog'), tableName).tap();
