@@ -1,26 +1,16 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { AddTablesSheet } from '@/components/tables/AddTablesSheet';
+import { TableList } from '@/components/tables/TableList';
 import { Button } from '@/components/ui/Button';
-import { CardList } from '@/components/ui/CardList';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { SearchField } from '@/components/ui/SearchField';
 import { Sheet } from '@/components/ui/Sheet';
-import { GUTTER } from '@/constants/theme';
 import { useSeatingPlan } from '@/hooks/useSeatingPlan';
 import { useSeatMoves } from '@/hooks/useSeatMoves';
 import { getMoveWarnings } from '@/lib/constraints/moveWarnings';
-import { searchTables } from '@/lib/guests/searchGuests';
 import { countRequiredSeats, sortDestinationTables } from '@/lib/seating/destinationTables';
 import { formatGuestSelection, formatTableName } from '@/lib/seating/names';
-import {
-  getGuestsByIds,
-  getSeatedGuests,
-  getSeatOccupants,
-  getSortedTables,
-  isSeated,
-} from '@/lib/seating/queries';
+import { getGuestsByIds, getSeatedGuests, getSeatOccupants, isSeated } from '@/lib/seating/queries';
 import type { Table } from '@/types/seatingPlan';
 
 import { SeatList } from './SeatList';
@@ -45,7 +35,6 @@ export function TablePickerSheet({
 }: TablePickerSheetProps): ReactElement {
   const seatingPlan = useSeatingPlan(eventId);
   const { moveToSeat, moveToTable } = useSeatMoves(eventId, { shouldAnnounce: true });
-  const [query, setQuery] = useState('');
   const [openTableId, setOpenTableId] = useState<string | null>(null);
   const [isAddingTables, setIsAddingTables] = useState(false);
   const guests = getGuestsByIds(seatingPlan, guestIds).filter(
@@ -114,6 +103,7 @@ export function TablePickerSheet({
     );
   }
 
+  const tables = sortDestinationTables(seatingPlan, guests);
   return (
     <Sheet
       title={guests.some(isSeated) ? 'Move to…' : 'Seat at…'}
@@ -121,37 +111,20 @@ export function TablePickerSheet({
       height="full"
       onClose={onClose}
     >
-      {getSortedTables(seatingPlan).length >= MIN_SEARCHABLE_TABLE_COUNT && (
-        <SearchField
-          label="Search tables"
-          value={query}
-          onChangeText={setQuery}
-          containerStyle={styles.search}
-        />
-      )}
-      <CardList
-        items={
-          query ? searchTables(seatingPlan, query) : sortDestinationTables(seatingPlan, guests)
-        }
-        scrollResetKey={query}
+      <TableList
+        seatingPlan={seatingPlan}
+        tables={tables}
         renderRow={renderTable}
+        isSearchable={tables.length >= MIN_SEARCHABLE_TABLE_COUNT}
         emptyState={
-          query ? (
-            <EmptyState icon="search" title="No tables match" message="Try its name or number." />
-          ) : (
-            <EmptyState
-              icon="grid"
-              title="No tables yet"
-              message="Add your tables first, then choose where everyone sits."
-              action={{ label: 'Add tables', icon: 'plus', onPress: () => setIsAddingTables(true) }}
-            />
-          )
+          <EmptyState
+            icon="grid"
+            title="No tables yet"
+            message="Add your tables first, then choose where everyone sits."
+            action={{ label: 'Add tables', icon: 'plus', onPress: () => setIsAddingTables(true) }}
+          />
         }
       />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { marginHorizontal: GUTTER, marginBottom: 12 },
-});

@@ -1,18 +1,14 @@
-import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { Badge } from '@/components/ui/Badge';
-import { CardList } from '@/components/ui/CardList';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
-import { SearchField } from '@/components/ui/SearchField';
 import { Sheet } from '@/components/ui/Sheet';
-import { GUTTER } from '@/constants/theme';
-import { searchTables } from '@/lib/guests/searchGuests';
 import { formatTableName } from '@/lib/seating/names';
-import { getSeatOccupants } from '@/lib/seating/queries';
+import { getSeatOccupants, getSortedTables } from '@/lib/seating/queries';
 import { formatOccupancy, formatSeatedNames } from '@/lib/tables/tableMessages';
 import type { SeatingPlan, Table } from '@/types/seatingPlan';
+
+import { TableList } from './TableList';
 
 interface TableListSheetProps {
   seatingPlan: SeatingPlan;
@@ -33,8 +29,6 @@ export function TableListSheet({
   onSelect,
   onClose,
 }: TableListSheetProps): ReactElement {
-  const [query, setQuery] = useState('');
-
   function renderTable(table: Table): ReactElement {
     const occupants = getSeatOccupants(seatingPlan, table);
     const guests = occupants.filter((guest) => guest !== null);
@@ -54,24 +48,11 @@ export function TableListSheet({
 
   return (
     <Sheet title={title} subtitle={subtitle} height="full" onClose={onClose}>
-      <SearchField
-        label="Search tables"
-        value={query}
-        onChangeText={setQuery}
-        containerStyle={styles.search}
-      />
-      <CardList
-        items={searchTables(seatingPlan, query).filter(({ id }) => id !== excludedTableId)}
-        scrollResetKey={query}
+      <TableList
+        seatingPlan={seatingPlan}
+        tables={getSortedTables(seatingPlan).filter(({ id }) => id !== excludedTableId)}
         renderRow={renderTable}
-        emptyState={
-          <EmptyState icon="search" title="No tables match" message="Try its name or number." />
-        }
       />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { marginHorizontal: GUTTER, marginBottom: 12 },
-});
