@@ -42,7 +42,7 @@ it('offers to add tables when guests outnumber seats', async () => {
 it('shows a viewer no edit control', async () => {
   await renderApp({ route: 'Plan', seatingPlan: buildOneTablePlan(), event: VIEWER_EVENT });
 
-  expect(screen.getByText('3 of 7 seated · View only')).toBeVisible();
+  expect(screen.getByText('3 of 7 seated View only')).toBeVisible();
   expect(
     screen.queryByRole('button', { name: /^(Undo|Redo|Table|Add many|Auto-seat)$/ }),
   ).toBeNull();

@@ -6,8 +6,11 @@ import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { TableCaption } from '@/components/tables/TableCaption';
 import { readViewport } from '@/hooks/plan/canvasValues';
 import { useRenderWindow } from '@/hooks/plan/useRenderWindow';
+import { invertChange } from '@/lib/changes/invertChange';
 import type { Point } from '@/lib/geometry/primitives';
-import { buildThreeTablePlan } from '@/tests/support/planFixtures';
+import { deleteTable } from '@/lib/tables/tableEdits';
+import { applyRemoteChange } from '@/tests/support/applyRemoteChange';
+import { buildOneTablePlan, buildThreeTablePlan } from '@/tests/support/planFixtures';
 import { renderApp } from '@/tests/support/renderApp';
 import { findNonWorkletCalls } from '@/tests/support/worklets';
 
@@ -123,6 +126,19 @@ it('cancels a table drag when a second finger starts a pinch', async () => {
   await firePanEvent('onEnd', FLOOR_POINT);
 
   expect(getSeatingPlan().tables['table-3']).toMatchObject(CENTER_OF_TABLE_3);
+});
+
+it('keeps a panned viewport while the plan is briefly empty', async () => {
+  const app = await renderApp({ route: 'Plan', seatingPlan: buildOneTablePlan() });
+  await startPan(FLOOR_POINT);
+  await firePanEvent('onChange', FLOOR_POINT, 40);
+  const pannedViewport = getViewport();
+  const deletion = deleteTable(app.getSeatingPlan(), 'table-1');
+
+  await applyRemoteChange(app, deletion);
+  await applyRemoteChange(app, invertChange(deletion));
+
+  expect(getViewport()).toEqual(pannedViewport);
 });
 
 it('detects a worklet that calls a plain function', () => {

@@ -25,7 +25,7 @@ export interface ViewportController {
   disableAutoFit: () => void;
   /** Zooms in on `bounds`. When they are too large for names to be legible, centres `point`. */
   focusBounds: (bounds: Box, point: Point) => void;
-  /** Shows `bounds` without zooming in. */
+  /** Shows the `bounds` of added items without zooming in. The first items are fitted instead. */
   showBounds: (bounds: Box) => void;
   getPlanCenter: () => Point;
 }
@@ -90,7 +90,7 @@ export function useViewport(
 
   const itemCount = scene.tables.length + scene.floorObjects.length;
   useEffect(() => {
-    if (isAutoFitEnabledRef.current || itemCount === 0) fitPlan();
+    if (isAutoFitEnabledRef.current) fitPlan();
   }, [coveredWidth, fitArea, fitPlan, itemCount]);
 
   return {
@@ -108,6 +108,7 @@ export function useViewport(
       );
     },
     showBounds(bounds) {
+      if (itemCount === 0) isAutoFitEnabledRef.current = true;
       if (isAutoFitEnabledRef.current) return;
       const nextZoom = Math.min(zoom.get(), getFitViewport(bounds, fitArea).zoom);
       animateViewport(canvas, buildViewport(getBoxCenter(bounds), screenCenter, nextZoom));
