@@ -4,9 +4,9 @@ import { Path } from 'react-native-svg';
 
 import { DrawingFrame } from '@/components/drawing/DrawingFrame';
 import { ScaledOrigin } from '@/components/drawing/ScaledOrigin';
-import { getPlanBounds } from '@/lib/geometry/planBounds';
-import { expandBox, ORIGIN } from '@/lib/geometry/primitives';
+import { expandBox, mergeBoxes, ORIGIN } from '@/lib/geometry/primitives';
 import { buildHaloPath } from '@/lib/geometry/svgPaths';
+import { getHaloBounds, getHaloShape } from '@/lib/geometry/tableHalo';
 import type { Table } from '@/types/seatingPlan';
 
 interface HaloGroup {
@@ -19,27 +19,27 @@ interface HaloLayerProps {
   renderScale: number;
 }
 
-/** Contains the corners of a rotated halo, which extend furthest beyond its table's bounds. */
-const LAYER_MARGIN = 120;
+/** Covers the truncation of the Svg's size to whole points at the lowest scale. */
+const LAYER_MARGIN = 20;
 
-const getHaloPath = weakMapMemoize((table: Table) => buildHaloPath(table, table));
+const getHalo = weakMapMemoize((table: Table) => {
+  const shape = getHaloShape(table, table);
+  return { path: buildHaloPath(shape), bounds: getHaloBounds(shape) };
+});
 
 /** Fills the halos of any number of tables, with one path per group instead of a view per table. */
 export function HaloLayer({ groups, renderScale }: HaloLayerProps): ReactElement | null {
   const visibleGroups = groups.filter(({ tables }) => tables.length > 0);
-  const bounds = getPlanBounds(
-    visibleGroups.flatMap(({ tables }) => tables),
-    [],
-  );
-  if (!bounds) return null;
+  if (visibleGroups.length === 0) return null;
+  const boxes = visibleGroups.flatMap(({ tables }) => tables.map((table) => getHalo(table).bounds));
   return (
     <ScaledOrigin origin={ORIGIN} scale={1}>
       <DrawingFrame
-        unrotatedBounds={expandBox(bounds, LAYER_MARGIN)}
+        unrotatedBounds={expandBox(mergeBoxes(boxes), LAYER_MARGIN)}
         rotation={0}
         renderScale={renderScale}
         shapes={visibleGroups.map(({ tables, color }) => (
-          <Path key={color} d={tables.map((table) => getHaloPath(table)).join('')} fill={color} />
+          <Path key={color} d={tables.map((table) => getHalo(table).path).join('')} fill={color} />
         ))}
       />
     </ScaledOrigin>

@@ -37,3 +37,10 @@ it('stays at minTitleSize for a title that cannot fit', () => {
 
   expect(titleSize).toBe(FONT_SIZES.minTitleSize);
 });
+
+it.each([
+  ['Cousins', false],
+  ['W'.repeat(30), true],
+])('reports for title %s that isTruncated is %s', (title, expected) => {
+  expect(fitCaption(CIRCLE, { title, subtitle: '6/8' }, FONT_SIZES).isTruncated).toBe(expected);
+});

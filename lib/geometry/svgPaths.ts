@@ -8,7 +8,7 @@ import {
   rotatePoint,
   translatePoint,
 } from './primitives';
-import { getHaloShape } from './tableHalo';
+import type { HaloShape } from './tableHalo';
 import { getTableLayout, type TableGeometry } from './tableLayout';
 
 const CORNER_RADIUS = 14;
@@ -48,10 +48,8 @@ export function buildTablePath(table: TableGeometry, center: Point = ORIGIN): st
   return buildOutlinePath(getTableLayout(table).outline, center);
 }
 
-export function buildHaloPath(table: TableGeometry, tableCenter: Point): string {
-  const { center, cornerRadius, ...size } = getHaloShape(table, tableCenter);
-  const outline = { ...size, isEllipse: false, rotation: table.rotation };
-  return buildOutlinePath(outline, center, cornerRadius);
+export function buildHaloPath(halo: HaloShape): string {
+  return buildOutlinePath(halo, halo.center, halo.cornerRadius);
 }
 
 export function buildFloorObjectPath(
