@@ -1,5 +1,9 @@
-/** The shapes of the server's documents. `firestore.rules` checks their lengths and ranges. */
+/** The shapes of the server's documents. `firestore.rules` checks their lengths. */
 import { z } from 'zod';
+
+import { MAX_SEAT_COUNT } from '@/constants/limits';
+
+import { tagSchema } from './tag';
 
 export const accountPlanSchema = z.enum(['free', 'pro']);
 export const rsvpStatusSchema = z.enum(['pending', 'attending', 'declined']);
@@ -19,7 +23,7 @@ const positionedRecordSchema = baseRecordSchema.extend({
 export const tableRecordSchema = positionedRecordSchema.extend({
   number: z.number().nullable(),
   shape: tableShapeSchema,
-  seatCount: z.number(),
+  seatCount: z.int().min(1).max(MAX_SEAT_COUNT),
   isOneSided: z.boolean(),
   isReserved: z.boolean(),
 });
@@ -39,7 +43,7 @@ const guestRecordSchema = baseRecordSchema.extend({
   source: z.enum(['manual', 'phone', 'online', 'file']),
   sourceRef: nullableStringSchema,
   tableId: nullableStringSchema,
-  seatIndex: z.number().nullable(),
+  seatIndex: z.int().min(0).nullable(),
   isCheckedIn: z.boolean(),
 });
 
@@ -49,20 +53,42 @@ export function buildDictionarySchema<Schema extends z.ZodType>(
   return z.record(z.string(), valueSchema);
 }
 
+const tagRecordSchema = baseRecordSchema.extend({
+  name: z.string(),
+  colour: tagSchema.shape.colour,
+});
+
+const guestTagRecordSchema = baseRecordSchema.extend({ guestId: z.string(), tagId: z.string() });
+
+const constraintRecordSchema = baseRecordSchema.extend({
+  type: z.enum(['sameTable', 'differentTable']),
+  guestIds: z.array(z.string()),
+});
+
 export const seatingPlanSchema = z.object({
   tables: buildDictionarySchema(tableRecordSchema),
   guests: buildDictionarySchema(guestRecordSchema),
-  tags: buildDictionarySchema(baseRecordSchema.extend({ name: z.string(), colour: z.string() })),
-  guestTags: buildDictionarySchema(
-    baseRecordSchema.extend({ guestId: z.string(), tagId: z.string() }),
-  ),
-  constraints: buildDictionarySchema(
-    baseRecordSchema.extend({
-      type: z.enum(['sameTable', 'differentTable']),
-      guestIds: z.array(z.string()),
-    }),
-  ),
+  tags: buildDictionarySchema(tagRecordSchema),
+  guestTags: buildDictionarySchema(guestTagRecordSchema),
+  constraints: buildDictionarySchema(constraintRecordSchema),
   floorObjects: buildDictionarySchema(floorObjectRecordSchema),
+});
+
+function buildUpdatesSchema<Item extends { id: string }>(
+  recordSchema: z.ZodType<Item>,
+): z.ZodType<Record<string, Item | null> | undefined> {
+  return buildDictionarySchema(recordSchema.nullable())
+    .refine((updates) => Object.entries(updates).every(([id, record]) => (record?.id ?? id) === id))
+    .optional();
+}
+
+export const recordUpdatesSchema = z.object({
+  tables: buildUpdatesSchema(tableRecordSchema),
+  guests: buildUpdatesSchema(guestRecordSchema),
+  tags: buildUpdatesSchema(tagRecordSchema),
+  guestTags: buildUpdatesSchema(guestTagRecordSchema),
+  constraints: buildUpdatesSchema(constraintRecordSchema),
+  floorObjects: buildUpdatesSchema(floorObjectRecordSchema),
 });
 
 export const eventRecordSchema = z.object({

@@ -6,7 +6,8 @@ import { callFunction } from './callFunction';
 import type { FirebaseClient } from './client';
 import { fetchEventSummary } from './firestore/fetchEventSummary';
 import { sendChange } from './firestore/sendChange';
-import { subscribeToAccount, subscribeToPlan } from './firestore/subscriptions';
+import { subscribeToAccount } from './firestore/subscribeToAccount';
+import { subscribeToPlan } from './firestore/subscribeToPlan';
 
 const SERVER_TIME_TIMEOUT_MS = 15_000;
 

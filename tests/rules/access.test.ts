@@ -1,6 +1,7 @@
 import { assertFails } from '@firebase/rules-unit-testing';
 
 import {
+  buildCommitFields,
   buildEventFields,
   buildProfileFields,
   buildRecordFields,
@@ -14,6 +15,7 @@ import {
   commitAs,
   EDITORS,
   EVENT_PATH,
+  LATEST_COMMIT_PATH,
   listAllowedReaders,
   listAllowedWriters,
   MEMBERS,
@@ -51,6 +53,11 @@ const EVENT_CASES: AccessCase[] = [
       allowed: { ...MEMBER_READS, create: writers, update: writers },
     };
   }),
+  {
+    path: LATEST_COMMIT_PATH,
+    buildFields: () => buildCommitFields(),
+    allowed: { ...MEMBER_READS, create: EDITORS, update: EDITORS },
+  },
   {
     path: `${EVENT_PATH}/deletions/deletion`,
     buildFields: () => buildTombstoneFields(),

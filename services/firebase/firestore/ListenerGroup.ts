@@ -17,36 +17,42 @@ const LISTEN_OPTIONS = { includeMetadataChanges: true };
  * state, and never while any has a cached result, which can be empty or partial.
  */
 export class ListenerGroup {
-  private readonly unsubscribes: (() => void)[];
+  private readonly unsubscribes = new Set<() => void>();
   private readonly staleSources = new Set<Query | DocumentReference>();
   private readonly onError: (error: Error) => void;
   private hasUnreportedSnapshot = false;
 
   constructor(firestore: Firestore, onConsistent: () => void, onError: (error: Error) => void) {
     this.onError = onError;
-    this.unsubscribes = [
+    this.unsubscribes.add(
       onSnapshotsInSync(firestore, () => {
         if (!this.hasUnreportedSnapshot || this.staleSources.size > 0) return;
         this.hasUnreportedSnapshot = false;
         onConsistent();
       }),
-    ];
+    );
   }
 
   addDocument(source: DocumentReference, listener: (snapshot: DocumentSnapshot) => void): void {
-    this.unsubscribes.push(
+    this.unsubscribes.add(
       onSnapshot(source, LISTEN_OPTIONS, this.createObserver(source, listener)),
     );
   }
 
-  addQuery(source: Query, listener: (snapshot: QuerySnapshot) => void): void {
-    this.unsubscribes.push(
-      onSnapshot(source, LISTEN_OPTIONS, this.createObserver(source, listener)),
-    );
+  /** Returns a function that removes the query from the group. */
+  addQuery(source: Query, listener: (snapshot: QuerySnapshot) => void): () => void {
+    const unsubscribe = onSnapshot(source, LISTEN_OPTIONS, this.createObserver(source, listener));
+    this.unsubscribes.add(unsubscribe);
+    return () => {
+      unsubscribe();
+      this.unsubscribes.delete(unsubscribe);
+      this.staleSources.delete(source);
+    };
   }
 
   close = (): void => {
-    for (const unsubscribe of this.unsubscribes.splice(0)) unsubscribe();
+    for (const unsubscribe of this.unsubscribes) unsubscribe();
+    this.unsubscribes.clear();
   };
 
   private createObserver<Snapshot extends { metadata: SnapshotMetadata }>(

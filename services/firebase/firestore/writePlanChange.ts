@@ -14,9 +14,10 @@ import type { Identified } from '@/lib/seating/recordLists';
 import type { Conflict, PlanPayload } from '@/types/pendingChange';
 import type { WriteMetadata } from '@/types/seatingPlan';
 
+import { writeLatestCommit } from './latestCommit';
 import type { PlanRecords } from './readPlanRecords';
 
-/** Merges `payload` into `records`, and writes the changed records, seat maps, tombstones and quota. */
+/** Merges `payload` into `records`, and writes the changed records and the documents that track them. */
 export function writePlanChange(
   transaction: Transaction,
   eventReference: DocumentReference,
@@ -52,6 +53,9 @@ export function writePlanChange(
       transaction.set(doc(collection(eventReference, 'deletions')), tombstone);
     }
   }
+
+  if (mergedPlan !== serverPlan)
+    writeLatestCommit(transaction, eventReference, draft.recordUpdates);
 
   const serverGuestIds = Object.keys(serverPlan.guests);
   const mergedGuestIds = Object.keys(mergedPlan.guests);

@@ -1,5 +1,5 @@
 import { omit } from 'es-toolkit';
-import { serverTimestamp } from 'firebase/firestore';
+import { increment, serverTimestamp } from 'firebase/firestore';
 
 import {
   buildConstraint,
@@ -40,6 +40,15 @@ export function buildRecordFields(collectionName: CollectionName, overrides: Fie
 
 export function buildTombstoneFields(overrides: Fields = {}): Fields {
   return { collection: 'guests', recordIds: ['ann'], committedAt: serverTimestamp(), ...overrides };
+}
+
+export function buildCommitFields(overrides: Fields = {}): Fields {
+  return {
+    commitCount: increment(1),
+    committedAt: serverTimestamp(),
+    recordUpdates: '{}',
+    ...overrides,
+  };
 }
 
 export function buildEventFields(ownerId: string, overrides: Fields = {}): Fields {

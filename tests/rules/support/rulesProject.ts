@@ -11,7 +11,13 @@ import { setLogLevel } from 'firebase/firestore';
 
 import { getPorts, LOOPBACK_HOST } from '@/dev/backend/ports';
 
-import { buildEventFields, buildProfileFields, type Fields } from './documents';
+import {
+  buildCommitFields,
+  buildEventFields,
+  buildProfileFields,
+  COLLECTION_NAMES,
+  type Fields,
+} from './documents';
 
 /** Each signed-in actor's user id is its name. */
 export const ACTORS = [
@@ -28,6 +34,7 @@ export type Actor = (typeof ACTORS)[number];
 export const EDITORS: Actor[] = ['owner', 'collaborator'];
 export const MEMBERS: Actor[] = [...EDITORS, 'viewer'];
 export const EVENT_PATH = 'events/event';
+export const LATEST_COMMIT_PATH = `${EVENT_PATH}/commits/latest`;
 
 export type Database = ReturnType<RulesTestContext['firestore']>;
 
@@ -43,7 +50,7 @@ export const getDatabase = memoize((actor: Actor): Database =>
   ).firestore(),
 );
 
-function commitWrites(database: Database, writes: Writes): Promise<void> {
+export function commitWrites(database: Database, writes: Writes): Promise<void> {
   const batch = database.batch();
   for (const [documentPath, fields] of Object.entries(writes)) {
     if (fields) batch.set(database.doc(documentPath), fields, { mergeFields: Object.keys(fields) });
@@ -52,9 +59,15 @@ function commitWrites(database: Database, writes: Writes): Promise<void> {
   return batch.commit();
 }
 
-/** Sends `writes` as one atomic commit. */
+/** Sends `writes` as one atomic commit. Like the app, it announces any record that it writes. */
 export function commitAs(actor: Actor, writes: Writes): Promise<void> {
-  return commitWrites(getDatabase(actor), writes);
+  const hasRecordWrite = Object.keys(writes).some((documentPath) =>
+    COLLECTION_NAMES.some((name) => documentPath.startsWith(`${EVENT_PATH}/${name}/`)),
+  );
+  return commitWrites(getDatabase(actor), {
+    ...(hasRecordWrite && { [LATEST_COMMIT_PATH]: buildCommitFields() }),
+    ...writes,
+  });
 }
 
 export function seedDocuments(writes: Writes): Promise<void> {
