@@ -52,8 +52,8 @@ function findUnappliedChanges(
   const dequeuedChanges = takeWhile(previous.changes, ({ id }) => id !== changes[0]?.id);
   const appliedChanges = previous.changes.slice(dequeuedChanges.length);
   const isQueueIntact = appliedChanges.every(
-    ({ id, createdAt }, index) =>
-      id === changes[index]?.id && createdAt === changes[index].createdAt,
+    ({ payload, createdAt }, index) =>
+      payload === changes[index]?.payload && createdAt === changes[index].createdAt,
   );
   if (!isQueueIntact) return null;
   const expectedPlan =

@@ -1,11 +1,13 @@
-import type { PendingChange, PlanPayload } from '@/types/pendingChange';
+import type { Conflict, PendingChange, PlanPayload } from '@/types/pendingChange';
 
 import {
+  findTagDeletions,
   getClaimedSeat,
   getRecordKey,
   getRequiredRecords,
   getSeatKey,
   getVacatedSeat,
+  isGuestDeletion,
 } from './inspectOperation';
 
 export function isPlanChange(change: PendingChange): change is PendingChange<PlanPayload> {
@@ -65,4 +67,31 @@ export function findDependentChanges(
     for (const key of getProvidedKeys(later.payload)) providedKeys.add(key);
   }
   return dependentChanges;
+}
+
+/**
+ * Returns `changes` without the deletions of tags that are still in use, because `conflicts` kept
+ * guests whom `committedChange`, an earlier part of the same revert, was to delete.
+ */
+export function omitUsedTagDeletions(
+  changes: PendingChange[],
+  committedChange: PendingChange,
+  conflicts: Conflict[],
+): PendingChange[] {
+  if (!isPlanChange(committedChange) || conflicts.length === 0) return changes;
+  const { actionId, payload } = committedChange;
+  const conflictIds = new Set(conflicts.map(({ id }) => id));
+  const keptGuestIds = payload.operations
+    .filter((operation) => isGuestDeletion(operation) && conflictIds.has(operation.id))
+    .map(({ id }) => id);
+  if (keptGuestIds.length === 0) return changes;
+  return changes.map((change) => {
+    if (!isPlanChange(change) || change.actionId !== actionId || change.status !== 'queued') {
+      return change;
+    }
+    const { operations } = change.payload;
+    const tagDeletions = findTagDeletions([...payload.operations, ...operations], keptGuestIds);
+    const keptOperations = operations.filter((operation) => !tagDeletions.has(operation));
+    return { ...change, payload: { ...change.payload, operations: keptOperations } };
+  });
 }

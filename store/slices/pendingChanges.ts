@@ -1,6 +1,6 @@
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 
-import { getConfirmingEventId } from '@/lib/changes/pendingChanges';
+import { getConfirmingEventId, omitUsedTagDeletions } from '@/lib/changes/pendingChanges';
 import type { PendingChange, SyncCursor } from '@/types/pendingChange';
 
 import {
@@ -56,7 +56,9 @@ export function pendingChangesReducer(
 ): PendingChange[] {
   if (changesQueued.match(action)) return [...state, ...action.payload];
   if (changeCommitted.match(action)) {
-    return updateChanges(state, [action.payload.change], { status: 'sent' });
+    const { change, conflicts } = action.payload;
+    const changes = updateChanges(state, [change], { status: 'sent' });
+    return omitUsedTagDeletions(changes, change, conflicts);
   }
   if (changesFailed.match(action)) {
     const { changes, reason } = action.payload;

@@ -1,6 +1,9 @@
 import { applyChange } from '@/lib/changes/applyChange';
+import { buildChange } from '@/lib/changes/operations';
 import { deleteGuests, updateGuest } from '@/lib/guests/guestEdits';
+import { getGuestTags } from '@/lib/seating/queries';
 import { assignSeat, NO_SEAT } from '@/lib/seating/seatMoves';
+import { createTag } from '@/lib/tags/tagEdits';
 import { TEST_EVENT_ID, TEST_USER_ID } from '@/tests/support/builders';
 import {
   buildAddGuestsChange,
@@ -83,6 +86,35 @@ describe('stepHistory', () => {
     device.database.updateServerState({ planByEventId: { [TEST_EVENT_ID]: serverPlan } });
 
     expect(device.store.dispatch(UNDO)).toMatchObject({ status: 'superseded' });
+  });
+
+  it('keeps a new tag when a conflict in an earlier commit of the undo keeps its guest', async () => {
+    // A free event deletes one guest per commit.
+    const device = await launchMockDevice({ accountPlan: 'free' });
+    const guestChange = buildAddGuestsChange(2);
+    const guestIds = guestChange.operations.map(({ id }) => id);
+    const tagChange = createTag(
+      applyChange(SMALL_PLAN, guestChange),
+      'child',
+      { name: 'Child' },
+      guestIds,
+    );
+    device.submitEdit(() =>
+      buildChange('Import', [...guestChange.operations, ...tagChange.operations]),
+    );
+    await device.drainQueue();
+    const importedPlan = device.seatingPlan;
+    device.setIsOnline(false);
+    device.store.dispatch(UNDO);
+    const serverPlan = applyChange(
+      importedPlan,
+      updateGuest(importedPlan, guestIds[1]!, { notes: 'Theirs' }),
+    );
+
+    device.database.updateServerState({ planByEventId: { [TEST_EVENT_ID]: serverPlan } });
+    await device.drainQueue();
+
+    expect(getGuestTags(device.seatingPlan, guestIds[1]!)).toMatchObject([{ name: 'Child' }]);
   });
 
   it('keeps an undo that would exceed the guest limit for later', async () => {
