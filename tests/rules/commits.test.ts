@@ -47,6 +47,10 @@ describe.each(COLLECTION_NAMES)('a record in %s, without the latest commit', (na
 });
 
 describe('the latest commit', () => {
+  it('allows the next commitCount', async () => {
+    await assertSucceeds(writeCommit({ commitCount: 6 }));
+  });
+
   it.each<Fields>([
     { commitCount: 5 },
     { commitCount: 7 },

@@ -53,8 +53,11 @@ export const getDatabase = memoize((actor: Actor): Database =>
 export function commitWrites(database: Database, writes: Writes): Promise<void> {
   const batch = database.batch();
   for (const [documentPath, fields] of Object.entries(writes)) {
-    if (fields) batch.set(database.doc(documentPath), fields, { mergeFields: Object.keys(fields) });
-    else batch.delete(database.doc(documentPath));
+    const reference = database.doc(documentPath);
+    if (!fields) batch.delete(reference);
+    // `mergeFields` clears a field before it increments it.
+    else if (documentPath === LATEST_COMMIT_PATH) batch.set(reference, fields, { merge: true });
+    else batch.set(reference, fields, { mergeFields: Object.keys(fields) });
   }
   return batch.commit();
 }
