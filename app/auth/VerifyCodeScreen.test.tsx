@@ -72,9 +72,6 @@ it('retries the same code when the service was unreachable', async () => {
 });
 
 describe('resending', () => {
-  beforeEach(() => jest.useFakeTimers());
-  afterEach(() => jest.useRealTimers());
-
   it('counts the time spent in the background', async () => {
     await renderScreen();
 

@@ -58,8 +58,12 @@ function buildNavigationState(name: string, params: object): InitialState {
   return { routes: [{ name: name === 'VerifyCode' ? 'SignIn' : 'Tabs' }, { name, params }] };
 }
 
-/** Renders the real navigator and store on mock services, with the event's plan loaded. */
+/**
+ * Renders the real navigator and store on mock services, with the event's plan loaded. Timers are
+ * fake, so that those of navigators and lists fire only inside `act()`, `findBy…` and `waitFor`.
+ */
 export async function renderApp(options: RenderAppOptions = {}): Promise<RenderedApp> {
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
   const { route, seatingPlan = EMPTY_SEATING_PLAN, otherEvents = [], latestExport } = options;
   const profile = buildUserProfile(options.profile ?? {});
   const event = options.event === null ? null : buildEvent(options.event);
