@@ -1,7 +1,7 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useMemo, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { CardList } from '@/components/ui/CardList';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipLayouts';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -33,7 +33,6 @@ export function ContactPicker({
   children,
 }: ContactPickerProps): ReactElement {
   const { guests } = useSeatingPlan(useImportSession().eventId);
-  const listRef = useRef<FlashListRef<ContactOption>>(null);
   const [query, setQuery] = useState('');
   const [group, setGroup] = useState<string | null>(null);
   const groups = useMemo(() => listContactGroups(options), [options]);
@@ -42,19 +41,13 @@ export function ContactPicker({
   const newMatches = matches.filter(({ nameKey }) => !guestNameKeys.has(nameKey));
   const areAllSelected = newMatches.every(({ id }) => selectedIds.has(id));
 
-  function changeFilter(nextQuery: string, nextGroup: string | null): void {
-    setQuery(nextQuery);
-    setGroup(nextGroup);
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }
-
   return (
     <>
       {options.length > 0 && (
         <SearchField
           label="Search contacts"
           value={query}
-          onChangeText={(text) => changeFilter(text, group)}
+          onChangeText={setQuery}
           containerStyle={styles.search}
         />
       )}
@@ -66,27 +59,25 @@ export function ContactPicker({
                 key={name}
                 label={name ?? 'All'}
                 isSelected={name === group}
-                onPress={() => changeFilter(query, name)}
+                onPress={() => setGroup(name)}
               />
             ))}
           </ChipRow>
         </View>
       )}
-      <FlashList
-        ref={listRef}
-        data={matches}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item, index }) => (
+      <CardList
+        items={matches}
+        scrollResetKey={JSON.stringify([query, group])}
+        bottomInset={bottomInset}
+        renderRow={(option) => (
           <ContactRow
-            option={item}
-            isSelected={selectedIds.has(item.id)}
-            isOnList={guestNameKeys.has(item.nameKey)}
-            isFirst={index === 0}
-            isLast={index === matches.length - 1}
+            option={option}
+            isSelected={selectedIds.has(option.id)}
+            isOnList={guestNameKeys.has(option.nameKey)}
             onChange={onChange}
           />
         )}
-        ListHeaderComponent={
+        header={
           <>
             {children ? <View style={styles.notice}>{children}</View> : null}
             {matches.length > 0 && (
@@ -95,7 +86,7 @@ export function ContactPicker({
                 action={
                   newMatches.length > 0
                     ? {
-                        label: areAllSelected ? 'Select none' : 'Select all',
+                        label: areAllSelected ? 'Deselect all' : 'Select all',
                         onPress: () =>
                           onChange(areAllSelected ? matches : newMatches, !areAllSelected),
                       }
@@ -105,7 +96,7 @@ export function ContactPicker({
             )}
           </>
         }
-        ListEmptyComponent={
+        emptyState={
           options.length === 0 ? (
             <EmptyState
               icon="users"
@@ -120,10 +111,6 @@ export function ContactPicker({
             />
           )
         }
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: bottomInset + GUTTER }}
       />
     </>
   );

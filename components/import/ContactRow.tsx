@@ -1,7 +1,6 @@
 import { memo, type ReactElement } from 'react';
 
 import { Avatar } from '@/components/ui/Avatar';
-import { CardSegment } from '@/components/ui/CardSegment';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { SelectableRow } from '@/components/ui/SelectableRow';
 import type { ContactOption } from '@/lib/import/contacts';
@@ -11,8 +10,6 @@ interface ContactRowProps {
   option: ContactOption;
   isSelected: boolean;
   isOnList: boolean;
-  isFirst: boolean;
-  isLast: boolean;
   onChange: (options: readonly ContactOption[], isSelected: boolean) => void;
 }
 
@@ -20,26 +17,22 @@ export const ContactRow = memo(function ContactRow({
   option,
   isSelected,
   isOnList,
-  isFirst,
-  isLast,
   onChange,
 }: ContactRowProps): ReactElement {
   return (
-    <CardSegment isFirst={isFirst} isLast={isLast}>
-      <SelectableRow
-        role="checkbox"
-        isSelected={isSelected}
-        title={formatGuestName(option)}
-        subtitle={isOnList ? 'Already on your list' : option.groups.join(', ')}
-        leading={
-          isOnList ? (
-            <IconCircle icon="user-check" tone="success" size={40} />
-          ) : (
-            <Avatar initials={formatInitials(option)} />
-          )
-        }
-        onPress={() => onChange([option], !isSelected)}
-      />
-    </CardSegment>
+    <SelectableRow
+      role="checkbox"
+      isSelected={isSelected}
+      title={formatGuestName(option)}
+      subtitle={isOnList ? 'Already on your list' : option.groups.join(', ')}
+      leading={
+        isOnList ? (
+          <IconCircle icon="user-check" tone="success" size={40} />
+        ) : (
+          <Avatar initials={formatInitials(option)} />
+        )
+      }
+      onPress={() => onChange([option], !isSelected)}
+    />
   );
 });

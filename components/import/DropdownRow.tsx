@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
-import { Touchable } from '@/components/ui/Touchable';
+import { ListRow } from '@/components/ui/ListRow';
 import { RADIUS } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -26,40 +26,29 @@ export function DropdownRow({
   const { colors } = useTheme();
   const color = isMuted ? 'textSecondary' : 'primary';
   return (
-    <Touchable
+    <ListRow
+      title={title}
+      maxTitleLineCount={2}
       aria-label={`${title}: ${value}`}
       accessibilityHint={sample}
-      feedback="fade"
-      onPress={() => onPress()}
-      style={styles.row}
+      trailing={
+        <View style={[styles.pill, { borderColor: colors.tableStroke }]}>
+          <AppText variant="caption" weight="semibold" color={color} style={styles.value}>
+            {value}
+          </AppText>
+          <Icon name="chevron-down" size={16} color={color} />
+        </View>
+      }
+      onPress={onPress}
     >
-      <View style={styles.text}>
-        <AppText weight="semibold" numberOfLines={2}>
-          {title}
-        </AppText>
-        <AppText variant="caption" color="textSecondary" numberOfLines={1}>
-          {sample}
-        </AppText>
-      </View>
-      <View style={[styles.pill, { borderColor: colors.tableStroke }]}>
-        <AppText variant="caption" weight="semibold" color={color} style={styles.value}>
-          {value}
-        </AppText>
-        <Icon name="chevron-down" size={16} color={color} />
-      </View>
-    </Touchable>
+      <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+        {sample}
+      </AppText>
+    </ListRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    paddingHorizontal: 14,
-    paddingVertical: 9,
-  },
-  text: { flex: 1 },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

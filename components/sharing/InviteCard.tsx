@@ -1,13 +1,10 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
+import { BrandCard, BrandText } from '@/components/ui/BrandCard';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
-import { BRAND_COLORS, BRAND_GRADIENT, BRAND_SHADOW } from '@/constants/brand';
-import { RADIUS } from '@/constants/theme';
 import { getNameInitials } from '@/lib/account/accountNames';
 import { formatFullDate } from '@/lib/events/eventDates';
 import { formatInviteExpiry } from '@/lib/sharing/inviteExpiry';
@@ -21,20 +18,22 @@ export function InviteCard({ invite }: { invite: ReceivedInvite }): ReactElement
   const { inviterName, eventName, eventDate, role } = invite;
   return (
     <>
-      <LinearGradient colors={BRAND_GRADIENT} start={[0, 0]} end={[1, 1]} style={styles.card}>
-        <Avatar initials={getNameInitials(inviterName)} size={64} />
-        <AppText style={[styles.text, styles.inviter]}>
-          {inviterName} invited you to the seating plan for
-        </AppText>
-        <AppText role="heading" variant="screenTitle" style={styles.text}>
-          {eventName}
-        </AppText>
-        {eventDate ? (
-          <AppText weight="medium" style={styles.text}>
-            {formatFullDate(eventDate)}
-          </AppText>
-        ) : null}
-      </LinearGradient>
+      <BrandCard>
+        <View style={styles.content}>
+          <Avatar initials={getNameInitials(inviterName)} size={64} />
+          <BrandText style={[styles.text, styles.inviter]}>
+            {inviterName} invited you to the seating plan for
+          </BrandText>
+          <BrandText role="heading" variant="screenTitle" style={styles.text}>
+            {eventName}
+          </BrandText>
+          {eventDate ? (
+            <BrandText weight="medium" style={styles.text}>
+              {formatFullDate(eventDate)}
+            </BrandText>
+          ) : null}
+        </View>
+      </BrandCard>
       <ListGroup>
         <ListRow
           icon={ICON_BY_ROLE[role]}
@@ -52,14 +51,7 @@ export function InviteCard({ invite }: { invite: ReceivedInvite }): ReactElement
 }
 
 const styles = StyleSheet.create({
-  card: {
-    alignItems: 'center',
-    gap: 6,
-    paddingHorizontal: 20,
-    paddingVertical: 32,
-    borderRadius: RADIUS.eventCard,
-    boxShadow: BRAND_SHADOW,
-  },
+  content: { alignItems: 'center', gap: 6, paddingVertical: 12 },
   inviter: { marginTop: 10 },
-  text: { alignSelf: 'stretch', textAlign: 'center', color: BRAND_COLORS.foreground },
+  text: { alignSelf: 'stretch', textAlign: 'center' },
 });

@@ -2,8 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { Icon } from '@/components/ui/Icon';
-import { Touchable } from '@/components/ui/Touchable';
+import { ListRow } from '@/components/ui/ListRow';
 import type { ThemeColors } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { LABEL_BY_ROLE } from '@/lib/sharing/sharingText';
@@ -32,67 +31,34 @@ export function PersonRow({
   onPress,
 }: PersonRowProps): ReactElement {
   const { colors } = useTheme();
-  const content = (
-    <>
-      {leading}
-      <View style={styles.details}>
-        <AppText weight="semibold">{title}</AppText>
-        <View style={styles.subtitleLine}>
-          <MemberRoleBadge role={memberRole} />
-          <AppText
-            variant="caption"
-            color={subtitleColor}
-            numberOfLines={1}
-            style={styles.subtitle}
-          >
-            {subtitle}
-          </AppText>
-        </View>
-      </View>
-    </>
-  );
-  if (!onPress)
-    return (
-      <View accessible style={styles.row}>
-        {content}
-      </View>
-    );
   return (
-    <Touchable
+    <ListRow
+      title={title}
+      leading={leading}
       aria-label={`${title}, ${LABEL_BY_ROLE[memberRole]}, ${subtitle}`}
       aria-busy={isPending}
-      feedback="fade"
-      onPress={isPending ? undefined : onPress}
-      style={styles.row}
+      trailing={isPending ? <ActivityIndicator color={colors.primary} /> : undefined}
+      isDisabled={isPending}
+      onPress={onPress}
     >
-      {content}
-      <View style={styles.indicator}>
-        {isPending ? (
-          <ActivityIndicator color={colors.primary} />
-        ) : (
-          <Icon name="chevron-right" color="outline" />
-        )}
+      <View style={styles.details}>
+        <AppText variant="caption" color={subtitleColor} numberOfLines={1} style={styles.subtitle}>
+          {subtitle}
+        </AppText>
+        <MemberRoleBadge role={memberRole} />
       </View>
-    </Touchable>
+    </ListRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    paddingHorizontal: 14,
-    paddingVertical: 12,
-  },
-  details: { flex: 1, gap: 4 },
-  subtitleLine: {
+  details: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: 8,
     rowGap: 4,
+    marginTop: 2,
   },
   subtitle: { maxWidth: '100%' },
-  indicator: { marginHorizontal: -6 },
 });

@@ -10,10 +10,13 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 export interface ListRowProps extends Pick<
   TouchableProps,
-  'role' | 'aria-label' | 'aria-checked' | 'style'
+  'role' | 'aria-label' | 'aria-checked' | 'aria-busy' | 'accessibilityHint' | 'style'
 > {
   title: string;
+  maxTitleLineCount?: number;
   subtitle?: string;
+  /** Content below the title and subtitle. */
+  children?: ReactNode;
   icon?: IconName;
   tone?: Tone;
   leading?: ReactNode;
@@ -25,7 +28,9 @@ export interface ListRowProps extends Pick<
 
 export function ListRow({
   title,
+  maxTitleLineCount,
   subtitle,
+  children,
   icon,
   tone,
   leading,
@@ -39,8 +44,12 @@ export function ListRow({
     <>
       {leading}
       {icon && <IconCircle icon={icon} tone={tone} />}
-      <View style={styles.text}>
-        <AppText weight="semibold" color={tone === 'error' ? 'error' : 'text'}>
+      <View accessible={!onPress} style={styles.text}>
+        <AppText
+          weight="semibold"
+          color={tone === 'error' ? 'error' : 'text'}
+          numberOfLines={maxTitleLineCount}
+        >
           {title}
         </AppText>
         {subtitle ? (
@@ -48,6 +57,7 @@ export function ListRow({
             {subtitle}
           </AppText>
         ) : null}
+        {children}
       </View>
       {trailing}
     </>
