@@ -32,6 +32,9 @@ test('sign-in', async ({ page, context }) => {
   await expect(getButton(page, 'Email me a code')).toBeVisible();
   await captureState(page, 'sign-in');
 
+  await getButton(page, 'Email me a code').tap();
+  await captureState(page, 'sign-in-invalid');
+
   await context.setOffline(true);
   await page.getByRole('textbox', { name: 'Email' }).fill(email);
   await getButton(page, 'Email me a code').tap();
@@ -46,6 +49,9 @@ test('sign-in', async ({ page, context }) => {
   await expect(page.getByRole('alert')).toBeVisible();
   await captureState(page, 'sign-in-code-incorrect');
 
+  await getButton(page, 'Send a new code').waitFor();
+  await captureState(page, 'sign-in-code-resend');
+
   await codeInput.fill(await takeSignInCode(email));
   await expect(getButton(page, 'Continue')).toBeVisible();
   await captureState(page, 'sign-in-name');
@@ -57,7 +63,14 @@ test('sign-in', async ({ page, context }) => {
   await getButton(page, 'New event').tap();
   await captureState(page, 'events-new');
 
+  await getButton(page, 'Create event').tap();
+  await captureState(page, 'events-new-invalid');
+
   await page.getByRole('textbox', { name: 'Event name' }).fill(LONG_EVENT_NAME);
+  await getButton(page, 'Back').tap();
+  await captureState(page, 'events-discard');
+
+  await getButton(page, 'Keep editing').tap();
   await getButton(page, 'Create event').tap();
   await expect(page.getByTestId('plan-canvas')).toBeVisible();
   await getButton(page, 'Back').tap();
@@ -168,6 +181,8 @@ test('settings', async ({ page, context }) => {
   await signIn(page, owner.email);
   await openTab(page, 'Settings');
   await captureState(page, 'settings-free');
+
+  await captureState(page, 'settings-free-end', page.getByText(/^Sitwell version/));
 
   await getButton(page, 'Edit your name').tap();
   await captureState(page, 'settings-name');

@@ -1,6 +1,11 @@
+import { range } from 'es-toolkit';
+
+import { FREE_GUEST_LIMIT } from '@/constants/limits';
+import { getEmulatorAdmin } from '@/dev/backend/emulatorAdmin';
 import { buildSamplePlan } from '@/dev/seed/buildSamplePlan';
 import { WEDDING } from '@/dev/seed/wedding';
-import { openTab } from '@/tests/e2e/support/account';
+import { writeEvent } from '@/dev/seed/writeEvent';
+import { openTab, submitGuestName } from '@/tests/e2e/support/account';
 import { expect, test } from '@/tests/e2e/support/fixtures';
 import { openGuestsTab } from '@/tests/e2e/support/guests';
 import { getButton, getCheckbox, getTextbox } from '@/tests/e2e/support/locators';
@@ -54,6 +59,9 @@ test('bulk actions', async ({ page }) => {
     await captureState(page, `guests-bulk-${buttonName.toLowerCase()}`);
     await getButton(page, 'Close').tap();
   }
+  await getButton(page, 'RSVP').tap();
+  await page.getByRole('radio', { name: /^Declined/ }).tap();
+  await captureState(page, 'guests-bulk-result');
 });
 
 test('adding guests', async ({ page }) => {
@@ -65,6 +73,8 @@ test('adding guests', async ({ page }) => {
   await getButton(page, 'Back').tap();
   await getButton(page, 'Type names').tap();
   await captureState(page, 'guest-add');
+  await getButton(page, 'Add and next').tap();
+  await captureState(page, 'guest-add-invalid');
   await getTextbox(page, 'First name').fill('Ann');
   await getTextbox(page, 'Party').fill('Lind family');
   await getButton(page, 'Add and next').tap();
@@ -74,6 +84,22 @@ test('adding guests', async ({ page }) => {
   await captureState(page, 'guest-add-duplicate');
 });
 
+test('a full free event without tables', async ({ page }) => {
+  const guests = range(FREE_GUEST_LIMIT).map(() => buildGuest());
+  const owner = await createAccount({ plan: 'free' });
+  await openGuestsTab(page, { owner, seatingPlan: buildSeatingPlan({ guests }) });
+  await getButton(page, /^Ann Lind/)
+    .first()
+    .tap();
+  await getButton(page, 'Seat').tap();
+  await captureState(page, 'guest-move-no-tables');
+  await getButton(page, 'Close').tap();
+  await getButton(page, 'Back').tap();
+  await getButton(page, 'Add guest').tap();
+  await submitGuestName(page, 'June');
+  await captureState(page, 'guest-add-limit');
+});
+
 test('editing a guest', async ({ page }) => {
   await openGuestsTab(page, { seatingPlan: GUEST_LIST_PLAN });
   await getButton(page, /^Ann Lind/).tap();
@@ -81,18 +107,33 @@ test('editing a guest', async ({ page }) => {
   await getButton(page, 'Delete guest').tap();
   await captureState(page, 'guest-delete');
   await getButton(page, 'Cancel').tap();
-  await getButton(page, 'Add a plus-one').evaluate((element) => element.scrollIntoView());
-  await captureState(page, 'guest-edit-seat');
+  await captureState(page, 'guest-edit-end', getButton(page, 'Add a plus-one'));
   await getButton(page, 'Move').tap();
   await captureState(page, 'guest-move');
   await getButton(page, 'Pick seat at Table 6').tap();
   await captureState(page, 'guest-move-seat');
 });
 
+test('losing the right to edit', async ({ page }) => {
+  const collaborator = await createAccount();
+  const eventId = await writeEvent({ owner: await createAccount(), collaborators: [collaborator] });
+  await signIn(page, collaborator.email);
+  await openTab(page, 'Guests');
+  await getButton(page, 'Type names').tap();
+  await getEmulatorAdmin().firestore.doc(`events/${eventId}`).update({ collaboratorIds: [] });
+  await expect(getButton(page, 'Go back')).toBeVisible();
+  await captureState(page, 'guest-edit-viewer');
+  await getButton(page, 'Go back').tap();
+  await captureState(page, 'guests-viewer-empty');
+});
+
 test('guest card and picker', async ({ page }) => {
   await openSeededEvent(page, { seatingPlan: GUEST_LIST_PLAN });
   await getButton(page, 'Find a guest').tap();
   await captureState(page, 'guest-picker');
+  await getTextbox(page, 'Search guests').fill('Xanthe');
+  await captureState(page, 'guest-picker-no-match');
+  await getButton(page, 'Clear search').tap();
   await getButton(page.getByRole('dialog'), /^Ann Lind/).tap();
   await getButton(page, 'Guests').tap();
   await captureState(page, 'guests-above-plan');
@@ -108,6 +149,14 @@ test('tags', async ({ page }) => {
   await captureState(page, 'tags-list');
   await getButton(page, /^Vegan, /).tap();
   await captureState(page, 'tags-edit');
+  await getButton(page, 'Delete tag').tap();
+  await captureState(page, 'tags-delete');
+  await getButton(page, 'Cancel').tap();
+  await getButton(page, 'Close').tap();
+  await getButton(page, 'New tag').tap();
+  await getTextbox(page, 'Name').fill('vegan');
+  await getButton(page, 'Save').tap();
+  await captureState(page, 'tags-new-duplicate');
 });
 
 test('viewer with long names', async ({ page }) => {
@@ -145,4 +194,19 @@ test('no event', async ({ page }) => {
   await openTab(page, 'Guests');
   await expect(getButton(page, 'Create an event')).toBeVisible();
   await captureState(page, 'guests-no-event');
+});
+
+test('a guest list that is not stored', async ({ page, context }) => {
+  const owner = await createAccount();
+  await writeEvent({ owner, date: '2099-06-12' });
+  await writeEvent({ owner, name: 'Harbor Gala' });
+  await signIn(page, owner.email);
+  await getButton(page, /^Open Spring Dinner/).waitFor();
+  await page.route('**/Listen/**', (route) => route.abort());
+  await openTab(page, 'Guests');
+  await getButton(page, /switch event/).tap();
+  await page.getByRole('radio', { name: /^Harbor Gala/ }).tap();
+  await captureState(page, 'guests-loading');
+  await context.setOffline(true);
+  await captureState(page, 'guests-not-stored');
 });

@@ -36,14 +36,35 @@ test('file import', async ({ page }) => {
   await getButton(page, 'Close').tap();
   await getButton(page, /^Preview/).tap();
   await captureState(page, 'import-preview');
-  await page.getByRole('checkbox', { name: /^Bo Lind/ }).evaluate((row) => row.scrollIntoView());
-  await captureState(page, 'import-preview-guests');
+  await captureState(page, 'import-preview-guests', page.getByText(/^Worth a look/));
+  await getButton(page, /^Add \d+ guests/).tap();
+  await expect(page.getByText(/added, \d+ skipped/)).toBeVisible();
+  await captureState(page, 'import-result');
+});
+
+test('files that add nobody', async ({ page }) => {
+  await openSeededEvent(page, { seatingPlan });
+  await openImport(page);
+  await chooseCsvFile(page, 'Name,Meal\nAnn Lind,Fish');
+  await getButton(page, /^Preview/).tap();
+  await captureState(page, 'import-preview-duplicates');
+  await getButton(page, 'Go back').tap();
+  await getButton(page, 'Name: Full name').tap();
+  await page.getByRole('radio', { name: /^Skip/ }).tap();
+  await captureState(page, 'import-mapping-no-names');
+});
+
+test('a file without headings', async ({ page }) => {
+  await openSeededEvent(page, { seatingPlan });
+  await openImport(page);
+  await chooseCsvFile(page, 'Okafor,Tobi\nKeoghane,Oriel');
+  await captureState(page, 'import-mapping-name-order');
 });
 
 test('contacts import', async ({ page, context }) => {
   await openSeededEvent(page, { seatingPlan });
   await openImport(page);
-  for (const access of ['requestable', 'denied', 'limited'] as const) {
+  for (const access of ['requestable', 'deniedOnce', 'denied', 'limited'] as const) {
     await setContactsAccess(page, access);
     await getButton(page, /^Phone contacts/).tap();
     await captureState(page, `import-contacts-${access}`);

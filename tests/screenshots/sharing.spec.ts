@@ -52,6 +52,9 @@ test('Share as the owner', async ({ page }) => {
   await getButton(page, /Expires in/).tap();
   await captureState(page, 'share-pending');
   await getButton(page, 'Close').tap();
+  await getButton(page, /Expired$/).tap();
+  await captureState(page, 'share-expired');
+  await getButton(page, 'Close').tap();
   await getButton(page, /^Jonas Berg/).tap();
   await captureState(page, 'share-member');
   await getButton(page, 'Remove from event').tap();
@@ -86,6 +89,8 @@ test('an invite from its email to leaving', async ({ page, openSecondDevice }) =
   await captureWithText(page, 'invite-received', 'You’re invited');
   await getButton(page, 'Paste an invite link').tap();
   await captureState(page, 'invite-paste');
+  await getButton(page, 'View invite').tap();
+  await captureState(page, 'invite-paste-invalid');
   for (const status of ['expired', 'revoked', 'accepted']) {
     await updateInvite(invitee.email, { status });
     await page.goto(appPath);
@@ -107,6 +112,12 @@ test('an invite from its email to leaving', async ({ page, openSecondDevice }) =
   await captureWithText(page, 'invite-error', 'We couldn’t open this invite');
   await getButton(page, 'Try again').tap();
   await captureWithText(page, 'invite-valid', 'Accept invite');
+  await getButton(page, 'Decline').tap();
+  await captureState(page, 'invite-decline');
+  await getButton(page, 'Cancel').tap();
+  await page.context().setOffline(true);
+  await captureWithText(page, 'invite-offline', 'Invites need a connection');
+  await page.context().setOffline(false);
   await getButton(page, 'Accept invite').tap();
   await expect(getButton(page, 'Accept invite')).toBeHidden();
   await page.goto(appPath);
@@ -115,4 +126,6 @@ test('an invite from its email to leaving', async ({ page, openSecondDevice }) =
   await getButton(page, 'Back').tap();
   await chooseEventOption(page, EVENT.name, 'People and access');
   await captureWithText(page, 'share-as-member', owner.email);
+  await getButton(page, 'Leave event').tap();
+  await captureState(page, 'share-leave');
 });

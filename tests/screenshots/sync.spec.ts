@@ -53,6 +53,20 @@ test('refused changes', async ({ page, context }) => {
   await captureState(page, 'sync-failed-discard');
 });
 
+test('an unreachable server and full storage', async ({ page }) => {
+  await openSeededEvent(page, { seatingPlan: buildOneTablePlan() });
+  await page.route(/documents:/, (route) => route.abort());
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new Error('Storage quota exceeded');
+    };
+  });
+  await getButton(page, 'Table').tap();
+  await getButton(page, 'Back').tap();
+  await page.getByText(/^Can’t reach Sitwell/).waitFor();
+  await captureState(page, 'sync-unreachable-storage-full');
+});
+
 test('a plan that is not stored, and storage failures', async ({ page, context }) => {
   const owner = await createAccount();
   await writeEvent({ owner });
@@ -60,6 +74,9 @@ test('a plan that is not stored, and storage failures', async ({ page, context }
   await page.route('**/Listen/**', (route) => route.abort());
   await page.getByRole('button', { name: 'Open Spring Dinner' }).tap();
   await captureState(page, 'sync-event-loading');
+
+  await expect(page.getByText('This is taking longer than usual')).toBeVisible();
+  await captureState(page, 'sync-event-slow');
 
   await context.setOffline(true);
   await expect(page.getByText('This event isn’t on your phone yet')).toBeVisible();
