@@ -78,6 +78,12 @@ describe('file', () => {
     expect(getGuestNames(app)).toEqual(['Ann Lind']);
   });
 
+  it('asks which column has the first names when the file does not show it', async () => {
+    await renderFileImport('Okafor,Tobi\nKeoghane,Oriel');
+
+    expect(await screen.findByText('Which column has the first names?')).toBeVisible();
+  });
+
   it('adds a duplicate that the user keeps', async () => {
     const app = await renderFileImport('Name\nAnn Lind', { seatingPlan: planWithAnn });
 

@@ -9,6 +9,8 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useImportSession } from '@/hooks/import/useImportSession';
 import { useSeatingPlan } from '@/hooks/useSeatingPlan';
 import { buildPreview } from '@/lib/import/buildPreview';
+import type { ColumnMapping } from '@/lib/import/columnFields';
+import { isNameOrderUncertain } from '@/lib/import/nameOrder';
 import { describeDuplicates } from '@/lib/import/previewText';
 import { readBatch } from '@/lib/import/readBatch';
 import { type GuestSheet, setHasHeader } from '@/lib/import/readSheet';
@@ -37,12 +39,18 @@ export function SheetImport({
   const seatingPlan = useSeatingPlan(useImportSession().eventId);
   const [sheet, setSheet] = useState(initialSheet);
   const [mapping, setMapping] = useState(() => suggestMapping(initialSheet));
+  const [isMappingEdited, setIsMappingEdited] = useState(false);
   const [isPreviewing, setIsPreviewing] = useState(false);
   const batch = useMemo(() => readBatch(sheet, mapping), [mapping, sheet]);
   const duplicateSummary = useMemo(
     () => (isPreviewing ? null : describeDuplicates(buildPreview(batch, seatingPlan))),
     [batch, isPreviewing, seatingPlan],
   );
+
+  function editMapping(nextMapping: ColumnMapping): void {
+    setMapping(nextMapping);
+    setIsMappingEdited(true);
+  }
 
   function changeHasHeader(hasHeader: boolean): void {
     const nextSheet = setHasHeader(sheet, hasHeader);
@@ -57,6 +65,29 @@ export function SheetImport({
   }
 
   const guestCount = batch.candidates.length;
+
+  function renderInstructions(): ReactElement {
+    if (guestCount === 0) {
+      return (
+        <Notice
+          title="Which column has the names?"
+          message="Set one to Full name or First name to continue."
+        />
+      );
+    }
+    if (!isMappingEdited && isNameOrderUncertain(sheet, mapping)) {
+      return (
+        <Notice
+          title="Which column has the first names?"
+          message="This list has no headings, so we can’t tell. Check the first and last name below."
+        />
+      );
+    }
+    return (
+      <AppText color="textSecondary">We matched these for you. Change any that look wrong.</AppText>
+    );
+  }
+
   return (
     <ScrollScreen
       header={
@@ -77,19 +108,10 @@ export function SheetImport({
       }
     >
       {children}
-      {guestCount > 0 ? (
-        <AppText color="textSecondary">
-          We matched these for you. Change any that look wrong.
-        </AppText>
-      ) : (
-        <Notice
-          title="Which column has the names?"
-          message="Set one to Full name or First name to continue."
-        />
-      )}
-      <ColumnList columns={sheet.columns} mapping={mapping} onChange={setMapping} />
+      {renderInstructions()}
+      <ColumnList columns={sheet.columns} mapping={mapping} onChange={editMapping} />
       {duplicateSummary !== null && (
-        <Notice title={duplicateSummary} message="You can keep any of them in the next step." />
+        <Notice title={duplicateSummary} message="You can keep duplicates in the next step." />
       )}
       <ListGroup>
         <SwitchRow
