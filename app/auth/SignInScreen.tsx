@@ -32,6 +32,8 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>): ReactE
     navigation.navigate('VerifyCode', { email }),
   );
 
+  const isRateLimited = RATE_LIMIT_CODES.includes(getErrorCode(codeRequest.error));
+
   return (
     <ScrollScreen contentStyle={styles.content}>
       <SignInIntro />
@@ -54,13 +56,17 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>): ReactE
           title="We couldn’t send a code"
           message={getErrorMessage(codeRequest.error)}
           action={
-            RATE_LIMIT_CODES.includes(getErrorCode(codeRequest.error))
+            isRateLimited
               ? { label: 'I already have a code', onPress: enterExistingCode }
-              : { label: 'Try again', onPress: requestCode }
+              : undefined
           }
         />
       )}
-      <Button label="Email me a code" isLoading={codeRequest.isPending} onPress={requestCode} />
+      <Button
+        label={codeRequest.error && !isRateLimited ? 'Try again' : 'Email me a code'}
+        isLoading={codeRequest.isPending}
+        onPress={requestCode}
+      />
       <ProviderSignIn />
     </ScrollScreen>
   );

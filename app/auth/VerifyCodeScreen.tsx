@@ -79,11 +79,11 @@ export function VerifyCodeScreen({
       title="Check your email"
       message={
         <>
-          Enter the {SIGN_IN_CODE_LENGTH}-digit code we sent to{' '}
+          Enter the {SIGN_IN_CODE_LENGTH}-digit code we sent to{'\n'}
           <AppText variant="bodyLarge" weight="semibold">
             {email}
           </AppText>
-          . It works for {SIGN_IN_CODE_LIFETIME_MINUTES} minutes.
+          {'\n'}It works for {SIGN_IN_CODE_LIFETIME_MINUTES} minutes.
         </>
       }
       backLabel="Back"

@@ -71,7 +71,7 @@ export function DeleteAccountScreen(): ReactElement {
     >
       <Notice
         title="This can’t be undone"
-        message={`Your account and every event you own will be erased, from Sitwell and from this device.${profile?.plan === 'pro' ? ' You’ll also lose Pro.' : ''}`}
+        message={`Your account and every event you own will be erased, from Sitwell and from this phone.${profile?.plan === 'pro' ? ' You’ll also lose Pro.' : ''}`}
       />
       {ownedEvents.length > 0 && (
         <ListGroup title="Events that will be deleted">

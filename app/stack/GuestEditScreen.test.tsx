@@ -255,6 +255,6 @@ describe('editing a guest', () => {
   it('shows a viewer no form', async () => {
     await renderGuestEdit({ event: VIEWER_EVENT });
 
-    expect(screen.getByText('You can view this event')).toBeOnTheScreen();
+    expect(screen.getByText('You’re a viewer of this event')).toBeOnTheScreen();
   });
 });

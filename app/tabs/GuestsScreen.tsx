@@ -79,7 +79,7 @@ function NoEventScreen({ isLoading }: { isLoading: boolean }): ReactElement {
         <EmptyState
           icon="users"
           title="Start with an event"
-          message="Each event has its own guest list. Create one, then bring your guests in."
+          message="Each event has its own guest list. Create one, then add your guests."
           action={{
             label: 'Create an event',
             icon: 'plus',

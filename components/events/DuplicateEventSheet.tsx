@@ -116,7 +116,7 @@ export function DuplicateEventSheet({ event, onClose }: DuplicateEventSheetProps
       {loadStatus === 'unavailableOffline' && (
         <Notice
           icon="cloud-off"
-          title="This event isn’t on this device yet"
+          title="This event isn’t on your phone yet"
           message="Connect to the internet to duplicate it."
         />
       )}

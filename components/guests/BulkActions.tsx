@@ -39,7 +39,7 @@ const BAR_ITEMS: { sheetName: SheetName; icon: IconName; label: string }[] = [
 const MENU_ITEM_BY_RSVP_STATUS: Record<RsvpStatus, Partial<MenuItem>> = {
   pending: { icon: 'clock', subtitle: 'No reply yet' },
   attending: { icon: 'check', tone: 'success', subtitle: 'They said yes' },
-  declined: { icon: 'x', tone: 'warning', subtitle: 'They stay on the list, without a seat' },
+  declined: { icon: 'x', tone: 'error', subtitle: 'They stay on the list, without a seat' },
 };
 
 /** The bar of actions for the selected guests, with its sheets. */

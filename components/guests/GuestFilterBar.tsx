@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
@@ -21,6 +21,10 @@ interface GuestFilterBarProps {
   onFilterChange: (filter: GuestFilter) => void;
 }
 
+const SEARCH_LABEL = 'Search names, parties, tables';
+/** The window width, at a font scale of 1, in which `SEARCH_LABEL` fits the field. */
+const MIN_WIDTH_FOR_SEARCH_LABEL = 375;
+
 const FACETS: { facetName: FacetName; label: string }[] = [
   { facetName: 'seating', label: 'Seating' },
   { facetName: 'rsvp', label: 'RSVP' },
@@ -35,6 +39,7 @@ export function GuestFilterBar({
   onFilterChange,
 }: GuestFilterBarProps): ReactElement {
   const { colors } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isFiltered = options.some((option) => option.isSelected);
 
@@ -55,7 +60,8 @@ export function GuestFilterBar({
     <View style={styles.bar}>
       <View style={styles.searchRow}>
         <SearchField
-          label="Search names, parties, tables"
+          label={SEARCH_LABEL}
+          placeholder={width / fontScale < MIN_WIDTH_FOR_SEARCH_LABEL ? 'Search' : SEARCH_LABEL}
           value={search.query}
           onChangeText={search.setQuery}
           containerStyle={styles.search}

@@ -82,7 +82,7 @@ export function GuestFormFields({
         {duplicate && (
           <Notice
             title={`${formatGuestName(duplicate)} is already on your list`}
-            message="Two guests can share a name."
+            message="That’s fine if this is someone else."
           />
         )}
         {nameFooter}

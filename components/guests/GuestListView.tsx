@@ -8,7 +8,6 @@ import {
   useState,
 } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EventGate } from '@/components/sync/EventGate';
 import { SyncBanner } from '@/components/sync/SyncBanner';
@@ -19,6 +18,7 @@ import { Screen } from '@/components/ui/Screen';
 import { GUTTER, RADIUS } from '@/constants/theme';
 import { useListSelection } from '@/hooks/guests/useListSelection';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useBottomMargin } from '@/hooks/useBottomMargin';
 import { useEvent } from '@/hooks/useEvent';
 import { useEventPreferences } from '@/hooks/useEventPreferences';
 import { useOpenEvent } from '@/hooks/useOpenEvent';
@@ -47,7 +47,7 @@ export function GuestListView({
   onSelectionModeChange,
 }: GuestListViewProps): ReactElement {
   const navigation = useAppNavigation();
-  const insets = useSafeAreaInsets();
+  const bottomMargin = useBottomMargin();
   const tabBarHeight = useContext(BottomTabBarHeightContext);
   const status = useOpenEvent(eventId);
   const { canEdit } = useEvent(eventId);
@@ -60,7 +60,7 @@ export function GuestListView({
   const hasGuests = status === 'ready' && getSortedGuests(seatingPlan).length > 0;
   const hasBottomBar = isSelecting || tabBarHeight !== undefined;
   // The content ends behind a floating bar, so that no row shows below it.
-  const contentMargin = hasBottomBar ? Math.max(insets.bottom, GUTTER) + RADIUS.sheet : 0;
+  const contentMargin = hasBottomBar ? bottomMargin + RADIUS.sheet : 0;
   const bottomInset = Math.max(0, dockHeight - contentMargin);
 
   useLayoutEffect(() => {

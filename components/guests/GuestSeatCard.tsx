@@ -42,7 +42,7 @@ export function GuestSeatCard({ eventId, guest, onShowOnPlan }: GuestSeatCardPro
         <View style={styles.actions}>
           <ChipGroup>
             <Chip icon="map-pin" label="Show on plan" onPress={onShowOnPlan} />
-            <Chip label="Unseat" onPress={() => unseatGuests([guest.id])} />
+            <Chip icon="user-minus" label="Unseat" onPress={() => unseatGuests([guest.id])} />
           </ChipGroup>
         </View>
       )}

@@ -10,6 +10,7 @@ import type { ImportResult } from '@/hooks/import/useImportSession';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAppSelector } from '@/hooks/useStore';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
+import { useTheme } from '@/hooks/useTheme';
 import { useToast } from '@/hooks/useToast';
 import { formatCount } from '@/lib/text/formatText';
 import { selectQueuedChanges } from '@/store/selectors/queue';
@@ -19,6 +20,7 @@ const MIN_LONG_IMPORT_GUEST_COUNT = 300;
 
 /** Shows the upload progress of a long import, then closes the screen with the result toast. */
 export function ImportProgress({ result }: { result: ImportResult }): ReactElement {
+  const { colors } = useTheme();
   const navigation = useAppNavigation();
   const isFocused = useIsFocused();
   const showToast = useToast();
@@ -63,6 +65,7 @@ export function ImportProgress({ result }: { result: ImportResult }): ReactEleme
             label="Saving guests"
             value={initialCommitCount - commitCount}
             max={initialCommitCount}
+            trackColor={colors.tableStroke}
           />
         </View>
       </EmptyState>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { getTintStyle } from '@/components/ui/getTintStyle';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { RADIUS, type Tone } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
@@ -20,10 +21,7 @@ export function StatisticTile({ icon, tone, value, label }: StatisticTileProps):
     <View
       accessible
       aria-label={`${formatNumber(value)} ${label}`}
-      style={[
-        styles.tile,
-        { backgroundColor: colors[`${tone}Container`], borderColor: `${colors[tone]}33` },
-      ]}
+      style={[styles.tile, getTintStyle(colors, tone)]}
     >
       <Icon name={icon} color={tone} style={styles.icon} />
       <AppText variant="sheetTitle" maxFontSizeMultiplier={1.5}>
@@ -37,6 +35,6 @@ export function StatisticTile({ icon, tone, value, label }: StatisticTileProps):
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, minWidth: '30%', padding: 12, borderWidth: 1, borderRadius: RADIUS.card },
+  tile: { flexGrow: 1, minWidth: '30%', padding: 12, borderRadius: RADIUS.card },
   icon: { marginBottom: 8, lineHeight: 20 },
 });

@@ -8,6 +8,8 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { GUTTER, RADIUS } from '@/constants/theme';
 import { useOpenEvent } from '@/hooks/useOpenEvent';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectEvent } from '@/store/selectors/events';
 
 interface EventGateProps {
   eventId: string;
@@ -46,6 +48,7 @@ function LoadingState(): ReactElement {
 /** Opens the event, and renders `children` once its plan is on the device. */
 export function EventGate({ eventId, children, title }: EventGateProps): ReactNode {
   const status = useOpenEvent(eventId);
+  const eventName = useAppSelector((state) => selectEvent(state, eventId)?.name);
   if (status === 'ready') return children;
   const content =
     status === 'loading' ? (
@@ -61,7 +64,7 @@ export function EventGate({ eventId, children, title }: EventGateProps): ReactNo
   if (title === undefined) return content;
   return (
     <Screen>
-      <ScreenHeader title={title} />
+      <ScreenHeader title={title} subtitle={eventName} />
       {content}
     </Screen>
   );

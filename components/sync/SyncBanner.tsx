@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -23,7 +24,9 @@ interface BannerRowProps {
 
 function BannerRow({ icon, tone, message, onPress }: BannerRowProps): ReactElement {
   const { colors } = useTheme();
-  const rowStyle = [styles.row, { backgroundColor: colors[`${tone}Container`] }];
+  // Spans the window on a tablet too, where the screen's content is a narrower column.
+  const { width } = useSafeAreaFrame();
+  const rowStyle = [styles.row, { width, backgroundColor: colors[`${tone}Container`] }];
   const content = (
     <>
       <Icon name={icon} size={16} color={tone} />
@@ -98,6 +101,7 @@ export function SyncBanner(): ReactElement {
 
 const styles = StyleSheet.create({
   row: {
+    alignSelf: 'center',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { RADIUS } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
@@ -22,6 +22,9 @@ interface ActionBarProps {
   role?: 'toolbar' | 'tablist';
 }
 
+/** iOS has no accessibility trait for 'tab', so VoiceOver would announce no role. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
 /** The floating bar used for the tabs, the Plan's toolbar and selection actions. */
 export function ActionBar({ items, role = 'toolbar' }: ActionBarProps): ReactElement {
   const { colors, floatingShadow } = useTheme();
@@ -32,7 +35,7 @@ export function ActionBar({ items, role = 'toolbar' }: ActionBarProps): ReactEle
         return (
           <Touchable
             key={label}
-            role={role === 'tablist' ? 'tab' : 'button'}
+            role={role === 'tablist' ? TAB_ROLE : 'button'}
             aria-label={label}
             aria-selected={isSelected}
             disabled={isDisabled}

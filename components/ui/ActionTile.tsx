@@ -5,6 +5,7 @@ import { RADIUS, type Tone } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
+import { getTintStyle } from './getTintStyle';
 import type { IconName } from './Icon';
 import { IconCircle } from './IconCircle';
 import { Touchable } from './Touchable';
@@ -30,10 +31,7 @@ export function ActionTile({
     <Touchable
       aria-label={`${title}, ${subtitle}`}
       onPress={() => onPress()}
-      style={[
-        styles.tile,
-        { backgroundColor: colors[`${tone}Container`], borderColor: `${colors[tone]}33` },
-      ]}
+      style={[styles.tile, getTintStyle(colors, tone)]}
     >
       <IconCircle icon={icon} tone={tone} size={42} style={{ backgroundColor: colors.surface }} />
       <View>
@@ -57,7 +55,6 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     gap: 12,
     padding: 14,
-    borderWidth: 1,
     borderRadius: RADIUS.eventCard,
   },
 });

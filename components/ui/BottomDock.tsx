@@ -3,9 +3,10 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { type ReactElement, type ReactNode, useContext, useState } from 'react';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { GUTTER, MAX_CONTENT_WIDTH } from '@/constants/theme';
+import { useBottomMargin } from '@/hooks/useBottomMargin';
 import { useTheme } from '@/hooks/useTheme';
 import { useToastPosition } from '@/hooks/useToastPosition';
 
@@ -20,6 +21,7 @@ interface BottomDockProps {
 }
 
 const GAP = 12;
+const FADE_HEIGHT = 32;
 
 /** Floats controls above the home indicator and the tab bar, and keeps toasts above them. */
 export function BottomDock({
@@ -29,10 +31,11 @@ export function BottomDock({
   onHeightChange,
 }: BottomDockProps): ReactElement {
   const { gradient } = useTheme();
-  const insets = useSafeAreaInsets();
+  const { width } = useSafeAreaFrame();
+  const bottomMargin = useBottomMargin();
   const tabBarHeight = useContext(BottomTabBarHeightContext);
   const [height, setHeight] = useState(0);
-  const paddingBottom = tabBarHeight ?? Math.max(insets.bottom, GUTTER);
+  const paddingBottom = tabBarHeight ?? bottomMargin;
   useToastPosition(height);
 
   function measureHeight({ nativeEvent }: LayoutChangeEvent): void {
@@ -48,12 +51,13 @@ export function BottomDock({
         offset={{ opened: paddingBottom - GAP }}
       >
         {hasBackdrop && (
-          <LinearGradient
-            colors={[`${gradient[2]}00`, gradient[2]]}
-            locations={[0, 0.4]}
-            pointerEvents="none"
-            style={StyleSheet.absoluteFill}
-          />
+          // A footer's controls can be translucent, so its backdrop is opaque from their top edge.
+          <View
+            style={[styles.backdrop, { width, top: isFormFooter ? GAP - FADE_HEIGHT : GAP / 2 }]}
+          >
+            <LinearGradient colors={[`${gradient[2]}00`, gradient[2]]} style={styles.fade} />
+            <View style={[styles.fill, { backgroundColor: gradient[2] }]} />
+          </View>
         )}
         <View style={[styles.controls, { paddingBottom }]}>{children}</View>
       </KeyboardStickyView>
@@ -63,6 +67,9 @@ export function BottomDock({
 
 const styles = StyleSheet.create({
   dock: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none' },
+  backdrop: { position: 'absolute', bottom: 0, alignSelf: 'center', pointerEvents: 'none' },
+  fade: { height: FADE_HEIGHT },
+  fill: { flex: 1 },
   controls: {
     alignSelf: 'center',
     width: '100%',

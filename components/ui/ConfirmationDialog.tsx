@@ -5,6 +5,7 @@ import { RADIUS } from '@/constants/theme';
 import { useBackButton } from '@/hooks/useBackButton';
 import type { ConfirmationRequest } from '@/hooks/useConfirmation';
 import { useTheme } from '@/hooks/useTheme';
+import { useToastPosition } from '@/hooks/useToastPosition';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -30,6 +31,7 @@ export function ConfirmationDialog({
   const { colors } = useTheme();
   const cancelRequest = (): void => onAnswer(false);
   useBackButton(true, cancelRequest);
+  useToastPosition('top');
   return (
     <View
       collapsable={false}

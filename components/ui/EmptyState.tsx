@@ -2,9 +2,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
+import { getTintStyle } from './getTintStyle';
 import type { IconName } from './Icon';
 import { IconCircle } from './IconCircle';
 
@@ -22,13 +24,19 @@ export function EmptyState({
   icon,
   title,
   message,
-  tone,
+  tone = 'primary',
   action,
   children,
 }: EmptyStateProps): ReactElement {
+  const { colors } = useTheme();
   return (
     <View style={styles.container}>
-      <IconCircle icon={icon} tone={tone} size={88} style={styles.icon} />
+      <IconCircle
+        icon={icon}
+        tone={tone}
+        size={88}
+        style={[styles.icon, getTintStyle(colors, tone)]}
+      />
       <AppText role="heading" variant="sheetTitle" align="center">
         {title}
       </AppText>

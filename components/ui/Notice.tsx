@@ -7,6 +7,7 @@ import { useTheme } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
+import { getTintStyle } from './getTintStyle';
 import { Icon, type IconName } from './Icon';
 
 interface NoticeProps {
@@ -38,7 +39,7 @@ export function Notice({
   return (
     <View
       role={tone === 'error' ? 'alert' : undefined}
-      style={[styles.notice, { backgroundColor: colors[`${tone}Container`] }]}
+      style={[styles.notice, getTintStyle(colors, tone)]}
     >
       <Icon name={icon} color={tone} />
       <View style={styles.text}>
@@ -55,7 +56,7 @@ export function Notice({
 }
 
 const styles = StyleSheet.create({
-  notice: { flexDirection: 'row', gap: 12, padding: 14, borderRadius: RADIUS.card },
+  notice: { flexDirection: 'row', gap: 12, padding: 13, borderRadius: RADIUS.card },
   text: { flex: 1, gap: 2 },
   action: { alignSelf: 'flex-start', marginTop: 8 },
 });

@@ -7,6 +7,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 
 import { GUTTER, MAX_CONTENT_WIDTH, RADIUS } from '@/constants/theme';
 import { useBackButton } from '@/hooks/useBackButton';
+import { useBottomMargin } from '@/hooks/useBottomMargin';
 import { useDiscardConfirmation } from '@/hooks/useDiscardGuard';
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { useSheetRegistration } from '@/hooks/useSheetRegistration';
@@ -50,6 +51,7 @@ export function Sheet({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
+  const bottomMargin = useBottomMargin();
   const keyboardHeight = useKeyboardHeight();
   const navigation = useContext(NavigationContext);
   const isFocused = useIsFocused();
@@ -102,7 +104,7 @@ export function Sheet({
               <View
                 style={[
                   height === 'full' ? { height: maxHeight } : { maxHeight },
-                  { paddingBottom: Math.max(keyboardHeight + 12, insets.bottom) },
+                  { paddingBottom: Math.max(keyboardHeight + 12, bottomMargin) },
                 ]}
               >
                 <View style={styles.header}>

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { GUTTER } from '@/constants/theme';
+import { GUTTER, MAX_CONTENT_WIDTH } from '@/constants/theme';
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import type { ToastPosition } from '@/hooks/useToastPosition';
 
@@ -25,8 +25,10 @@ export function ToastStack({ position, children }: ToastStackProps): ReactElemen
 const styles = StyleSheet.create({
   stack: {
     position: 'absolute',
-    left: GUTTER,
-    right: GUTTER,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    paddingHorizontal: GUTTER,
     alignItems: 'center',
     gap: 8,
     pointerEvents: 'box-none',

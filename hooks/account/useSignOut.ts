@@ -20,7 +20,7 @@ export function useSignOut(): () => Promise<boolean> {
         ? {
             title: `Sign out and lose ${formatCount(unsavedCount, 'change')}?`,
             message:
-              'Some of your work hasn’t synced and is only on this device. Signing out erases it.',
+              'Some of your work hasn’t synced and is only on this phone. Signing out erases it.',
           }
         : {
             title: 'Sign out while offline?',
