@@ -1,8 +1,11 @@
-import { useColorScheme } from 'react-native';
+import { createContext, useContext } from 'react';
 
-import { DARK_THEME, LIGHT_THEME, type Theme } from '@/constants/theme';
+import { LIGHT_THEME, type Theme } from '@/constants/theme';
+
+/** A context, because `useColorScheme` would add an Appearance listener for every text and icon. */
+export const ThemeContext = createContext<Theme>(LIGHT_THEME);
 
 /** Returns the theme for the system colour scheme. */
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+  return useContext(ThemeContext);
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useDeferredValue, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -11,8 +11,10 @@ import { Sheet } from '@/components/ui/Sheet';
 import { GUTTER, RADIUS } from '@/constants/theme';
 import type { GuestSearch } from '@/hooks/guests/useGuestSearch';
 import { useTheme } from '@/hooks/useTheme';
-import type { FacetName, FilterOption, FilterResult, GuestFilter } from '@/lib/guests/filterGuests';
+import type { FacetName, FilterResult, GuestFilter } from '@/lib/guests/filterGuests';
 import { formatCount, formatNumber } from '@/lib/text/formatText';
+
+import { FilterChips } from './FilterChips';
 
 interface GuestFilterBarProps {
   search: GuestSearch;
@@ -42,19 +44,9 @@ export function GuestFilterBar({
   const { width, fontScale } = useWindowDimensions();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isFiltered = options.some((option) => option.isSelected);
-
-  function renderOption(option: FilterOption): ReactElement {
-    const { facetName, value, isSelected } = option;
-    return (
-      <Chip
-        key={value}
-        label={`${option.label} ${formatNumber(option.guestCount)}`}
-        dotColor={option.colour}
-        isSelected={isSelected}
-        onPress={() => onFilterChange({ ...filter, [facetName]: isSelected ? undefined : value })}
-      />
-    );
-  }
+  // A keystroke changes every count. Deferring them keeps the chips out of the frame of the rows.
+  const deferredOptions = useDeferredValue(options);
+  const chipProps = { filter, onFilterChange };
 
   return (
     <View style={styles.bar}>
@@ -84,7 +76,7 @@ export function GuestFilterBar({
           isSelected={!isFiltered}
           onPress={() => onFilterChange({})}
         />
-        {options.map(renderOption)}
+        <FilterChips {...chipProps} options={deferredOptions} />
       </ChipRow>
       {isSheetOpen && (
         <Sheet
@@ -112,7 +104,9 @@ export function GuestFilterBar({
             return (
               facetOptions.length > 0 && (
                 <Field key={facetName} label={label}>
-                  <ChipGroup>{facetOptions.map(renderOption)}</ChipGroup>
+                  <ChipGroup>
+                    <FilterChips {...chipProps} options={facetOptions} />
+                  </ChipGroup>
                 </Field>
               )
             );

@@ -60,9 +60,7 @@ export const GuestRow = memo(function GuestRow({
       onLongPress={onLongPress && (() => onLongPress(guest.id))}
       style={[styles.row, isSelected && { backgroundColor: colors.primaryContainer }]}
     >
-      <View style={styles.leading}>
-        <LeadingMark guest={guest} isSelected={isSelected} />
-      </View>
+      <LeadingMark guest={guest} isSelected={isSelected} />
       <View style={styles.details}>
         <AppText
           weight="semibold"
@@ -76,11 +74,7 @@ export const GuestRow = memo(function GuestRow({
             {guest.party}
           </AppText>
         ) : null}
-        {tags.length > 0 && (
-          <View style={styles.tags}>
-            <TagChipList tags={tags} />
-          </View>
-        )}
+        {tags.length > 0 && <TagChipList tags={tags} />}
       </View>
       <SeatStatus guest={guest} table={table} />
     </Touchable>
@@ -91,7 +85,13 @@ function LeadingMark({
   guest,
   isSelected,
 }: Pick<GuestRowProps, 'guest' | 'isSelected'>): ReactElement {
-  if (isSelected !== undefined) return <SelectionMark isSelected={isSelected} />;
+  if (isSelected !== undefined) {
+    return (
+      <View style={styles.selection}>
+        <SelectionMark isSelected={isSelected} />
+      </View>
+    );
+  }
   if (guest.isCheckedIn) return <IconCircle icon="user-check" tone="success" size={AVATAR_SIZE} />;
   return <Avatar initials={formatInitials(guest)} size={AVATAR_SIZE} />;
 }
@@ -129,9 +129,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 10,
   },
-  leading: { width: AVATAR_SIZE, alignItems: 'center' },
+  selection: { width: AVATAR_SIZE, alignItems: 'center' },
   details: { flex: 1 },
-  tags: { marginTop: 4 },
   seat: { maxWidth: '32%' },
   unseated: {
     paddingHorizontal: 8,

@@ -59,11 +59,7 @@ export function PreviewEntryRow({ entry, onChange }: PreviewEntryRowProps): Reac
             {warnings.join('\n')}
           </AppText>
         )}
-        {tags.length > 0 && (
-          <View style={styles.tags}>
-            <TagChipList tags={tags} />
-          </View>
-        )}
+        {tags.length > 0 && <TagChipList tags={tags} />}
       </View>
       {status === 'overLimit' ? (
         <Badge label="Left out" tone="warning" icon="lock" />
@@ -85,6 +81,5 @@ export function PreviewEntryRow({ entry, onChange }: PreviewEntryRowProps): Reac
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, padding: 14 },
   text: { flex: 1, gap: 2 },
-  tags: { marginTop: 2 },
   outcome: { maxWidth: '30%' },
 });

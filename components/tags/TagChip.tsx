@@ -22,7 +22,7 @@ export function TagChip({ tag }: { tag: TagAppearance }): ReactElement {
   );
 }
 
-/** Wraps the chips of `tags` over as many lines as they need. */
+/** The chips of `tags` below a row's text, wrapped over as many lines as they need. */
 export function TagChipList({ tags }: { tags: readonly TagAppearance[] }): ReactElement {
   return (
     <View style={styles.list}>
@@ -44,5 +44,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.pill,
   },
   name: { flexShrink: 1 },
-  list: { flexDirection: 'row', flexWrap: 'wrap', gap: 4 },
+  list: { flexDirection: 'row', flexWrap: 'wrap', gap: 4, marginTop: 4 },
 });

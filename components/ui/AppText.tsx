@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, type TextProps, type TextStyle } from 'react-native';
-import { Text } from 'react-native-paper';
+import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 
 import { FONT_FAMILY, type ThemeColors } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
@@ -28,6 +27,7 @@ export function AppText({
       maxFontSizeMultiplier={2}
       {...textProps}
       style={[
+        baseStyles.text,
         styles[variant],
         { color: colors[color] },
         align && { textAlign: align },
@@ -37,6 +37,11 @@ export function AppText({
     />
   );
 }
+
+// The app's layout is left-to-right, also for text that starts with a right-to-left name.
+const baseStyles = StyleSheet.create({
+  text: { textAlign: 'left', writingDirection: 'ltr' },
+});
 
 const styles = StyleSheet.create({
   display: { fontFamily: FONT_FAMILY.bold, fontSize: 34, lineHeight: 40, letterSpacing: -0.6 },

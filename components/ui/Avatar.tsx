@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
-import { Avatar as PaperAvatar } from 'react-native-paper';
+import { StyleSheet, View } from 'react-native';
 
-import { FONT_FAMILY } from '@/constants/theme';
+import { RADIUS } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
+
+import { AppText } from './AppText';
 
 interface AvatarProps {
   initials: string;
@@ -12,14 +14,25 @@ interface AvatarProps {
 export function Avatar({ initials, size = 40 }: AvatarProps): ReactElement {
   const { colors } = useTheme();
   return (
-    <PaperAvatar.Text
+    <View
       aria-hidden
-      label={initials}
-      size={size}
-      color={colors.primary}
-      maxFontSizeMultiplier={1}
-      labelStyle={{ fontFamily: FONT_FAMILY.bold, fontSize: size * 0.36 }}
-      style={{ backgroundColor: colors.primaryContainer }}
-    />
+      style={[
+        styles.circle,
+        { width: size, height: size, backgroundColor: colors.primaryContainer },
+      ]}
+    >
+      <AppText
+        weight="bold"
+        color="primary"
+        allowFontScaling={false}
+        style={{ fontSize: size * 0.36, lineHeight: size / 2 }}
+      >
+        {initials}
+      </AppText>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  circle: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },
+});

@@ -1,8 +1,7 @@
-import { mapValues } from 'es-toolkit';
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { MD3DarkTheme, MD3LightTheme, type MD3Theme, PaperProvider } from 'react-native-paper';
 
-import { FONT_FAMILY, type Theme } from '@/constants/theme';
+import type { Theme } from '@/constants/theme';
 import { SheetCountContext } from '@/hooks/useSheetRegistration';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -12,10 +11,6 @@ function buildPaperTheme({ isDark, colors }: Theme): MD3Theme {
   const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
   return {
     ...baseTheme,
-    fonts: mapValues(baseTheme.fonts, (font) => ({
-      ...font,
-      fontFamily: FONT_FAMILY.regular,
-    })) as MD3Theme['fonts'],
     colors: {
       ...baseTheme.colors,
       primary: colors.primary,
