@@ -33,6 +33,18 @@ describe('by email', () => {
     expect(services.auth.requestSignInCode).toHaveBeenCalledWith('maya@example.com');
   });
 
+  it('offers a retry when the service is unreachable', async () => {
+    const { services } = await renderApp({ profile: null });
+    jest
+      .mocked(services.auth.requestSignInCode)
+      .mockRejectedValueOnce(new ServiceError('unreachable', 'test'));
+    await submitEmail('maya@example.com');
+
+    await pressButton('Try again');
+
+    expect(screen.getByLabelText('Sign-in code')).toBeOnTheScreen();
+  });
+
   it('lets a rate-limited user enter an earlier code', async () => {
     const { services } = await renderApp({ profile: null });
     jest

@@ -53,12 +53,19 @@ it.each<[ErrorCode, RegExp]>([
   ['code-incorrect', /isn’t right/],
   ['code-expired', /has expired/],
   ['code-locked', /Too many wrong tries/],
-])('clears the input and explains %s', async (errorCode, expectedMessage) => {
+])('explains %s', async (errorCode, expectedMessage) => {
   await renderScreen(errorCode);
 
   await enterCode('042917');
 
   expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
+});
+
+it.each<ErrorCode>(['code-incorrect', 'code-expired', 'code-locked'])('clears the input after %s', async (errorCode) => {
+  await renderScreen(errorCode);
+
+  await enterCode('042917');
+
   expect(screen.getByLabelText('Sign-in code')).toHaveDisplayValue('');
 });
 
@@ -81,13 +88,21 @@ describe('resending', () => {
     expect(screen.getByText(/new code in 9 seconds/)).toBeOnTheScreen();
   });
 
-  it('requests a new code after the countdown and restarts it', async () => {
+  it('requests a new code after the countdown', async () => {
     const { auth } = await renderScreen();
     act(() => jest.advanceTimersByTime(SIGN_IN_RESEND_DELAY_SECONDS * 1000));
 
     await pressButton('Send a new code');
 
     expect(auth.requestSignInCode).toHaveBeenCalledWith(EMAIL);
+  });
+
+  it('restarts the countdown with a new code', async () => {
+    await renderScreen();
+    act(() => jest.advanceTimersByTime(SIGN_IN_RESEND_DELAY_SECONDS * 1000));
+
+    await pressButton('Send a new code');
+
     expect(screen.getByText(/new code in 30 seconds/)).toBeOnTheScreen();
   });
 });

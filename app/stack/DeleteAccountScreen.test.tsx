@@ -45,12 +45,19 @@ it('deletes nothing without the typed confirmation', async () => {
   expect(auth.deleteAccount).not.toHaveBeenCalled();
 });
 
-it('returns to sign-in after the deletion', async () => {
+it('accepts the confirmation in lower case', async () => {
   const { auth } = await renderScreen();
 
   await submitConfirmation('delete');
 
   expect(auth.deleteAccount).toHaveBeenCalledWith(null);
+});
+
+it('returns to sign-in after the deletion', async () => {
+  await renderScreen();
+
+  await submitConfirmation('DELETE');
+
   expect(await screen.findByLabelText('Email')).toBeOnTheScreen();
 });
 

@@ -59,10 +59,16 @@ describe('file', () => {
     expect(readBytes).not.toHaveBeenCalled();
   });
 
-  it('offers no preview of unreadable text until an encoding is chosen', async () => {
+  it('offers no preview of unreadable text', async () => {
     await renderFileImport(readImportFixture('german-windows-1252-semicolon.csv'));
+
     await screen.findByText('Which of these looks right?');
+
     expect(screen.queryByLabelText(/^Preview/)).toBeNull();
+  });
+
+  it('offers a preview once an encoding is chosen', async () => {
+    await renderFileImport(readImportFixture('german-windows-1252-semicolon.csv'));
 
     await pressControls(/^Größler, Jürgen.*Western$/);
 
@@ -143,11 +149,18 @@ describe('free limit', () => {
 });
 
 describe('phone contacts', () => {
-  it('requests access only after the explanation', async () => {
+  it('explains before it requests access', async () => {
     const phoneContacts = createMockPhoneContacts('requestable');
     await renderImport('phone', { services: { phoneContacts } });
+
     await screen.findByText('Pick guests from your contacts');
+
     expect(phoneContacts.requestAccess).not.toHaveBeenCalled();
+  });
+
+  it('requests access when the user continues', async () => {
+    const phoneContacts = createMockPhoneContacts('requestable');
+    await renderImport('phone', { services: { phoneContacts } });
 
     await pressControls('Continue');
 

@@ -177,17 +177,24 @@ describe('a selection', () => {
     ]);
   });
 
-  it('is restored by the Undo action after its deletion', async () => {
-    await renderGuests();
-    await selectGuests('Ann Lind', 'Dev Rao');
-    await pressButton('More');
-    await pressButton('Delete');
-    await pressButton('Delete');
-    expect(getListedNames()).toHaveLength(5);
+  describe('after its deletion', () => {
+    beforeEach(async () => {
+      await renderGuests();
+      await selectGuests('Ann Lind', 'Dev Rao');
+      await pressButton('More');
+      await pressButton('Delete');
+      await pressButton('Delete');
+    });
 
-    await pressButton('Undo');
+    it('is not listed', () => {
+      expect(getListedNames()).toHaveLength(5);
+    });
 
-    expect(getListedNames()).toHaveLength(7);
+    it('is restored by the Undo action', async () => {
+      await pressButton('Undo');
+
+      expect(getListedNames()).toHaveLength(7);
+    });
   });
 });
 

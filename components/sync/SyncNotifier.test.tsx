@@ -21,14 +21,21 @@ describe('SyncNotifier', () => {
     expect(await screen.findByText(/^Seat taken.*Cy Lind was unseated/)).toBeOnTheScreen();
   });
 
-  it('closes a removed event’s screen with an explanation', async () => {
+  it('closes a removed event’s screen', async () => {
     const { database } = await renderApp({ route: 'Tags', seatingPlan: SMALL_PLAN });
     expect(screen.getByText('Vegan')).toBeOnTheScreen();
 
     act(() => database.updateServerState({ eventsById: {} }));
 
-    expect(await screen.findByText('Spring Dinner is no longer available')).toBeOnTheScreen();
     expect(screen.queryByLabelText('Back', { includeHiddenElements: true })).toBeNull();
+  });
+
+  it('explains that an event was removed', async () => {
+    const { database } = await renderApp();
+
+    act(() => database.updateServerState({ eventsById: {} }));
+
+    expect(await screen.findByText('Spring Dinner is no longer available')).toBeOnTheScreen();
   });
 
   it('has no notice for an event that the user leaves', async () => {
