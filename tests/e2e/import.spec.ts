@@ -4,8 +4,9 @@ import { getSeatingCounts } from '@/lib/seating/queries';
 import { buildNameCsv, readImportFixture } from '@/tests/support/importFiles';
 import { readServerPlan } from '@/tests/support/readServerPlan';
 
+import { setFakeSetting } from './support/account';
 import { expect, test } from './support/fixtures';
-import { chooseCsvFile, openImport, setContactsAccess } from './support/import';
+import { chooseCsvFile, openImport } from './support/import';
 import { getButton } from './support/locators';
 import { openSeededEvent } from './support/session';
 
@@ -40,7 +41,7 @@ test('a CSV with a blank row and a duplicate adds 8 and skips 2', async ({ page 
 test('denied contacts permission shows an explanation with a working settings link', async ({
   page,
 }) => {
-  await setContactsAccess(page, 'denied');
+  await setFakeSetting(page, 'contactsAccess', 'denied');
   await getButton(page, /^Phone contacts/).tap();
   await expect(page.getByText('Sitwell can’t see your contacts')).toBeVisible();
 

@@ -1,5 +1,6 @@
+import { setFakeSetting } from '@/tests/e2e/support/account';
 import { expect, test } from '@/tests/e2e/support/fixtures';
-import { chooseCsvFile, openImport, setContactsAccess } from '@/tests/e2e/support/import';
+import { chooseCsvFile, openImport } from '@/tests/e2e/support/import';
 import { getButton } from '@/tests/e2e/support/locators';
 import { openSeededEvent } from '@/tests/e2e/support/session';
 import { createAccount } from '@/tests/support/accounts';
@@ -65,7 +66,7 @@ test('contacts import', async ({ page, context }) => {
   await openSeededEvent(page, { seatingPlan });
   await openImport(page);
   for (const access of ['requestable', 'deniedOnce', 'denied', 'limited'] as const) {
-    await setContactsAccess(page, access);
+    await setFakeSetting(page, 'contactsAccess', access);
     await getButton(page, /^Phone contacts/).tap();
     await captureState(page, `import-contacts-${access}`);
     await getButton(page, 'Back').tap();

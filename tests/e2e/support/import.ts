@@ -1,8 +1,5 @@
 import type { Page } from '@playwright/test';
 
-import { CONTACTS_ACCESS_KEY } from '@/dev/fakes/phoneContacts';
-import type { ContactsAccess } from '@/services/interfaces/phoneContacts';
-
 import { getButton } from './locators';
 
 /** Opens the source choice from the Plan. */
@@ -22,11 +19,4 @@ export async function chooseCsvFile(page: Page, content: string | Buffer): Promi
     mimeType: 'text/csv',
     buffer: Buffer.from(content),
   });
-}
-
-export async function setContactsAccess(page: Page, access: ContactsAccess): Promise<void> {
-  await page.evaluate(([key, value]) => localStorage.setItem(key, value), [
-    CONTACTS_ACCESS_KEY,
-    access,
-  ] as const);
 }
