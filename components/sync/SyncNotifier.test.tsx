@@ -25,7 +25,7 @@ describe('SyncNotifier', () => {
     const { database } = await renderApp({ route: 'Tags', seatingPlan: SMALL_PLAN });
     expect(screen.getByText('Vegan')).toBeOnTheScreen();
 
-    act(() => database.updateServerState({ eventsById: {} }));
+    await act(async () => database.updateServerState({ eventsById: {} }));
 
     expect(screen.queryByLabelText('Back', { includeHiddenElements: true })).toBeNull();
   });
@@ -33,7 +33,7 @@ describe('SyncNotifier', () => {
   it('explains that an event was removed', async () => {
     const { database } = await renderApp();
 
-    act(() => database.updateServerState({ eventsById: {} }));
+    await act(async () => database.updateServerState({ eventsById: {} }));
 
     expect(await screen.findByText('Spring Dinner is no longer available')).toBeOnTheScreen();
   });
