@@ -61,13 +61,16 @@ it.each<[ErrorCode, RegExp]>([
   expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
 });
 
-it.each<ErrorCode>(['code-incorrect', 'code-expired', 'code-locked'])('clears the input after %s', async (errorCode) => {
-  await renderScreen(errorCode);
+it.each<ErrorCode>(['code-incorrect', 'code-expired', 'code-locked'])(
+  'clears the input after %s',
+  async (errorCode) => {
+    await renderScreen(errorCode);
 
-  await enterCode('042917');
+    await enterCode('042917');
 
-  expect(screen.getByLabelText('Sign-in code')).toHaveDisplayValue('');
-});
+    expect(screen.getByLabelText('Sign-in code')).toHaveDisplayValue('');
+  },
+);
 
 it('retries the same code when the service was unreachable', async () => {
   const { auth } = await renderScreen('unreachable');

@@ -1,8 +1,9 @@
-import { type ReactElement, type ReactNode, useRef } from 'react';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
 import { GUTTER } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
 
 interface SheetScrollViewProps {
   children: ReactNode;
@@ -12,13 +13,19 @@ interface SheetScrollViewProps {
 /** Space kept above the focused input for its label. */
 const LABEL_CLEARANCE = 32;
 
-/** The body of a Sheet. When the keyboard shrinks it, it scrolls to the focused input. */
+/**
+ * The body of a Sheet. Its bottom border shows while the content overflows. When the keyboard
+ * shrinks it, it scrolls to the focused input.
+ */
 export function SheetScrollView({
   children,
   isKeyboardVisible,
 }: SheetScrollViewProps): ReactElement {
+  const { colors } = useTheme();
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
+  const [height, setHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
 
   function scrollToFocusedInput(): void {
     if (!isKeyboardVisible || !contentRef.current) return;
@@ -30,9 +37,17 @@ export function SheetScrollView({
   return (
     <ScrollView
       ref={scrollViewRef}
-      onLayout={scrollToFocusedInput}
+      onLayout={({ nativeEvent }) => {
+        setHeight(nativeEvent.layout.height);
+        scrollToFocusedInput();
+      }}
+      onContentSizeChange={(_width, nextHeight) => setContentHeight(nextHeight)}
       keyboardShouldPersistTaps="handled"
       alwaysBounceVertical={false}
+      style={[
+        styles.scrollView,
+        { borderColor: contentHeight > height ? colors.tableStroke : colors.surface },
+      ]}
     >
       <View ref={contentRef} collapsable={false} style={styles.content}>
         {children}
@@ -42,5 +57,6 @@ export function SheetScrollView({
 }
 
 const styles = StyleSheet.create({
+  scrollView: { borderBottomWidth: 1 },
   content: { gap: 14, paddingHorizontal: GUTTER, paddingBottom: 8 },
 });
