@@ -30,3 +30,10 @@ export async function readFakeSetting<Name extends keyof FakeSettings>(
   const value = (await AsyncStorage.getItem(`fake.${name}`)) as FakeSettings[Name] | null;
   return value ?? DEFAULT_SETTINGS[name];
 }
+
+export function writeFakeSetting<Name extends keyof FakeSettings>(
+  name: Name,
+  value: FakeSettings[Name],
+): Promise<void> {
+  return AsyncStorage.setItem(`fake.${name}`, value);
+}

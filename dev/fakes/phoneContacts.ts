@@ -1,9 +1,7 @@
 import type { ContactsAccess, PhoneContactsService } from '@/services/interfaces/phoneContacts';
 
+import { readFakeSetting, writeFakeSetting } from './fakeSettings';
 import { buildSampleContacts } from './sampleContacts';
-
-/** The localStorage key of the fake's ContactsAccess value. */
-export const CONTACTS_ACCESS_KEY = 'fake.contactsAccess';
 
 const CONTACT_COUNT = 200;
 const LIMITED_ACCESS_INCREMENT = 4;
@@ -12,13 +10,11 @@ const LIMITED_ACCESS_INCREMENT = 4;
 export function createFakePhoneContacts(): PhoneContactsService {
   let sharedCount = LIMITED_ACCESS_INCREMENT;
 
-  async function getAccess(): Promise<ContactsAccess> {
-    return (localStorage.getItem(CONTACTS_ACCESS_KEY) as ContactsAccess | null) ?? 'requestable';
-  }
+  const getAccess = (): Promise<ContactsAccess> => readFakeSetting('contactsAccess');
 
   async function requestAccess(): Promise<void> {
     const isAllowed = window.confirm('Allow Sitwell to access your contacts?');
-    localStorage.setItem(CONTACTS_ACCESS_KEY, isAllowed ? 'granted' : 'denied');
+    await writeFakeSetting('contactsAccess', isAllowed ? 'granted' : 'denied');
   }
 
   return {

@@ -5,7 +5,7 @@ export const COLUMN_FIELDS = {
   firstName: { label: 'First name', hint: 'Ann' },
   lastName: { label: 'Last name', hint: 'Lind' },
   reversedName: { label: 'Last, first', hint: 'Lind, Ann' },
-  party: { label: 'Party', hint: 'A household or group' },
+  party: { label: 'Party', hint: 'A household, group or company' },
   tags: { label: 'Tags', hint: 'Meals, diets and other needs' },
   rsvp: { label: 'RSVP', hint: 'Yes, no or no reply yet' },
   declined: { label: 'Declined', hint: 'A tick or a yes means they can’t come' },
