@@ -10,6 +10,15 @@ async function launchOfflineWithNewGuests(guestCount: number, notes = ''): Promi
   return device;
 }
 
+async function launchWithFailedWrite(): Promise<MockDevice> {
+  const device = await launchOfflineWithNewGuests(1);
+  const multiSet = jest.spyOn(device.storage, 'multiSet').mockRejectedValue(new Error('full'));
+  device.submitEdit(() => buildAddGuestsChange(2));
+  await device.sessionManager.flushStorage();
+  multiSet.mockRestore();
+  return device;
+}
+
 async function restartWithEditedStorage(
   device: MockDevice,
   text: string,
@@ -95,16 +104,19 @@ describe('the persisted store', () => {
     expect(device.state.session.hasStorageWriteFailed).toBe(true);
   });
 
-  it('repeats a failed write on the next flush, and clears the report', async () => {
-    const device = await launchOfflineWithNewGuests(1);
-    const multiSet = jest.spyOn(device.storage, 'multiSet').mockRejectedValue(new Error('full'));
-    device.submitEdit(() => buildAddGuestsChange(2));
-    await device.sessionManager.flushStorage();
-    multiSet.mockRestore();
+  it('repeats a failed write on the next flush', async () => {
+    const device = await launchWithFailedWrite();
 
     await device.sessionManager.flushStorage();
 
     expect(device.storage.dumpValues()).toContain('Add 2 guests');
+  });
+
+  it('clears the report of a failed write once one succeeds', async () => {
+    const device = await launchWithFailedWrite();
+
+    await device.sessionManager.flushStorage();
+
     expect(device.state.session.hasStorageWriteFailed).toBe(false);
   });
 

@@ -30,21 +30,32 @@ beforeEach(async () => {
 afterEach(stopDevices);
 
 describe('losing access', () => {
-  it.each([
+  describe.each([
     ['removal', removeCollaborator],
     ['deletion', deleteOwnEvent],
-  ])('purges a member’s stored copy after a %s, and tells them', async (_name, revokeAccess) => {
-    await collaborator.sessionManager.flushStorage();
-    expect(collaborator.storage.dumpValues()).toContain('"Ann"');
+  ])('by %s', (_name, revokeAccess) => {
+    async function loseAccess(): Promise<void> {
+      await revokeAccess();
+      await waitUntil(() => selectEvents(collaborator.state).length === 0);
+    }
 
-    await revokeAccess();
-    await waitUntil(() => selectEvents(collaborator.state).length === 0);
-    await collaborator.sessionManager.flushStorage();
+    it('purges the member’s stored copy', async () => {
+      await collaborator.sessionManager.flushStorage();
+      expect(collaborator.storage.dumpValues()).toContain('"Ann"');
 
-    expect(collaborator.storage.dumpValues()).not.toContain('"Ann"');
-    expect(collaborator.state.notices).toEqual([
-      { type: 'eventRemoved', eventName: 'Spring Dinner' },
-    ]);
+      await loseAccess();
+      await collaborator.sessionManager.flushStorage();
+
+      expect(collaborator.storage.dumpValues()).not.toContain('"Ann"');
+    });
+
+    it('notifies the member', async () => {
+      await loseAccess();
+
+      expect(collaborator.state.notices).toEqual([
+        { type: 'eventRemoved', eventName: 'Spring Dinner' },
+      ]);
+    });
   });
 
   it('fails the offline edit of a removed member', async () => {

@@ -65,10 +65,15 @@ describe('the guest limit', () => {
     return owner;
   }
 
-  it('keeps a refused guest with the changes that depend on them, and sends the rest', async () => {
+  it('keeps a refused guest with the changes that depend on them', async () => {
     const owner = await replayGuestOverLimit();
 
     expect(getFailureReasons(owner)).toEqual(['guestLimit', 'guestLimit']);
+  });
+
+  it('applies only the changes that do not depend on a refused guest', async () => {
+    const owner = await replayGuestOverLimit();
+
     expect(owner.seatingPlan.guests).toMatchObject({
       'guest-0': FIRST_SEAT,
       'guest-1': { notes: 'Independent' },
