@@ -17,7 +17,10 @@ export function StoreProvider({ children }: { children: ReactNode }): ReactNode 
 
   useEffect(() => {
     const stopSession = sessionManager.start();
-    const subscription = AppState.addEventListener('change', () => sessionManager.flushStorage());
+    const subscription = AppState.addEventListener('change', (appState) => {
+      void sessionManager.flushStorage();
+      if (appState === 'active') sessionManager.notifyAppResumed();
+    });
     return () => {
       subscription.remove();
       void stopSession();

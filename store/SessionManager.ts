@@ -4,7 +4,7 @@ import {
   openPersistedStore,
   type PersistedStore,
 } from './persistence/openPersistedStore';
-import { connectionChanged, storageWriteSettled } from './slices/session';
+import { appResumed, connectionChanged, storageWriteSettled } from './slices/session';
 import { startSync } from './sync/startSync';
 import type { AppStore, StoreServices } from './types';
 
@@ -75,6 +75,10 @@ export class SessionManager {
         this.stopSync ??= startSync(this.persistedStore, this.services, userId);
       }
     });
+  }
+
+  notifyAppResumed(): void {
+    this.persistedStore?.store.dispatch(appResumed());
   }
 
   async flushStorage(): Promise<void> {

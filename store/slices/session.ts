@@ -8,6 +8,8 @@ interface SessionState {
   clientId: string;
   lastSequenceNumber: number;
   isOnline: boolean;
+  /** The number of times that the app has returned to the foreground. */
+  resumeCount: number;
   /** Whether the latest attempt to send a change got no answer. */
   isServerUnreachable: boolean;
   /** The only queued change that may have reached the server. */
@@ -22,6 +24,7 @@ const initialState: SessionState = {
   clientId: '',
   lastSequenceNumber: 0,
   isOnline: true,
+  resumeCount: 0,
   isServerUnreachable: false,
   lastAttemptedChangeId: null,
   hasStorageWriteFailed: false,
@@ -43,6 +46,9 @@ export const sessionSlice = createSlice({
     connectionChanged(state, { payload: isOnline }: PayloadAction<boolean>) {
       state.isOnline = isOnline;
       state.isServerUnreachable = false;
+    },
+    appResumed(state) {
+      state.resumeCount += 1;
     },
     sendStarted(state, { payload: changeId }: PayloadAction<string>) {
       state.lastAttemptedChangeId = changeId;
@@ -74,6 +80,7 @@ export const sessionSlice = createSlice({
 
 export const {
   connectionChanged,
+  appResumed,
   sendStarted,
   sendInterrupted,
   storageWriteSettled,

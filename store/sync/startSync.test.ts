@@ -51,13 +51,21 @@ describe('replay', () => {
     expect(device.state.pendingChanges).toEqual([]);
   });
 
-  it('doubles the delay after each failure, and keeps the change queued', async () => {
+  it('doubles the delay after each failure', async () => {
     device.database.sendChange.mockRejectedValue(new Error('unavailable'));
     editNotes();
 
     await jest.advanceTimersByTimeAsync(500 + 1000 + 2000 + 3999);
 
     expect(getSentValues('sequenceNumber')).toEqual([1, 1, 1, 1]);
+  });
+
+  it('keeps a change queued after a failure', async () => {
+    device.database.sendChange.mockRejectedValue(new Error('unavailable'));
+    editNotes();
+
+    await jest.advanceTimersByTimeAsync(0);
+
     expect(device.state.pendingChanges).toMatchObject([{ status: 'queued' }]);
   });
 
@@ -80,6 +88,17 @@ describe('the clock offset', () => {
     editNotes();
 
     device.setIsOnline(true);
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(getSentValues('createdAt')).toEqual([Date.now()]);
+  });
+
+  it('follows a device clock that was set while the app was in the background', async () => {
+    device.clockSkewMs = HOUR_MS;
+    device.sessionManager.notifyAppResumed();
+    await jest.advanceTimersByTimeAsync(0);
+
+    editNotes();
     await jest.advanceTimersByTimeAsync(0);
 
     expect(getSentValues('createdAt')).toEqual([Date.now()]);
