@@ -36,6 +36,8 @@ export function BottomDock({
   const tabBarHeight = useContext(BottomTabBarHeightContext);
   const [height, setHeight] = useState(0);
   const paddingBottom = tabBarHeight ?? bottomMargin;
+  // A footer's controls can be translucent, so its backdrop is opaque from their top edge.
+  const backdropTop = isFormFooter ? GAP - FADE_HEIGHT : 0;
   useToastPosition(height);
 
   function measureHeight({ nativeEvent }: LayoutChangeEvent): void {
@@ -51,10 +53,7 @@ export function BottomDock({
         offset={{ opened: paddingBottom - GAP }}
       >
         {hasBackdrop && (
-          // A footer's controls can be translucent, so its backdrop is opaque from their top edge.
-          <View
-            style={[styles.backdrop, { width, top: isFormFooter ? GAP - FADE_HEIGHT : GAP / 2 }]}
-          >
+          <View style={[styles.backdrop, { top: backdropTop, width, marginLeft: -width / 2 }]}>
             <LinearGradient colors={[`${gradient[2]}00`, gradient[2]]} style={styles.fade} />
             <View style={[styles.fill, { backgroundColor: gradient[2] }]} />
           </View>
@@ -67,7 +66,7 @@ export function BottomDock({
 
 const styles = StyleSheet.create({
   dock: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none' },
-  backdrop: { position: 'absolute', bottom: 0, alignSelf: 'center', pointerEvents: 'none' },
+  backdrop: { position: 'absolute', bottom: 0, left: '50%', pointerEvents: 'none' },
   fade: { height: FADE_HEIGHT },
   fill: { flex: 1 },
   controls: {
