@@ -6,11 +6,6 @@ import { createMockSocialSignIn } from '@/tests/support/mocks/socialSignIn';
 import { renderApp } from '@/tests/support/renderApp';
 import { enterText, pressButton } from '@/tests/support/userActions';
 
-jest.mock('expo-apple-authentication', () => ({
-  ...jest.requireActual('expo-apple-authentication'),
-  AppleAuthenticationButton: () => null,
-}));
-
 async function submitEmail(email: string) {
   await enterText('Email', email);
   await pressButton('Email me a code');
