@@ -1,4 +1,5 @@
-import { startTransition, useCallback, useState } from 'react';
+import { debounce } from 'es-toolkit';
+import { startTransition, useCallback, useEffect, useState } from 'react';
 import { useAnimatedReaction } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -12,7 +13,10 @@ import type { Viewport } from '@/lib/canvas/viewport';
 
 import type { CanvasValues } from './canvasValues';
 
-/** Follows the viewport. Updates are transitions, so mounting tables never delays an edit. */
+/** Every store update restarts a transition, so one is forced after this delay during a long save. */
+const MAX_TRANSITION_DELAY_MS = 500;
+
+/** Follows the viewport. Updates are transitions, so mounting tables does not delay an edit. */
 export function useRenderWindow(
   { x, y, zoom }: CanvasValues,
   initialViewport: Viewport,
@@ -21,9 +25,14 @@ export function useRenderWindow(
   const [renderWindow, setRenderWindow] = useState(() =>
     getRenderWindow(initialViewport, { width, height }),
   );
+  const [forceRenderWindow] = useState(() => debounce(setRenderWindow, MAX_TRANSITION_DELAY_MS));
+  useEffect(() => forceRenderWindow.cancel, [forceRenderWindow]);
   const updateRenderWindow = useCallback(
-    (nextWindow: RenderWindow) => startTransition(() => setRenderWindow(nextWindow)),
-    [],
+    (nextWindow: RenderWindow) => {
+      startTransition(() => setRenderWindow(nextWindow));
+      forceRenderWindow(nextWindow);
+    },
+    [forceRenderWindow],
   );
   useAnimatedReaction(
     () => getRenderWindow({ x: x.get(), y: y.get(), zoom: zoom.get() }, { width, height }),
