@@ -4,11 +4,11 @@ import { mapValues } from 'es-toolkit';
 import { applyChange } from '@/lib/changes/applyChange';
 import { serializeExportedPlan } from '@/lib/dayOf/exportedPlan';
 import { assignSeat } from '@/lib/seating/seatMoves';
-import { VIEWER_EVENT } from '@/tests/support/builders';
+import { buildGuest, buildSeatingPlan, buildTable, VIEWER_EVENT } from '@/tests/support/builders';
 import { buildSmallPlan } from '@/tests/support/exportFixtures';
 import { createMockDocuments } from '@/tests/support/mocks/documents';
 import { renderApp, type RenderAppOptions } from '@/tests/support/renderApp';
-import { pressButton, pressControl } from '@/tests/support/userActions';
+import { pressButton, pressControl, pressControls } from '@/tests/support/userActions';
 
 const plan = buildSmallPlan();
 const MOVED_AFTER_EXPORT = {
@@ -94,6 +94,19 @@ describe('DayOfSearch', () => {
     await pressButton('Add and choose a table');
 
     expect(await screen.findByText('Enter a first name.')).toBeOnTheScreen();
+  });
+
+  it('seats a walk-in at a new table when every table is full', async () => {
+    const table = buildTable({ seatCount: 1 });
+    const guests = [buildGuest({ tableId: table.id, seatIndex: 0 })];
+    await renderDayOfMode({ seatingPlan: buildSeatingPlan({ tables: [table], guests }) });
+    await searchForGuest('Wren');
+    await pressButton('Add a walk-in');
+    await pressButton('Add and choose a table');
+
+    await pressControls('Add tables', 'Add 1 table', /^Table 2,/);
+
+    expect(await screen.findByText('Wren seated at Table 2')).toBeOnTheScreen();
   });
 
   it('shows a viewer no check-in or walk-in control', async () => {

@@ -1,16 +1,26 @@
 import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AddTablesSheet } from '@/components/tables/AddTablesSheet';
 import { TableList } from '@/components/tables/TableList';
-import { Button } from '@/components/ui/Button';
+import { Button, type ButtonProps } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
+import { GUTTER } from '@/constants/theme';
 import { useSeatingPlan } from '@/hooks/useSeatingPlan';
 import { useSeatMoves } from '@/hooks/useSeatMoves';
 import { getMoveWarnings } from '@/lib/constraints/moveWarnings';
 import { countRequiredSeats, sortDestinationTables } from '@/lib/seating/destinationTables';
 import { formatGuestSelection, formatTableName } from '@/lib/seating/names';
-import { getGuestsByIds, getSeatedGuests, getSeatOccupants, isSeated } from '@/lib/seating/queries';
+import {
+  getGuestsByIds,
+  getSeatedGuests,
+  getSeatingCounts,
+  getSeatOccupants,
+  isSeated,
+  needsSeat,
+} from '@/lib/seating/queries';
 import type { Table } from '@/types/seatingPlan';
 
 import { SeatList } from './SeatList';
@@ -104,6 +114,13 @@ export function TablePickerSheet({
   }
 
   const tables = sortDestinationTables(seatingPlan, guests);
+  const { seatCount, seatedCount } = getSeatingCounts(seatingPlan);
+  const isEveryTableFull = seatCount > 0 && seatedCount === seatCount;
+  const addTablesAction: ButtonProps = {
+    label: 'Add tables',
+    icon: 'plus',
+    onPress: () => setIsAddingTables(true),
+  };
   return (
     <Sheet
       title={guests.some(isSeated) ? 'Move to…' : 'Seat at…'}
@@ -111,6 +128,11 @@ export function TablePickerSheet({
       height="full"
       onClose={onClose}
     >
+      {isEveryTableFull && guests.some(needsSeat) && (
+        <View style={styles.notice}>
+          <Notice title="Every table is full" action={addTablesAction} />
+        </View>
+      )}
       <TableList
         seatingPlan={seatingPlan}
         tables={tables}
@@ -121,10 +143,14 @@ export function TablePickerSheet({
             icon="grid"
             title="No tables yet"
             message="Add your tables first, then choose where everyone sits."
-            action={{ label: 'Add tables', icon: 'plus', onPress: () => setIsAddingTables(true) }}
+            action={addTablesAction}
           />
         }
       />
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { marginHorizontal: GUTTER, marginBottom: 12 },
+});

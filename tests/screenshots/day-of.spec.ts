@@ -15,7 +15,9 @@ import { getButton } from '@/tests/e2e/support/locators';
 import { tapForDownload } from '@/tests/e2e/support/pdf';
 import { openSeededEvent } from '@/tests/e2e/support/session';
 import { createAccount } from '@/tests/support/accounts';
+import { buildSeatingPlan, buildTable } from '@/tests/support/builders';
 import { buildGridPlan, UNUSUAL_NAMES } from '@/tests/support/exportFixtures';
+import { buildSeatedGuests } from '@/tests/support/seatedGuests';
 
 import { captureState } from './captureState';
 
@@ -51,6 +53,17 @@ test('day-of mode', async ({ page }) => {
   await captureState(page, 'day-of-changed');
   await getButton(page, '2 changes').tap();
   await captureState(page, 'day-of-changes-list');
+});
+
+test('a walk-in when every table is full', async ({ page }) => {
+  const table = buildTable({ seatCount: 2 });
+  const guests = buildSeatedGuests(table, ['Ann', 'Bo']);
+  await openSeededEvent(page, { seatingPlan: buildSeatingPlan({ tables: [table], guests }) });
+  await toggleDayOfMode(page);
+  await searchForGuest(page, 'Wren Ito');
+  await getButton(page, 'Add a walk-in').tap();
+  await getButton(page, 'Add and choose a table').tap();
+  await captureState(page, 'day-of-walk-in-full');
 });
 
 test('day-of search for a viewer, with long names', async ({ page }) => {
