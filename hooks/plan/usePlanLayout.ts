@@ -3,6 +3,7 @@ import { useMemo, useState } from 'react';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DAY_OF_TOUCH_TARGET, GUTTER, MIN_TOUCH_TARGET } from '@/constants/theme';
+import { useBottomMargin } from '@/hooks/useBottomMargin';
 import type { Box } from '@/lib/geometry/primitives';
 
 export interface PlanLayout {
@@ -33,6 +34,7 @@ const HEADER_SHRINK_TOLERANCE = 26;
 export function usePlanLayout(hasDrawer: boolean, isDayOfMode: boolean): PlanLayout {
   const { width, height } = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
+  const bottomMargin = useBottomMargin();
   const [headerHeight, setHeaderHeight] = useState(insets.top + DEFAULT_HEADER_HEIGHT);
   const [dockHeight, setDockHeight] = useState(0);
 
@@ -40,7 +42,7 @@ export function usePlanLayout(hasDrawer: boolean, isDayOfMode: boolean): PlanLay
   const drawerWidth = isDrawerDocked ? DOCKED_DRAWER_WIDTH : clamp(width * 0.43, 152, 220);
   const visibleWidth = isDrawerDocked ? width - drawerWidth : width;
   const touchTargetSize = isDayOfMode ? DAY_OF_TOUCH_TARGET : MIN_TOUCH_TARGET;
-  const toolbarInset = Math.max(insets.bottom, GUTTER) + TOOLBAR_HEIGHT + CONTROL_GAP;
+  const toolbarInset = bottomMargin + TOOLBAR_HEIGHT + CONTROL_GAP;
   const fitTop = headerHeight + touchTargetSize + 2 * GUTTER;
   const fitBottom = height - Math.max(dockHeight, toolbarInset + touchTargetSize + CONTROL_GAP);
 
