@@ -1,6 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
-import { BackHandler, Platform } from 'react-native';
+import { screen } from '@testing-library/react-native';
 
+import { mockBackButton } from '@/tests/support/mockBackButton';
 import { renderApp } from '@/tests/support/renderApp';
 import { pressButton } from '@/tests/support/userActions';
 
@@ -18,11 +18,10 @@ it('hides the screen behind it from screen readers', async () => {
 });
 
 it('closes on the Android back button', async () => {
-  jest.replaceProperty(Platform, 'OS', 'android');
-  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  const pressBackButton = mockBackButton();
   await openSignOutDialog();
 
-  await act(async () => (addEventListener.mock.lastCall?.[1] as () => void)());
+  await pressBackButton();
 
   expect(screen.queryByRole('heading', { name: 'Sign out while offline?' })).toBeNull();
 });
