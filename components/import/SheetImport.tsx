@@ -116,7 +116,11 @@ export function SheetImport({
       <ListGroup>
         <SwitchRow
           title="The first row is headings"
-          subtitle="Turn this off if it’s a guest."
+          subtitle={
+            sheet.headerRow !== null
+              ? 'Turn this off if it’s a guest.'
+              : 'Turn this on if it isn’t a guest.'
+          }
           value={sheet.headerRow !== null}
           onChange={changeHasHeader}
         />

@@ -52,13 +52,6 @@ export function PersonRow({
 }
 
 const styles = StyleSheet.create({
-  details: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: 8,
-    rowGap: 4,
-    marginTop: 2,
-  },
+  details: { alignItems: 'flex-start', gap: 4 },
   subtitle: { maxWidth: '100%' },
 });
