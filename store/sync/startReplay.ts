@@ -74,7 +74,19 @@ export function startReplay(
     timer = setTimeout(resumeReplay, getBackoffDelay(failureCount));
   }
 
-  const unsubscribe = store.subscribe(replayNextChange);
+  let { resumeCount } = store.getState().session;
+
+  /** The user may have set the clock meanwhile. Sending does not wait for this measurement. */
+  function measureClockAfterResume(): void {
+    if (resumeCount === store.getState().session.resumeCount) return;
+    ({ resumeCount } = store.getState().session);
+    void measureClock();
+  }
+
+  const unsubscribe = store.subscribe(() => {
+    measureClockAfterResume();
+    void replayNextChange();
+  });
   void replayNextChange();
 
   return () => {

@@ -104,6 +104,16 @@ describe('the clock offset', () => {
     expect(getSentValues('createdAt')).toEqual([Date.now()]);
   });
 
+  it('does not delay an edit for the measurement after a return to the foreground', async () => {
+    device.database.fetchServerTime.mockReturnValue(new Promise(() => {}));
+    device.sessionManager.notifyAppResumed();
+
+    editNotes();
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(getSentValues('sequenceNumber')).toEqual([1]);
+  });
+
   it('corrects an edit that was made before the first measurement', async () => {
     device.clockSkewMs = -HOUR_MS;
     device.database.fetchServerTime.mockRejectedValueOnce(new Error('unavailable'));

@@ -11,17 +11,16 @@ export function startSync(
 ): () => void {
   const { store } = persistedStore;
   const stopListeners = startListeners(store, services, userId);
-  let { session } = store.getState();
-  let stopReplay = session.isOnline ? startReplay(persistedStore, services, userId) : null;
+  let wasOnline = store.getState().session.isOnline;
+  let stopReplay = wasOnline ? startReplay(persistedStore, services, userId) : null;
 
-  // A new replay measures the clock, which the user may have set while the app was in the background.
   const unsubscribe = store.subscribe(() => {
-    const { isOnline: wasOnline, resumeCount } = session;
-    ({ session } = store.getState());
-    if (session.isOnline === wasOnline && session.resumeCount === resumeCount) return;
+    const { isOnline } = store.getState().session;
+    if (isOnline === wasOnline) return;
+    wasOnline = isOnline;
     stopReplay?.();
-    stopReplay = session.isOnline ? startReplay(persistedStore, services, userId) : null;
-    if (session.isOnline && !wasOnline) void services.database.reconnect();
+    stopReplay = isOnline ? startReplay(persistedStore, services, userId) : null;
+    if (isOnline) void services.database.reconnect();
   });
 
   return () => {
