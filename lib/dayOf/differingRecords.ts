@@ -17,15 +17,15 @@ import {
   matchesExportedValue,
 } from './exportedPlan';
 
-interface Differences<Item, Exported> {
+interface ExportComparison<Item, Exported> {
   /** The records that were added or edited since the export. */
   changed: Item[];
   removed: [id: string, record: Exported][];
 }
 
 interface DifferingRecords {
-  guests: Differences<Guest, ExportedGuest>;
-  tables: Differences<Table, ExportedTable>;
+  guests: ExportComparison<Guest, ExportedGuest>;
+  tables: ExportComparison<Table, ExportedTable>;
 }
 
 /** A record for which `isExportable` is false counts as absent. */
@@ -33,13 +33,13 @@ function createComparer<Item extends Identified, Exported>(
   exportedById: Map<string, Exported>,
   matchesExport: (record: Item, exported: Exported) => boolean,
   isExportable: (record: Item) => boolean = () => true,
-): (records: RecordsById<Item>) => Differences<Item, Exported> {
+): (records: RecordsById<Item>) => ExportComparison<Item, Exported> {
   function isChanged(record: Item): boolean {
     const exported = exportedById.get(record.id);
     return !exported || !matchesExport(record, exported);
   }
 
-  return createIndexer<Item, Differences<Item, Exported>>(
+  return createIndexer<Item, ExportComparison<Item, Exported>>(
     { changed: [], removed: [...exportedById] },
     (previous, { added, removed }, records) => ({
       changed: [

@@ -8,8 +8,9 @@ import {
   hasSameItems,
   type Identified,
   listRecords,
-  type RecordDifference,
+  type RecordDiff,
   type RecordsById,
+  replaceStaleRecords,
 } from './recordLists';
 
 export type RecordGroups<Item> = ReadonlyMap<string, readonly Item[]>;
@@ -19,11 +20,7 @@ const NO_RECORDS = {};
 /** Returns a memoized function that derives each index from the latest one of its lineage. */
 export function createIndexer<Item extends Identified, Index extends object>(
   emptyIndex: Index,
-  updateIndex: (
-    index: Index,
-    difference: RecordDifference<Item>,
-    records: RecordsById<Item>,
-  ) => Index,
+  updateIndex: (index: Index, difference: RecordDiff<Item>, records: RecordsById<Item>) => Index,
 ): (records: RecordsById<Item>) => Index {
   const latestByLineage = new WeakMap<object, { records: RecordsById<Item>; index: Index }>();
   return memoizeByRecord((records) => {
@@ -40,15 +37,11 @@ export function createRecordSorter<Item extends Identified>(
   buildKey: (record: Item) => string,
 ): (records: RecordsById<Item>) => readonly Item[] {
   const getKey = memoizeByRecord((record: Item) => `${buildKey(record)}\t${record.id}`);
-  return createIndexer<Item, readonly Item[]>([], (sortedRecords, { added, removed }, records) => {
-    if (!hasSameItems(added.map(getKey), removed.map(getKey))) {
-      return sortByKey(listRecords(records), getKey);
-    }
-    const updatedRecords = sortedRecords.slice();
-    for (const record of removed)
-      updatedRecords[sortedRecords.indexOf(record)] = records[record.id]!;
-    return updatedRecords;
-  });
+  return createIndexer<Item, readonly Item[]>([], (sortedRecords, { added, removed }, records) =>
+    hasSameItems(added.map(getKey), removed.map(getKey))
+      ? replaceStaleRecords(sortedRecords, removed, records)
+      : sortByKey(listRecords(records), getKey),
+  );
 }
 
 /**

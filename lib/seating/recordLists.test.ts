@@ -1,3 +1,5 @@
+import { keyBy, mapValues, range } from 'es-toolkit';
+
 import { diffRecords, getLineage, listRecords, updateRecords } from './recordLists';
 
 const ann = { id: 'ann', seatIndex: 0 };
@@ -15,6 +17,21 @@ describe('updateRecords', () => {
 
   it('lists the updated records', () => {
     expect(listRecords(updateRecords(records, updates))).toEqual([movedAnn, cy]);
+  });
+
+  it('lists the updated records after a bulk update', () => {
+    const rows = range(100).map((seatIndex) => ({ id: `row-${seatIndex}`, seatIndex }));
+    const bulkUpdates = mapValues(
+      keyBy(rows, ({ id }) => id),
+      (row) => (row.seatIndex % 2 === 0 ? null : { ...row, seatIndex: 0 }),
+    );
+
+    const updatedRecords = updateRecords(
+      keyBy(rows, ({ id }) => id),
+      { ...bulkUpdates, cy },
+    );
+
+    expect(listRecords(updatedRecords)).toEqual(Object.values(updatedRecords));
   });
 
   it('returns the same collection when no update changes it', () => {

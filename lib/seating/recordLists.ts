@@ -9,7 +9,7 @@ export interface Identified {
 export type RecordsById<Item> = Readonly<Record<string, Item>>;
 
 /** An updated record is in both lists, once in each version. */
-export interface RecordDifference<Item> {
+export interface RecordDiff<Item> {
   added: Item[];
   removed: Item[];
 }
@@ -19,9 +19,12 @@ interface CollectionState<Item> {
   lineage: object;
 }
 
+/** Up to this many searches of a list are faster than looking up each of its records by id. */
+const MAX_SEARCHED_RECORD_COUNT = 30;
+
 const stateByRecords = new WeakMap<object, CollectionState<unknown>>();
 
-function getState<Item>(records: RecordsById<Item>): CollectionState<Item> {
+function getCollectionState<Item>(records: RecordsById<Item>): CollectionState<Item> {
   if (!stateByRecords.has(records)) {
     stateByRecords.set(records, { list: Object.values(records), lineage: {} });
   }
@@ -30,12 +33,12 @@ function getState<Item>(records: RecordsById<Item>): CollectionState<Item> {
 
 /** `Object.values` of a collection. It is slow on thousands of keys, so the list is cached. */
 export function listRecords<Item>(records: RecordsById<Item>): readonly Item[] {
-  return getState(records).list;
+  return getCollectionState(records).list;
 }
 
 /** Returns a cache key that `records` shares with every version that `updateRecords` derives. */
 export function getLineage(records: RecordsById<unknown>): object {
-  return getState(records).lineage;
+  return getCollectionState(records).lineage;
 }
 
 export function hasSameItems<Item>(items: readonly Item[], otherItems: readonly Item[]): boolean {
@@ -45,31 +48,44 @@ export function hasSameItems<Item>(items: readonly Item[], otherItems: readonly 
   );
 }
 
+/** Returns `list` with each of `staleRecords` replaced by its version in `records`, or dropped. */
+export function replaceStaleRecords<Item extends Identified>(
+  list: readonly Item[],
+  staleRecords: readonly Item[],
+  records: RecordsById<Item>,
+): Item[] {
+  if (staleRecords.length > MAX_SEARCHED_RECORD_COUNT) {
+    return compact(list.map(({ id }) => records[id]));
+  }
+  const updatedList = list.slice();
+  for (const staleRecord of staleRecords) {
+    const record = records[staleRecord.id];
+    updatedList.splice(updatedList.indexOf(staleRecord), 1, ...(record ? [record] : []));
+  }
+  return updatedList;
+}
+
 /** Returns `records` with `updates` applied, where null deletes a record. */
-export function updateRecords<Item>(
+export function updateRecords<Item extends Identified>(
   records: RecordsById<Item>,
   updates: RecordsById<Item | null>,
 ): RecordsById<Item> {
-  const entries = Object.entries(updates).filter(
-    ([id, record]) => record !== (records[id] ?? null),
-  );
-  if (entries.length === 0) return records;
+  const ids = Object.keys(updates).filter((id) => updates[id] !== (records[id] ?? null));
+  if (ids.length === 0) return records;
   const updatedRecords = { ...records };
-  const list = listRecords(records).slice();
-  for (const [id, record] of entries) {
-    const previousRecord = records[id];
-    const index = previousRecord ? list.indexOf(previousRecord) : list.length;
-    if (record) {
-      updatedRecords[id] = record;
-      list[index] = record;
-    } else {
-      delete updatedRecords[id];
-      list.splice(index, 1);
-    }
+  for (const id of ids) {
+    const record = updates[id];
+    if (record) updatedRecords[id] = record;
+    else delete updatedRecords[id];
   }
-  // Every plan starts from the same empty collections.
-  const lineage = listRecords(records).length > 0 ? getLineage(records) : {};
-  stateByRecords.set(updatedRecords, { list, lineage });
+  const { list, lineage } = getCollectionState(records);
+  const staleRecords = compact(ids.map((id) => records[id]));
+  const newRecords = compact(ids.map((id) => !records[id] && updates[id]));
+  stateByRecords.set(updatedRecords, {
+    list: replaceStaleRecords(list, staleRecords, updatedRecords).concat(newRecords),
+    // Every plan starts from the same empty collections.
+    lineage: list.length > 0 ? lineage : {},
+  });
   return updatedRecords;
 }
 
@@ -78,7 +94,7 @@ export const diffRecords = weakMapMemoize(
   <Item extends Identified>(
     previousRecords: RecordsById<Item>,
     records: RecordsById<Item>,
-  ): RecordDifference<Item> => {
+  ): RecordDiff<Item> => {
     const previousList = listRecords(previousRecords);
     const list = listRecords(records);
     // An update keeps the order of the list, so most records need no lookup by id.
