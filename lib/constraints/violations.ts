@@ -1,5 +1,5 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import { compact } from 'es-toolkit';
+import { compact, sortBy } from 'es-toolkit';
 
 import { memoizeByRecord } from '@/lib/seating/memoizeByRecord';
 import { formatGuestName } from '@/lib/seating/names';
@@ -47,7 +47,11 @@ const groupSeatedGuestsByParty = createRecordGrouper((guest: Guest) =>
 
 const findPartyViolation = memoizeByRecord((guests: readonly Guest[]): Violation | null =>
   spansSeveralTables(guests)
-    ? { id: guests[0]!.party!, type: 'splitParty', guests: guests.filter(isSeated) }
+    ? {
+        id: guests[0]!.party!,
+        type: 'splitParty',
+        guests: sortBy(guests.filter(isSeated), ['tableId', 'seatIndex']),
+      }
     : null,
 );
 
