@@ -1,4 +1,6 @@
 /** Applies what the server reports: snapshots, and the results of sent changes. */
+import { groupBy } from 'es-toolkit';
+
 import { findDependentChanges } from '@/lib/changes/pendingChanges';
 import { shareUpdatedRecords } from '@/lib/changes/shareStructure';
 import { splitOperations } from '@/lib/changes/splitOperations';
@@ -47,8 +49,9 @@ function refuseChange(
     // The owner may have lost Pro since `change` was split, so the queue is split again.
     const changes = [change, ...laterChanges];
     dispatch(changesDiscarded(changes.map(({ id }) => id)));
-    for (const part of changes) {
-      dispatch(queueChanges(part.description, splitForFreeEvent(part), part.createdAt));
+    for (const parts of Object.values(groupBy(changes, ({ actionId }) => actionId))) {
+      const { description, createdAt } = parts[0]!;
+      dispatch(queueChanges(description, parts.flatMap(splitForFreeEvent), createdAt));
     }
   };
 }
