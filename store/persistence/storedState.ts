@@ -35,17 +35,16 @@ function isSmallChange({ payload }: PendingChange): boolean {
 /** Small changes share a page. Sequence numbers keep the page boundaries fixed as the queue moves. */
 function paginateChanges(changes: PendingChange[]): Page[] {
   const pages: Page[] = [];
-  let sharedPage: Page | null = null;
-  for (const change of changes) {
-    const isSmall = isSmallChange(change);
-    if (sharedPage && isSmall && change.sequenceNumber % CHANGES_PER_PAGE !== 0) {
-      sharedPage.push(change);
-    } else {
-      const page = [change];
-      pages.push(page);
-      sharedPage = isSmall ? page : null;
-    }
-  }
+  changes.forEach((change, index) => {
+    const previous = changes[index - 1];
+    const sharesPage =
+      previous?.clientId === change.clientId &&
+      change.sequenceNumber % CHANGES_PER_PAGE !== 0 &&
+      isSmallChange(previous) &&
+      isSmallChange(change);
+    if (sharesPage) pages.at(-1)!.push(change);
+    else pages.push([change]);
+  });
   return pages;
 }
 
