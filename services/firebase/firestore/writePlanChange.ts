@@ -52,10 +52,13 @@ export function writePlanChange(
       const tombstone = { collection: name, recordIds, committedAt: serverTimestamp() };
       transaction.set(doc(collection(eventReference, 'deletions')), tombstone);
     }
+    // Includes the records that the server lacked already, which a device may still hold.
+    for (const id of recordIds) draft.deleteRecord({ collection: name, id });
   }
 
-  if (mergedPlan !== serverPlan)
+  if (Object.keys(draft.recordUpdates).length > 0) {
     writeLatestCommit(transaction, eventReference, draft.recordUpdates);
+  }
 
   const serverGuestIds = Object.keys(serverPlan.guests);
   const mergedGuestIds = Object.keys(mergedPlan.guests);

@@ -47,6 +47,16 @@ describe('an open plan', () => {
     expect(collaborator.seatingPlan.guests.ann).toBeUndefined();
   });
 
+  it('deletes a guest whom the server no longer has', async () => {
+    const { eventId, owner } = sharedEvent;
+    await getEmulatorAdmin().firestore.doc(`events/${eventId}/guests/cy`).delete();
+
+    owner.submitEdit((plan) => deleteGuests(plan, ['cy']));
+    await owner.drainQueue();
+
+    expect(owner.seatingPlan.guests.cy).toBeUndefined();
+  });
+
   it('catches up on the commits that it missed while offline', async () => {
     const { owner, collaborator } = sharedEvent;
     collaborator.setIsOnline(false);
