@@ -1,6 +1,6 @@
 import { collection, doc, type Firestore, limit, orderBy, query } from 'firebase/firestore';
 
-import type { PlanSubscription } from '@/services/interfaces/database';
+import type { PlanSnapshot, PlanSubscription, Subscription } from '@/services/interfaces/database';
 import type { ExportSnapshot } from '@/types/event';
 import type { SyncCursor } from '@/types/pendingChange';
 import type { RecordUpdates } from '@/types/seatingPlan';
@@ -12,25 +12,31 @@ import { RecordListener } from './RecordListener';
 /** After a missed commit, the record queries stay open this long, in case more are missed. */
 const CATCH_UP_COMMIT_COUNT = 20;
 
+interface SubscriptionStart {
+  lastCommitTime: number | null;
+  /** The record queries stay open until the plan has this many commits. */
+  minCommitCount: number;
+}
+
 /**
- * Catches up by querying the records, closes those queries once the plan has `minCommitCount`
- * commits, and then follows the latest commit alone. It starts over when it misses a commit.
+ * Catches up by querying the records, and then follows the latest commit alone. When it misses a
+ * commit, it closes and calls `onMissedCommit`. Returns a function that closes it.
  */
-export function subscribeToPlan(
+function followPlan(
   firestore: Firestore,
   eventId: string,
-  subscription: PlanSubscription,
-  minCommitCount = 0,
+  subscription: Subscription<PlanSnapshot>,
+  start: SubscriptionStart,
+  onMissedCommit: (nextStart: SubscriptionStart) => void,
 ): () => void {
   const eventReference = doc(firestore, 'events', eventId);
   let latestCommit = toLatestCommit(undefined);
   let latestExport: ExportSnapshot | null = null;
   let reportedCommitCount = 0;
-  let { lastCommitTime } = subscription;
+  let { lastCommitTime } = start;
 
   const group = createCursorGroup(firestore, subscription, reportSnapshot);
   const recordListener = new RecordListener(group, eventReference, lastCommitTime);
-  let unsubscribe: () => void = group.close;
 
   /** Returns the records written since the previous snapshot, or null when they are unknown. */
   function takeRecordUpdates(): RecordUpdates | null {
@@ -44,18 +50,13 @@ export function subscribeToPlan(
     const recordUpdates = takeRecordUpdates();
     if (!recordUpdates) {
       group.close();
-      unsubscribe = subscribeToPlan(
-        firestore,
-        eventId,
-        { ...subscription, lastCommitTime },
-        commitCount + CATCH_UP_COMMIT_COUNT,
-      );
+      onMissedCommit({ lastCommitTime, minCommitCount: commitCount + CATCH_UP_COMMIT_COUNT });
       return;
     }
     const isComplete = lastCommitTime === null;
     lastCommitTime = Math.max(lastCommitTime ?? 0, recordListener.lastCommitTime, commitTime);
     reportedCommitCount = commitCount;
-    if (commitCount >= minCommitCount) recordListener.close();
+    if (commitCount >= start.minCommitCount) recordListener.close();
     subscription.onSnapshot({ isComplete, recordUpdates, lastCommitTime, latestExport, cursors });
   }
 
@@ -69,5 +70,20 @@ export function subscribeToPlan(
       latestExport = (docs[0]?.data() as ExportSnapshot | undefined) ?? null;
     },
   );
+  return group.close;
+}
+
+export function subscribeToPlan(
+  firestore: Firestore,
+  eventId: string,
+  subscription: PlanSubscription,
+): () => void {
+  let unsubscribe: () => void;
+
+  function openSubscription(start: SubscriptionStart): void {
+    unsubscribe = followPlan(firestore, eventId, subscription, start, openSubscription);
+  }
+
+  openSubscription({ lastCommitTime: subscription.lastCommitTime, minCommitCount: 0 });
   return () => unsubscribe();
 }
