@@ -1,4 +1,4 @@
-/** The document in which each commit to a plan announces its records to the open subscriptions. */
+/** The document in which each commit to a plan publishes its records to the open subscriptions. */
 import { attempt } from 'es-toolkit';
 import {
   collection,

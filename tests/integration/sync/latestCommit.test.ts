@@ -9,7 +9,7 @@ import { openSharedEvent, type SharedEvent, stopDevices, syncDevices } from './s
 
 let sharedEvent: SharedEvent;
 
-/** Edits Ann's notes with the Admin SDK, and announces that commit with `recordUpdates`. */
+/** Edits Ann's notes with the Admin SDK, and publishes that commit with `recordUpdates`. */
 async function commitNotesAsAdmin(notes: string, recordUpdates: string): Promise<void> {
   const { firestore } = getEmulatorAdmin();
   const eventPath = `events/${sharedEvent.eventId}`;
@@ -68,7 +68,7 @@ describe('an open plan', () => {
     expect(collaborator.seatingPlan).toEqual(serverPlan);
   });
 
-  it('receives a commit that is too large to announce in full', async () => {
+  it('receives a commit that is too large to publish in full', async () => {
     const { owner, collaborator } = sharedEvent;
     // JSON escapes each quotation mark.
     const notes = '"'.repeat(MAX_LENGTH.notes);

@@ -62,7 +62,7 @@ export function commitWrites(database: Database, writes: Writes): Promise<void> 
   return batch.commit();
 }
 
-/** Sends `writes` as one atomic commit. Like the app, it announces any record that it writes. */
+/** Sends `writes` as one atomic commit. Like the app, it publishes any record that it writes. */
 export function commitAs(actor: Actor, writes: Writes): Promise<void> {
   const hasRecordWrite = Object.keys(writes).some((documentPath) =>
     COLLECTION_NAMES.some((name) => documentPath.startsWith(`${EVENT_PATH}/${name}/`)),
