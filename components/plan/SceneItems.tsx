@@ -121,6 +121,7 @@ export const SceneItems = memo(function SceneItems({
             key={table.id}
             table={table}
             label={hint === 'warning' ? 'Breaks a rule' : 'Changed'}
+            detailLevel={detailLevel}
             renderScale={renderScale}
           />
         ))}

@@ -2,29 +2,36 @@ import { clamp } from 'es-toolkit';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { DetailLevel } from '@/components/drawing/DrawingFrame';
 import { DrawingText } from '@/components/drawing/DrawingText';
 import { RADIUS } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
+import { NAME_LABEL_SIZE } from '@/lib/geometry/nameLabels';
 import { getTableBounds } from '@/lib/geometry/planBounds';
 import type { Table } from '@/types/seatingPlan';
 
 interface TableMarkerProps {
   table: Table;
   label: string;
+  detailLevel: DetailLevel;
   renderScale: number;
 }
 
 const ROW_WIDTH = 400;
 
-/** A pill on the top edge of `table`, enlarged at low zoom to stay legible. */
+/** A pill above `table` and its names, enlarged at low zoom to stay legible. */
 export const TableMarker = memo(function TableMarker({
   table,
   label,
+  detailLevel,
   renderScale,
 }: TableMarkerProps): ReactElement {
   const { colors } = useTheme();
   const fontSize = clamp(17 / renderScale, 14, 42);
-  const { x, y, width } = getTableBounds(table);
+  const { x, y, width } = getTableBounds(
+    table,
+    detailLevel === 'detail' ? NAME_LABEL_SIZE : undefined,
+  );
   return (
     <View
       aria-hidden
@@ -51,6 +58,8 @@ export const TableMarker = memo(function TableMarker({
 const styles = StyleSheet.create({
   row: {
     position: 'absolute',
+    // Above the outline of a drop target.
+    zIndex: 1,
     width: ROW_WIDTH,
     alignItems: 'center',
     pointerEvents: 'none',
