@@ -12,6 +12,7 @@ import {
 import type { Viewport } from '@/lib/canvas/viewport';
 
 import type { CanvasValues } from './canvasValues';
+import { useStableCallback } from './useStableCallback';
 
 /** Every store update restarts a transition, so one is forced after this delay during a long save. */
 const MAX_TRANSITION_DELAY_MS = 500;
@@ -25,7 +26,10 @@ export function useRenderWindow(
   const [renderWindow, setRenderWindow] = useState(() =>
     getRenderWindow(initialViewport, { width, height }),
   );
-  const [forceRenderWindow] = useState(() => debounce(setRenderWindow, MAX_TRANSITION_DELAY_MS));
+  const applyPendingWindow = useStableCallback((nextWindow: RenderWindow) => {
+    if (nextWindow !== renderWindow) setRenderWindow(nextWindow);
+  });
+  const [forceRenderWindow] = useState(() => debounce(applyPendingWindow, MAX_TRANSITION_DELAY_MS));
   useEffect(() => forceRenderWindow.cancel, [forceRenderWindow]);
   const updateRenderWindow = useCallback(
     (nextWindow: RenderWindow) => {
