@@ -62,13 +62,21 @@ function findDropTarget(canvas: CanvasValues, screenPoint: Point, guestCount: nu
   return convertToDropTarget(findTargetAt(canvas, screenPoint), guestCount);
 }
 
-/** Zooms in on a table under the pointer; over the floor, reverts an earlier dwell zoom. */
-function applyDwellZoom(canvas: CanvasValues, session: GuestDragSession): GuestDragSession {
+/**
+ * Zooms in on a table under the pointer; over the floor, reverts an earlier dwell zoom. The tolerance
+ * restarts at `dwellPoint`, since the pointer may have come to rest at the edge of the previous one.
+ */
+function applyDwellZoom(
+  canvas: CanvasValues,
+  session: GuestDragSession,
+  dwellPoint: Point,
+): GuestDragSession {
   'worklet';
-  const { target, dwellPoint, viewportBeforeZoom } = session;
+  const { target, viewportBeforeZoom } = session;
+  const lockedSession = { ...session, dwellPoint, isTargetLocked: true };
   if (target.type === 'floor' && viewportBeforeZoom) {
     animateViewport(canvas, viewportBeforeZoom);
-    return { ...session, isTargetLocked: true, viewportBeforeZoom: null };
+    return { ...lockedSession, viewportBeforeZoom: null };
   }
   const viewport = readViewport(canvas);
   if (target.type !== 'table' || viewport.zoom >= DETAIL_ZOOM) return session;
@@ -77,7 +85,7 @@ function applyDwellZoom(canvas: CanvasValues, session: GuestDragSession): GuestD
   const zoomedViewport = zoomAboutPoint(viewport, dwellPoint, DWELL_ZOOM);
   const bounds = expandBox(table.bounds, DWELL_ZOOM_MARGIN);
   animateViewport(canvas, revealBounds(zoomedViewport, bounds, canvas.visibleArea.get()));
-  return { ...session, isTargetLocked: true, viewportBeforeZoom: viewportBeforeZoom ?? viewport };
+  return { ...lockedSession, viewportBeforeZoom: viewportBeforeZoom ?? viewport };
 }
 
 export function createGuestDragWorklets({
@@ -151,7 +159,8 @@ export function createGuestDragWorklets({
     );
     if (pannedViewport) writeViewport(canvas, pannedViewport);
     const next = { ...current, dwellMs: pannedViewport ? 0 : current.dwellMs + elapsedMs };
-    session.set(next.dwellMs >= DWELL_DURATION_MS ? applyDwellZoom(canvas, next) : next);
+    const isDwelling = next.dwellMs >= DWELL_DURATION_MS;
+    session.set(isDwelling ? applyDwellZoom(canvas, next, pointer.get()) : next);
     updateTarget();
   };
 

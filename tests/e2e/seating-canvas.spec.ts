@@ -3,8 +3,9 @@ import { readServerPlan } from '@/tests/support/readServerPlan';
 
 import { expect, test } from './support/fixtures';
 import { getButton } from './support/locators';
-import { getSeat, getTable } from './support/plan';
+import { getSeat, getTable, openPlanMenu } from './support/plan';
 import { openSeededEvent } from './support/session';
+import { dragWithoutFling } from './support/tables';
 import { doubleTap, dragTo, getCenter, pinch, startTouch } from './support/touch';
 
 /** Between the four items of the fitted plan. */
@@ -20,7 +21,7 @@ test('dragging the floor pans the plan, and Fit restores it', async ({ page }) =
   const table = getTable(page, 'Table 1');
   const initialCenter = await getCenter(table);
 
-  await dragTo(page, FLOOR_POINT, { x: FLOOR_POINT.x + 120, y: FLOOR_POINT.y });
+  await dragWithoutFling(page, FLOOR_POINT, { x: FLOOR_POINT.x + 120, y: FLOOR_POINT.y });
   expect((await getCenter(table)).x).toBeGreaterThan(initialCenter.x + 90);
 
   await getButton(page, 'Fit the plan').tap();
@@ -65,7 +66,7 @@ test('dragging a floor object moves it', async ({ page }) => {
 });
 
 test('with the layout locked, dragging a table pans the plan', async ({ page }) => {
-  await getButton(page, 'More').tap();
+  await openPlanMenu(page);
   await page.getByRole('switch', { name: 'Lock layout' }).tap();
   await getButton(page, 'Close').tap();
   const otherTable = getTable(page, 'Table 3');
