@@ -5,15 +5,20 @@ import { captureRef } from 'react-native-view-shot';
 import { serializeDocument } from '@/lib/export/printDocument';
 import type { DocumentService } from '@/services/interfaces/documents';
 
-function downloadUrl(fileName: string, url: string): void {
+import { readFakeSetting } from './fakeSettings';
+
+async function downloadUrl(fileName: string, url: string): Promise<void> {
+  if ((await readFakeSetting('exportOutcome')) === 'failed') {
+    throw new Error('fake.exportOutcome is "failed"');
+  }
   const link = document.createElement('a');
   link.href = url;
   link.download = fileName;
   link.click();
 }
 
-function downloadText(fileName: string, text: string, type: string): void {
-  downloadUrl(fileName, URL.createObjectURL(new Blob([text], { type })));
+function downloadText(fileName: string, text: string, type: string): Promise<void> {
+  return downloadUrl(fileName, URL.createObjectURL(new Blob([text], { type })));
 }
 
 /** Downloads each file. A PDF arrives as the HTML that Android prints, ready for the print dialog. */
@@ -21,13 +26,17 @@ export function createFakeDocuments(): DocumentService {
   return {
     getRegionCode: () => getLocales()[0].regionCode,
     async sharePdf(baseName, printDocument) {
-      downloadText(`${baseName}.html`, serializeDocument(printDocument, 'blink'), 'text/html');
+      await downloadText(
+        `${baseName}.html`,
+        serializeDocument(printDocument, 'blink'),
+        'text/html',
+      );
     },
     async shareCsv(baseName, text) {
-      downloadText(`${baseName}.csv`, text, 'text/csv');
+      await downloadText(`${baseName}.csv`, text, 'text/csv');
     },
     async shareViewImage(baseName, viewRef) {
-      downloadUrl(`${baseName}.png`, await captureRef(viewRef, { result: 'data-uri' }));
+      await downloadUrl(`${baseName}.png`, await captureRef(viewRef, { result: 'data-uri' }));
     },
     deleteCachedFiles: noop,
   };

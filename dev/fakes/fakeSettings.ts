@@ -13,6 +13,9 @@ export interface FakeSettings {
   /** The plan that a restore finds in the fake store. */
   purchasedPlan: AccountPlan;
   contactsAccess: ContactsAccess;
+  /** The result of reading phone or Google contacts. A 'pending' read never settles. */
+  contactsOutcome: 'loaded' | 'pending' | 'failed';
+  exportOutcome: 'shared' | 'failed';
 }
 
 const DEFAULT_SETTINGS: FakeSettings = {
@@ -21,6 +24,8 @@ const DEFAULT_SETTINGS: FakeSettings = {
   purchaseOutcome: 'accepted',
   purchasedPlan: 'free',
   contactsAccess: 'requestable',
+  contactsOutcome: 'loaded',
+  exportOutcome: 'shared',
 };
 
 /** Reads the storage key `fake.<name>`. In the browser preview, set it in `localStorage`. */

@@ -1,5 +1,6 @@
 import type { ContactsAccess, PhoneContactsService } from '@/services/interfaces/phoneContacts';
 
+import { simulateContactsOutcome } from './contactsOutcome';
 import { readFakeSetting, writeFakeSetting } from './fakeSettings';
 import { buildSampleContacts } from './sampleContacts';
 
@@ -21,6 +22,7 @@ export function createFakePhoneContacts(): PhoneContactsService {
     getAccess,
     requestAccess,
     async listContacts() {
+      await simulateContactsOutcome();
       return buildSampleContacts((await getAccess()) === 'limited' ? sharedCount : CONTACT_COUNT);
     },
     async extendLimitedAccess() {

@@ -14,12 +14,13 @@ import {
 } from '@/tests/e2e/support/account';
 import { expect, test } from '@/tests/e2e/support/fixtures';
 import { getButton } from '@/tests/e2e/support/locators';
-import { signIn, submitSignInCode } from '@/tests/e2e/support/session';
+import { requestSignInCode, signIn, submitSignInCode } from '@/tests/e2e/support/session';
 import { createAccount, createUniqueEmail } from '@/tests/support/accounts';
 
 import { captureState } from './captureState';
 
 const LONG_EVENT_NAME = 'The Worshipful Company of Clockmakers’ Annual Livery Banquet';
+const MAX_CODE_REQUEST_COUNT = 5;
 
 function getDayFromToday(dayCount: number): string {
   return formatCalendarDay(addDays(new Date(), dayCount));
@@ -78,6 +79,18 @@ test('sign-in', async ({ page, context }) => {
 
   await getButton(page, 'New event').tap();
   await captureState(page, 'events-limit');
+});
+
+test('rate-limited sign-in', async ({ page }) => {
+  const email = createUniqueEmail();
+  await page.goto('/');
+  for (let requestCount = 0; requestCount < MAX_CODE_REQUEST_COUNT; requestCount += 1) {
+    await requestSignInCode(page, email);
+    await getButton(page, 'Back').tap();
+  }
+  await requestSignInCode(page, email);
+  await expect(getButton(page, 'I already have a code')).toBeVisible();
+  await captureState(page, 'sign-in-rate-limited');
 });
 
 test('profile loading', async ({ page }) => {

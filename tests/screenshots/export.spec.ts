@@ -1,6 +1,7 @@
 import { buildSamplePlan } from '@/dev/seed/buildSamplePlan';
 import { WEDDING } from '@/dev/seed/wedding';
-import { test } from '@/tests/e2e/support/fixtures';
+import { setFakeSetting } from '@/tests/e2e/support/account';
+import { expect, test } from '@/tests/e2e/support/fixtures';
 import { getButton } from '@/tests/e2e/support/locators';
 import { tapForDownload } from '@/tests/e2e/support/pdf';
 import { openSeededEvent } from '@/tests/e2e/support/session';
@@ -34,4 +35,33 @@ test('export of an empty plan', async ({ page }) => {
 
   await getButton(page, /^Share as image/).tap();
   await captureState(page, 'export-image-empty');
+});
+
+test('failed export', async ({ page }) => {
+  await openSeededEvent(page, { seatingPlan: buildSamplePlan(WEDDING) });
+  await setFakeSetting(page, 'exportOutcome', 'failed');
+  await getButton(page, 'Export').tap();
+  await getButton(page, 'Export PDF').tap();
+  await expect(page.getByText(/^The export didn’t work/)).toBeVisible();
+  await captureState(page, 'export-failed');
+
+  await getButton(page, /^Share as image/).tap();
+  await getButton(page.getByRole('dialog'), /^Share/).tap();
+  await expect(page.getByText(/^We couldn’t share the image/)).toBeVisible();
+  await captureState(page, 'export-image-failed');
+});
+
+test('render error', async ({ page }) => {
+  await openSeededEvent(page);
+  // The Export screen reads the region from `navigator.languages` while it renders.
+  await page.evaluate(() => {
+    Object.defineProperty(navigator, 'languages', {
+      get: () => {
+        throw new Error('navigator.languages is unavailable');
+      },
+    });
+  });
+  await getButton(page, 'Export').tap();
+  await expect(getButton(page, 'Back to Sitwell')).toBeVisible();
+  await captureState(page, 'root-error');
 });

@@ -114,6 +114,20 @@ test('editing a guest', async ({ page }) => {
   await captureState(page, 'guest-move-seat');
 });
 
+test('a guest deleted on another device', async ({ page, openSecondDevice }) => {
+  const owner = await createAccount();
+  await openGuestsTab(page, { owner, seatingPlan: GUEST_LIST_PLAN });
+  await getButton(page, /^Ann Lind/).tap();
+  const secondPage = await openSecondDevice();
+  await signIn(secondPage, owner.email);
+  await openTab(secondPage, 'Guests');
+  await getButton(secondPage, /^Ann Lind/).tap();
+  await getButton(secondPage, 'Delete guest').tap();
+  await getButton(secondPage, 'Delete').tap();
+  await expect(page.getByText('This guest was deleted')).toBeVisible();
+  await captureState(page, 'guest-edit-deleted');
+});
+
 test('losing the right to edit', async ({ page }) => {
   const collaborator = await createAccount();
   const eventId = await writeEvent({ owner: await createAccount(), collaborators: [collaborator] });

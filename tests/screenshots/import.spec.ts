@@ -83,6 +83,28 @@ test('contacts import', async ({ page, context }) => {
   await captureState(page, 'import-online-no-match');
 });
 
+test('pending and failed contact reads', async ({ page }) => {
+  await openSeededEvent(page, { seatingPlan });
+  await openImport(page);
+  await setFakeSetting(page, 'contactsAccess', 'granted');
+  for (const [outcome, indicator] of [
+    ['pending', page.getByRole('progressbar', { name: 'Loading contacts' })],
+    ['failed', getButton(page, 'Try again')],
+  ] as const) {
+    await setFakeSetting(page, 'contactsOutcome', outcome);
+    await getButton(page, /^Phone contacts/).tap();
+    await expect(indicator).toBeVisible();
+    await captureState(page, `import-contacts-${outcome}`);
+    await getButton(page, 'Back').tap();
+
+    await getButton(page, /^Online contacts/).tap();
+    await getButton(page, 'Connect Google').tap();
+    await expect(indicator).toBeVisible();
+    await captureState(page, `import-online-${outcome}`);
+    await getButton(page, 'Back').tap();
+  }
+});
+
 test('pasted list at the free limit', async ({ page }) => {
   await openSeededEvent(page, { seatingPlan, owner: await createAccount({ plan: 'free' }) });
   await openImport(page);

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { INVITE_TOKEN_LENGTH } from '@/constants/invites';
 import { writeEvent } from '@/dev/seed/writeEvent';
 import { queryInvites } from '@/functions/src/documents';
 import { buildSignInEmail } from '@/functions/src/mail/emails';
@@ -128,4 +129,26 @@ test('an invite from its email to leaving', async ({ page, openSecondDevice }) =
   await captureWithText(page, 'share-as-member', owner.email);
   await getButton(page, 'Leave event').tap();
   await captureState(page, 'share-leave');
+});
+
+test('an unknown invite token', async ({ page }) => {
+  await signIn(page, (await createAccount()).email);
+  await page.goto(`/invite?token=${'0'.repeat(INVITE_TOKEN_LENGTH)}`);
+  await captureWithText(page, 'invite-not-found', 'We can’t find this invite');
+});
+
+test('an invite whose email fails', async ({ page }) => {
+  const owner = await createAccount();
+  await writeEvent({ ...EVENT, owner });
+  await signIn(page, owner.email);
+  await chooseEventOption(page, EVENT.name, 'Share');
+  await page.route('**/sendInvite', async (route) => {
+    const response = await route.fetch();
+    const { result } = await response.json();
+    await route.fulfill({ response, json: { result: { ...result, isEmailSent: false } } });
+  });
+  await getButton(page, 'Invite someone').tap();
+  await page.getByRole('textbox', { name: 'Email' }).fill(createUniqueEmail());
+  await getButton(page, 'Send invite').tap();
+  await captureWithText(page, 'share-email-failed', 'We couldn’t email');
 });

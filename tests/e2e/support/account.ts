@@ -5,7 +5,7 @@ import type { FakeSettings } from '@/dev/fakes/fakeSettings';
 import { getButton } from './locators';
 import { submitSignInCode } from './session';
 
-/** Chooses the result of the sign-in or billing fake on a loaded page. */
+/** Chooses the result of a fake on a loaded page. */
 export async function setFakeSetting<Name extends keyof FakeSettings>(
   page: Page,
   name: Name,
