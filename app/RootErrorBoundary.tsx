@@ -1,4 +1,5 @@
 import { Component, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
@@ -19,14 +20,20 @@ export class RootErrorBoundary extends Component<{ children: ReactNode }, RootEr
     if (!this.state.hasError) return this.props.children;
     return (
       <Screen>
-        <EmptyState
-          icon="alert-triangle"
-          tone="warning"
-          title="Something went wrong"
-          message="Sitwell couldn’t show this screen. Your plans and saved changes are still here."
-          action={{ label: 'Back to Sitwell', onPress: () => this.setState({ hasError: false }) }}
-        />
+        <ScrollView contentContainerStyle={styles.content}>
+          <EmptyState
+            icon="alert-triangle"
+            tone="warning"
+            title="Something went wrong"
+            message="Sitwell couldn’t show this screen. Your plans and saved changes are still here."
+            action={{ label: 'Back to Sitwell', onPress: () => this.setState({ hasError: false }) }}
+          />
+        </ScrollView>
       </Screen>
     );
   }
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingBottom: 32 },
+});

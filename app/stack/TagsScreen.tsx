@@ -40,7 +40,7 @@ export function TagsScreen({ route }: StackScreenProps<'Tags'>): ReactElement {
         leading={<ColorDot color={tag.colour} size={16} />}
         trailing={
           <>
-            <AppText variant="caption" color="textSecondary">
+            <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3}>
               {usageText}
             </AppText>
             {canEdit && <Icon name="chevron-right" color="outline" />}

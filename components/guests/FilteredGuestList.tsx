@@ -84,6 +84,7 @@ export const FilteredGuestList = memo(function FilteredGuestList({
         header={
           <View style={styles.summary}>
             <AppText
+              maxFontSizeMultiplier={1.4}
               variant="caption"
               weight="medium"
               color="textSecondary"

@@ -83,11 +83,15 @@ export function GuestCardSheet({
       <Card style={[styles.seat, { backgroundColor: colors.canvas }]}>
         <Avatar initials={formatInitials(guest)} size={isDayOfMode ? 56 : 48} />
         <View style={styles.seatText}>
-          <AppText variant={isDayOfMode ? 'display' : 'section'}>
+          <AppText variant={isDayOfMode ? 'display' : 'section'} maxFontSizeMultiplier={1.4}>
             {table ? formatTableName(table) : formatSeatStatus(guest, null)}
           </AppText>
           {guest.seatIndex !== null && (
-            <AppText variant={isDayOfMode ? 'section' : 'body'} color="textSecondary">
+            <AppText
+              variant={isDayOfMode ? 'section' : 'body'}
+              color="textSecondary"
+              maxFontSizeMultiplier={1.4}
+            >
               {formatSeatName(guest.seatIndex)}
             </AppText>
           )}

@@ -101,10 +101,16 @@ function SeatStatus({ guest, table }: Pick<GuestRowProps, 'guest' | 'table'>): R
   if (table && guest.seatIndex !== null) {
     return (
       <View style={styles.seat}>
-        <AppText variant="caption" weight="semibold" align="right" numberOfLines={2}>
+        <AppText
+          variant="caption"
+          weight="semibold"
+          align="right"
+          maxFontSizeMultiplier={1.4}
+          numberOfLines={2}
+        >
           {formatTableName(table)}
         </AppText>
-        <AppText variant="caption" color="textSecondary" align="right">
+        <AppText variant="caption" color="textSecondary" align="right" maxFontSizeMultiplier={1.4}>
           {formatSeatName(guest.seatIndex)}
         </AppText>
       </View>

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { RADIUS, type Tone } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
@@ -18,7 +18,10 @@ interface ActionTileProps {
   onPress: () => void;
 }
 
-/** A tinted choice. Inside an ActionTileGrid it takes half a row. */
+/** The window width, at a font scale of 1, in which the longest word fits half a row. */
+const MIN_TWO_COLUMN_WIDTH = 240;
+
+/** A tinted choice. Inside an ActionTileGrid it takes half a row, or a full row with large text. */
 export function ActionTile({
   icon,
   title,
@@ -27,11 +30,13 @@ export function ActionTile({
   onPress,
 }: ActionTileProps): ReactElement {
   const { colors } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
+  const flexBasis = width / fontScale < MIN_TWO_COLUMN_WIDTH ? '100%' : '40%';
   return (
     <Touchable
       aria-label={`${title}, ${subtitle}`}
       onPress={() => onPress()}
-      style={[styles.tile, getTintStyle(colors, tone)]}
+      style={[styles.tile, { flexBasis }, getTintStyle(colors, tone)]}
     >
       <IconCircle icon={icon} tone={tone} size={42} style={{ backgroundColor: colors.surface }} />
       <View>
@@ -51,7 +56,6 @@ export function ActionTileGrid({ children }: { children: ReactNode }): ReactElem
 const styles = StyleSheet.create({
   grid: { alignSelf: 'stretch', flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
   tile: {
-    flexBasis: '40%',
     flexGrow: 1,
     gap: 12,
     padding: 14,
