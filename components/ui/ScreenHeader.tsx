@@ -32,7 +32,7 @@ export function ScreenHeader({
           <AppText
             variant="caption"
             color="textSecondary"
-            numberOfLines={2}
+            numberOfLines={3}
             maxFontSizeMultiplier={1.4}
           >
             {subtitle}
