@@ -1,7 +1,7 @@
 import { combineReducers, type UnknownAction } from '@reduxjs/toolkit';
 import { mapValues, takeWhile } from 'es-toolkit';
 
-import { buildLocalPlan, extendLocalPlan } from '@/lib/changes/localPlan';
+import { buildLocalPlan } from '@/lib/changes/localPlan';
 import { isPlanChange } from '@/lib/changes/pendingChanges';
 import type { PendingChange, PlanPayload } from '@/types/pendingChange';
 import type { SeatingPlan } from '@/types/seatingPlan';
@@ -73,7 +73,7 @@ function deriveLocalPlan(state: RootState, eventId: string, confirmedPlan: Seati
   const newChanges = previous && findUnappliedChanges(previous, { confirmedPlan, changes }, userId);
   const seatingPlan =
     previous && newChanges
-      ? extendLocalPlan(previous.seatingPlan, newChanges, userId)
+      ? buildLocalPlan(previous.seatingPlan, newChanges, userId)
       : buildLocalPlan(confirmedPlan, changes, userId, previous?.seatingPlan);
   return { seatingPlan, confirmedPlan, changes };
 }

@@ -9,8 +9,11 @@ import { mergeOperations } from './mergeOperations';
 import { PlanDraft, type SeatMap } from './PlanDraft';
 import { shareStructure } from './shareStructure';
 
-/** Cached, so that consecutive edits do not scan every guest. */
-const seatMapsByGuests = new WeakMap<SeatingPlan['guests'], ReadonlyMap<string, SeatMap>>();
+/**
+ * The seat maps of the plans that this module derived. Those plans are consistent already, so
+ * consecutive edits and confirmations do not scan every guest.
+ */
+const seatMapsByDerivedPlan = new WeakMap<SeatingPlan, ReadonlyMap<string, SeatMap>>();
 
 /** Unseats each guest whose seat does not exist or is held by an earlier guest. */
 function clearInvalidSeats(seatingPlan: SeatingPlan): SeatingPlan {
@@ -39,43 +42,28 @@ function removeOrphanGuestTags(seatingPlan: SeatingPlan): SeatingPlan {
   return applyRecordUpdates(seatingPlan, { guestTags: Object.fromEntries(deletions) });
 }
 
-function mergeChanges(
-  seatingPlan: SeatingPlan,
+function hasDeletion(changes: PendingChange<PlanPayload>[]): boolean {
+  return changes.some(({ payload }) => payload.operations.some(({ type }) => type === 'delete'));
+}
+
+/**
+ * Returns `basePlan` with `changes` by `userId` applied, sharing structure with `previousPlan`.
+ * `basePlan` is the server's copy, or an earlier result to extend.
+ */
+export function buildLocalPlan(
+  basePlan: SeatingPlan,
   changes: PendingChange<PlanPayload>[],
   userId: string,
+  previousPlan?: SeatingPlan,
 ): SeatingPlan {
-  if (changes.length === 0) return seatingPlan;
-  const draft = new PlanDraft(seatingPlan, seatMapsByGuests.get(seatingPlan.guests));
+  const seatMaps = seatMapsByDerivedPlan.get(basePlan);
+  const draft = new PlanDraft(seatMaps ? basePlan : clearInvalidSeats(basePlan), seatMaps);
   for (const { payload, createdAt } of changes) {
     mergeOperations(draft, payload, { updatedAt: createdAt, updatedBy: userId });
   }
-  const mergedPlan = draft.buildPlan();
-  seatMapsByGuests.set(mergedPlan.guests, draft.getSeatMaps());
-  return mergedPlan;
-}
-
-/** Returns `localPlan` with further `changes` by `userId` applied. */
-export function extendLocalPlan(
-  localPlan: SeatingPlan,
-  changes: PendingChange<PlanPayload>[],
-  userId: string,
-): SeatingPlan {
-  const mergedPlan = mergeChanges(localPlan, changes, userId);
-  const hasDeletion = changes.some(({ payload }) =>
-    payload.operations.some(({ type }) => type === 'delete'),
-  );
-  return hasDeletion ? removeOrphanGuestTags(mergedPlan) : mergedPlan;
-}
-
-/** Returns `confirmedPlan` with `changes` applied, sharing structure with `previousLocalPlan`. */
-export function buildLocalPlan(
-  confirmedPlan: SeatingPlan,
-  changes: PendingChange<PlanPayload>[],
-  userId: string,
-  previousLocalPlan?: SeatingPlan,
-): SeatingPlan {
-  const localPlan = removeOrphanGuestTags(
-    mergeChanges(clearInvalidSeats(confirmedPlan), changes, userId),
-  );
-  return previousLocalPlan ? shareStructure(previousLocalPlan, localPlan) : localPlan;
+  let localPlan = draft.buildPlan();
+  if (!seatMaps || hasDeletion(changes)) localPlan = removeOrphanGuestTags(localPlan);
+  if (previousPlan) localPlan = shareStructure(previousPlan, localPlan);
+  seatMapsByDerivedPlan.set(localPlan, draft.getSeatMaps());
+  return localPlan;
 }

@@ -14,12 +14,11 @@ export function getChangedTableIds(
   exportedAt: number,
 ): Set<string> {
   const { guests, tables } = findDifferingRecords(seatingPlan, exportedPlan);
-  const differingTableIds = new Set([
-    ...tables.changed.map(({ id }) => id),
-    ...guests.changed.map(({ tableId }) => tableId),
-    ...guests.changed.map(({ id }) => exportedPlan.guests.get(id)?.tableId),
-    ...guests.removed.map(([, { tableId }]) => tableId),
-  ]);
+  const differingTableIds = new Set<string | null | undefined>(tables.changed.map(({ id }) => id));
+  guests.changed.forEach(({ id, tableId }) => {
+    differingTableIds.add(tableId).add(exportedPlan.guests.get(id)?.tableId);
+  });
+  guests.removed.forEach(([, { tableId }]) => differingTableIds.add(tableId));
   const changedTables = listRecords(seatingPlan.tables).filter(
     ({ id, updatedAt }) => updatedAt > exportedAt || differingTableIds.has(id),
   );

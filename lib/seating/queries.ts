@@ -75,7 +75,7 @@ export function getSortedGuests({ guests }: SeatingPlan): readonly Guest[] {
 
 /** Returns the guests of `guestIds` in that order, without repeated and unknown ids. */
 export function getGuestsByIds({ guests }: SeatingPlan, guestIds: Iterable<string>): Guest[] {
-  return Array.from(new Set(guestIds), (id) => guests[id]).filter((guest) => guest !== undefined);
+  return [...new Set(guestIds)].map((id) => guests[id]).filter((guest) => guest !== undefined);
 }
 
 export function isSeated(guest: Guest): guest is SeatedGuest {

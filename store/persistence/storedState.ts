@@ -20,7 +20,7 @@ export const STORAGE_VERSION = 1;
 
 export const STORED_SLICE_NAMES = Object.keys(storedSliceSchemas) as StoredSliceName[];
 
-const RECORDS_PER_PAGE = 100;
+const RECORDS_PER_PAGE = 50;
 const CHANGES_PER_PAGE = 20;
 const MAX_SMALL_OPERATION_COUNT = 5;
 
