@@ -3,6 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { AccountPlan, UserProfile } from '@/types/account';
 
 import type { RootState } from '../rootReducer';
+import { selectNonPlanChanges } from './queue';
 
 export function selectUserId(state: RootState): string | null {
   return state.session.userId;
@@ -13,11 +14,9 @@ export function selectAccountPlan(state: RootState): AccountPlan {
 }
 
 const selectPendingDisplayName = createSelector(
-  [(state: RootState) => state.pendingChanges],
+  [selectNonPlanChanges],
   (changes): string | null => {
-    const payload = changes.findLast(
-      (change) => change.payload.type === 'renameUser' && change.status !== 'failed',
-    )?.payload;
+    const payload = changes.findLast((change) => change.payload.type === 'renameUser')?.payload;
     return payload?.type === 'renameUser' ? payload.displayName : null;
   },
 );

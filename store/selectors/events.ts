@@ -9,18 +9,14 @@ import type { MemberRole, SeatingEvent } from '@/types/event';
 
 import type { RootState } from '../rootReducer';
 import { selectAccountPlan, selectUserId } from './account';
+import { selectNonPlanChanges } from './queue';
 
 /** Selects the server's events with the pending changes applied. */
 export const selectEventsById = createSelector(
-  [
-    (state: RootState) => state.events.confirmedById,
-    (state: RootState) => state.pendingChanges,
-    selectUserId,
-  ],
+  [(state: RootState) => state.events.confirmedById, selectNonPlanChanges, selectUserId],
   (confirmedById, changes, userId): EventsById =>
     changes.reduce(
-      (events, change) =>
-        change.status === 'failed' ? events : applyEventChange(events, change, userId ?? ''),
+      (events, change) => applyEventChange(events, change, userId ?? ''),
       confirmedById,
     ),
   // Keeps the result's identity when the queue changes in a way that affects no event.

@@ -9,6 +9,7 @@ import type { EventSummary } from '@/types/eventSummary';
 import type { SeatingPlan } from '@/types/seatingPlan';
 
 import type { RootState } from '../rootReducer';
+import { selectNonPlanChanges } from './queue';
 
 /** Selects the server's plan with the pending changes applied; empty when it is not stored. */
 export function selectSeatingPlan(state: RootState, eventId: string): SeatingPlan {
@@ -51,9 +52,8 @@ export const selectLatestExport = createSelector(
     (state: RootState, eventId: string) => state.exportSnapshots.confirmedByEventId[eventId],
     (state: RootState, eventId: string) => state.exportSnapshots.deviceOnlyByEventId[eventId],
     (state: RootState, eventId: string) =>
-      state.pendingChanges.findLast(
-        ({ payload, status }) =>
-          payload.type === 'recordExport' && payload.eventId === eventId && status !== 'failed',
+      selectNonPlanChanges(state).findLast(
+        ({ payload }) => payload.type === 'recordExport' && payload.eventId === eventId,
       ),
   ],
   (confirmed, deviceOnly, change): ExportSnapshot | null => {

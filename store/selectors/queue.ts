@@ -1,7 +1,8 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { compact, groupBy, uniq } from 'es-toolkit';
 
 import { countActions, getConfirmingEventId } from '@/lib/changes/pendingChanges';
+import { hasSameItems } from '@/lib/seating/recordLists';
 import type { PendingChange } from '@/types/pendingChange';
 
 import type { RootState } from '../rootReducer';
@@ -15,6 +16,14 @@ function selectPendingChanges(state: RootState): PendingChange[] {
 
 export const selectQueuedChanges = createSelector([selectPendingChanges], (changes) =>
   changes.filter(({ status }) => status === 'queued'),
+);
+
+/** Selects the applied changes other than plan edits. A plan edit keeps the result's identity. */
+export const selectNonPlanChanges = createSelector(
+  [selectPendingChanges],
+  (changes) =>
+    changes.filter(({ payload, status }) => payload.type !== 'editPlan' && status !== 'failed'),
+  { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: hasSameItems } },
 );
 
 /** Selects the number of user actions that the server has not acknowledged. */
