@@ -72,7 +72,9 @@ test.describe('zoomed in', () => {
     await openDrawer(page);
     await getDrawerRow(page, 'Ivan Kole').tap();
     await expect(getDrawer(page)).not.toBeInViewport();
-    await getSeat(page, 'Table 1', 5).tap();
+    // A locator's tap can scroll the page towards the off-screen drawer, which a phone cannot do.
+    const { x, y } = await getCenter(getSeat(page, 'Table 1', 5));
+    await page.touchscreen.tap(x, y);
 
     await expect(getSeat(page, 'Table 1', 5)).toHaveAccessibleName(/Ivan Kole/);
   });
