@@ -3,7 +3,7 @@ import { compact, sortBy } from 'es-toolkit';
 
 import { memoizeByRecord } from '@/lib/seating/memoizeByRecord';
 import { formatGuestName } from '@/lib/seating/names';
-import { getSortedTables, isSeated, type SeatedGuest } from '@/lib/seating/queries';
+import { getGuestsByIds, getSortedTables, isSeated, type SeatedGuest } from '@/lib/seating/queries';
 import { createRecordGrouper } from '@/lib/seating/recordIndexes';
 import { listRecords } from '@/lib/seating/recordLists';
 import { formatCount, formatList } from '@/lib/text/formatText';
@@ -32,9 +32,7 @@ export function findConstraintViolation(
   seatingPlan: SeatingPlan,
   { id, type, guestIds }: SeatingConstraint,
 ): Violation | null {
-  const seatedGuests = compact(guestIds.map((guestId) => seatingPlan.guests[guestId])).filter(
-    isSeated,
-  );
+  const seatedGuests = getGuestsByIds(seatingPlan, guestIds).filter(isSeated);
   if (type === 'sameTable')
     return spansSeveralTables(seatedGuests) ? { id, type, guests: seatedGuests } : null;
   const guests = seatedGuests.filter((guest) =>

@@ -1,7 +1,7 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { compact, groupBy, uniq } from 'es-toolkit';
 
-import { countActions, getConfirmingEventId } from '@/lib/changes/pendingChanges';
+import { countActions, getConfirmingEventId, isPlanChange } from '@/lib/changes/pendingChanges';
 import { hasSameItems } from '@/lib/seating/recordLists';
 import type { PendingChange } from '@/types/pendingChange';
 
@@ -21,8 +21,7 @@ export const selectQueuedChanges = createSelector([selectPendingChanges], (chang
 /** Selects the applied changes other than plan edits. A plan edit keeps the result's identity. */
 export const selectNonPlanChanges = createSelector(
   [selectPendingChanges],
-  (changes) =>
-    changes.filter(({ payload, status }) => payload.type !== 'editPlan' && status !== 'failed'),
+  (changes) => changes.filter((change) => !isPlanChange(change) && change.status !== 'failed'),
   { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: hasSameItems } },
 );
 
