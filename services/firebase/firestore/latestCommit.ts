@@ -18,8 +18,8 @@ export interface LatestCommit {
   /** The number of commits to the plan, this one included. */
   commitCount: number;
   commitTime: number;
-  /** Null when they were too large to include, or are invalid. */
-  recordUpdates: RecordUpdates | null;
+  /** Unparsed, since a subscription that is catching up does not use it. */
+  recordUpdatesJson: string;
 }
 
 /** In UTF-16 units, each at most 3 bytes of a 1 MiB document. `firestore.rules` has the same value. */
@@ -44,18 +44,18 @@ export function writeLatestCommit(
   transaction.set(doc(getCommitCollection(eventReference), 'latest'), fields, { merge: true });
 }
 
-/** The rules cannot inspect JSON, so this validates it. */
-function parseRecordUpdates(json: string): RecordUpdates | null {
+/** Returns null when the records were too large to include, or invalid, which the rules cannot check. */
+export function parseRecordUpdates(json: string): RecordUpdates | null {
   const [, recordUpdates] = attempt(() => recordUpdatesSchema.parse(JSON.parse(json)));
   return recordUpdates;
 }
 
 /** `snapshot` is undefined for a plan without commits. */
 export function toLatestCommit(snapshot: DocumentSnapshot | undefined): LatestCommit {
-  if (!snapshot) return { commitCount: 0, commitTime: 0, recordUpdates: null };
+  if (!snapshot) return { commitCount: 0, commitTime: 0, recordUpdatesJson: 'null' };
   return {
     commitCount: snapshot.get('commitCount'),
     commitTime: snapshot.get('committedAt').toMillis(),
-    recordUpdates: parseRecordUpdates(snapshot.get('recordUpdates')),
+    recordUpdatesJson: snapshot.get('recordUpdates'),
   };
 }

@@ -6,7 +6,7 @@ import type { SyncCursor } from '@/types/pendingChange';
 import type { RecordUpdates } from '@/types/seatingPlan';
 
 import { createCursorGroup } from './createCursorGroup';
-import { getCommitCollection, toLatestCommit } from './latestCommit';
+import { getCommitCollection, parseRecordUpdates, toLatestCommit } from './latestCommit';
 import { RecordListener } from './RecordListener';
 
 /** After a missed commit, the record queries stay open this long, in case more are missed. */
@@ -42,7 +42,9 @@ function followPlan(
   function takeRecordUpdates(): RecordUpdates | null {
     if (recordListener.isOpen) return recordListener.takeUpdates();
     if (latestCommit.commitCount === reportedCommitCount) return {};
-    return latestCommit.commitCount === reportedCommitCount + 1 ? latestCommit.recordUpdates : null;
+    return latestCommit.commitCount === reportedCommitCount + 1
+      ? parseRecordUpdates(latestCommit.recordUpdatesJson)
+      : null;
   }
 
   function reportSnapshot(cursors: SyncCursor[]): void {
