@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { PlanThumbnail } from '@/components/drawing/PlanThumbnail';
 import { ICON_BY_ROLE } from '@/components/sharing/MemberRoleBadge';
 import { BrandBadge, BrandCard, BrandDetail, BrandText } from '@/components/ui/BrandCard';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { BRAND_COLORS } from '@/constants/brand';
+import { useTextRelativeWidth } from '@/hooks/useTextRelativeWidth';
 import { formatCountdown, formatEventDate } from '@/lib/events/eventDates';
 import { getSeatingProgress } from '@/lib/events/seatingProgress';
 import { LABEL_BY_ROLE } from '@/lib/sharing/sharingText';
@@ -18,9 +19,9 @@ const MIN_WIDTH_FOR_LONG_DATE = 360;
 
 /** The countdown card of the next event. */
 export function FeaturedEvent({ event, role, summary, now }: EventPreviewProps): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
+  const textRelativeWidth = useTextRelativeWidth();
   const { name, date, venueNote } = event;
-  const dateLength = width / fontScale < MIN_WIDTH_FOR_LONG_DATE ? 'short' : 'long';
+  const dateLength = textRelativeWidth < MIN_WIDTH_FOR_LONG_DATE ? 'short' : 'long';
   const progress = summary && getSeatingProgress(summary);
   return (
     <BrandCard>
@@ -48,7 +49,7 @@ export function FeaturedEvent({ event, role, summary, now }: EventPreviewProps):
           <PlanThumbnail
             tables={summary.tables}
             floorObjects={summary.floorObjects}
-            size={Math.min((width * THUMBNAIL_WIDTH_RATIO) / fontScale, MAX_THUMBNAIL_SIZE)}
+            size={Math.min(textRelativeWidth * THUMBNAIL_WIDTH_RATIO, MAX_THUMBNAIL_SIZE)}
             color={BRAND_COLORS.foreground}
           />
         )}

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { SelectionMark } from '@/components/ui/SelectionMark';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS } from '@/constants/theme';
+import { useTextRelativeWidth } from '@/hooks/useTextRelativeWidth';
 import { useTheme } from '@/hooks/useTheme';
 import { TITLE_BY_FORMAT } from '@/lib/export/exportSource';
 import type { ExportFormat } from '@/types/export';
@@ -24,8 +25,8 @@ const MIN_THREE_COLUMN_WIDTH = 320;
 
 export function FormatPicker({ value, onChange }: FormatPickerProps): ReactElement {
   const { colors } = useTheme();
-  const { width, fontScale } = useWindowDimensions();
-  const flexBasis = width / fontScale < MIN_THREE_COLUMN_WIDTH ? '40%' : '28%';
+  const textRelativeWidth = useTextRelativeWidth();
+  const flexBasis = textRelativeWidth < MIN_THREE_COLUMN_WIDTH ? '40%' : '28%';
   return (
     <View style={styles.picker}>
       <View role="radiogroup" aria-label="Format" style={styles.grid}>

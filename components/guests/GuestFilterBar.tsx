@@ -1,5 +1,5 @@
 import { type ReactElement, useDeferredValue, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
@@ -10,6 +10,7 @@ import { SearchField } from '@/components/ui/SearchField';
 import { Sheet } from '@/components/ui/Sheet';
 import { GUTTER, RADIUS } from '@/constants/theme';
 import type { GuestSearch } from '@/hooks/guests/useGuestSearch';
+import { useTextRelativeWidth } from '@/hooks/useTextRelativeWidth';
 import { useTheme } from '@/hooks/useTheme';
 import type { FacetName, FilterResult, GuestFilter } from '@/lib/guests/filterGuests';
 import { formatCount, formatNumber } from '@/lib/text/formatText';
@@ -41,7 +42,7 @@ export function GuestFilterBar({
   onFilterChange,
 }: GuestFilterBarProps): ReactElement {
   const { colors } = useTheme();
-  const { width, fontScale } = useWindowDimensions();
+  const textRelativeWidth = useTextRelativeWidth();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isFiltered = options.some((option) => option.isSelected);
   // A keystroke changes every count. Deferring them keeps the chips out of the frame of the rows.
@@ -53,7 +54,7 @@ export function GuestFilterBar({
       <View style={styles.searchRow}>
         <SearchField
           label={SEARCH_LABEL}
-          placeholder={width / fontScale < MIN_WIDTH_FOR_SEARCH_LABEL ? 'Search' : SEARCH_LABEL}
+          placeholder={textRelativeWidth < MIN_WIDTH_FOR_SEARCH_LABEL ? 'Search' : SEARCH_LABEL}
           value={search.query}
           onChangeText={search.setQuery}
           containerStyle={styles.search}

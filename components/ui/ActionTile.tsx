@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, type Tone } from '@/constants/theme';
+import { useTextRelativeWidth } from '@/hooks/useTextRelativeWidth';
 import { useTheme } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
@@ -30,8 +31,8 @@ export function ActionTile({
   onPress,
 }: ActionTileProps): ReactElement {
   const { colors } = useTheme();
-  const { width, fontScale } = useWindowDimensions();
-  const flexBasis = width / fontScale < MIN_TWO_COLUMN_WIDTH ? '100%' : '40%';
+  const textRelativeWidth = useTextRelativeWidth();
+  const flexBasis = textRelativeWidth < MIN_TWO_COLUMN_WIDTH ? '100%' : '40%';
   return (
     <Touchable
       aria-label={`${title}, ${subtitle}`}
